@@ -1,0 +1,33 @@
+import { colord } from 'colord';
+
+/** An RGBA8 pixel read as one little-endian uint32: `0xAABBGGRR`. */
+export type Color = number;
+
+export type Channels = { red: number; green: number; blue: number; alpha: number };
+
+export const TRANSPARENT: Color = 0;
+
+/** Packs four channels, each between 0 and 255. Fractions are truncated. */
+export function packColor(red: number, green: number, blue: number, alpha = 255): Color {
+    return ((alpha << 24) | (blue << 16) | (green << 8) | red) >>> 0;
+}
+
+export function unpackColor(color: Color): Channels {
+    return { red: color & 0xff, green: (color >>> 8) & 0xff, blue: (color >>> 16) & 0xff, alpha: getAlpha(color) };
+}
+
+export function getAlpha(color: Color): number {
+    return color >>> 24;
+}
+
+/** Parses `#RRGGBB` or `#RRGGBBAA`. */
+export function parseHexColor(hex: string): Color {
+    const { r, g, b, a } = colord(hex).toRgb();
+    return packColor(r, g, b, Math.round(a * 255));
+}
+
+/** Formats `color` as `#rrggbb`, without its alpha. */
+export function formatHexColor(color: Color): string {
+    const { red, green, blue } = unpackColor(color);
+    return colord({ r: red, g: green, b: blue }).toHex();
+}
