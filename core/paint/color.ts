@@ -31,3 +31,12 @@ export function formatHexColor(color: Color): string {
     const { red, green, blue } = unpackColor(color);
     return colord({ r: red, g: green, b: blue }).toHex();
 }
+
+/** Interpolates each channel: `ratio` 0 gives `startColor` and 1 gives `endColor`. */
+export function mixColors(startColor: Color, endColor: Color, ratio: number): Color {
+    const start = unpackColor(startColor);
+    const end = unpackColor(endColor);
+    const mixChannel = (channel: keyof Channels) =>
+        Math.round(start[channel] + (end[channel] - start[channel]) * ratio);
+    return packColor(mixChannel('red'), mixChannel('green'), mixChannel('blue'), mixChannel('alpha'));
+}

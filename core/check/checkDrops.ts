@@ -1,0 +1,27 @@
+import type { Drop } from '@/core/mod/dropSchema';
+import { findElement } from '@/core/mod/elementEdits';
+import type { Mod } from '@/core/mod/modSchema';
+
+import type { ElementProblem } from './problem';
+
+export function checkDrops({ id, drops }: { id: string; drops: Drop[] }): ElementProblem[] {
+    return drops.flatMap(({ minCount, maxCount }, dropIndex): ElementProblem[] => {
+        if (minCount <= maxCount) return [];
+        return [
+            {
+                severity: 'error',
+                field: `drops.${dropIndex}`,
+                titleId: 'problem.invertedDrop.title',
+                detailId: 'problem.invertedDrop.detail',
+                values: { minCount, maxCount },
+                fix: { labelId: 'problem.invertedDrop.fix', edit: (mod) => swapDropCounts(mod, id, dropIndex) },
+            },
+        ];
+    });
+}
+
+function swapDropCounts(mod: Mod, elementId: string, dropIndex: number): void {
+    const element = findElement(mod, elementId);
+    const drop = element && 'drops' in element ? element.drops.at(dropIndex) : undefined;
+    if (drop && drop.minCount > drop.maxCount) [drop.minCount, drop.maxCount] = [drop.maxCount, drop.minCount];
+}

@@ -1,0 +1,18 @@
+import { compact, uniqBy } from 'es-toolkit';
+
+import type { ModElement } from './elementSchema';
+import type { Mod } from './modSchema';
+import type { Texture } from './textureSchema';
+
+/** Lists every texture that `mod` refers to, once each. */
+export function listModTextures(mod: Mod): Texture[] {
+    return uniqBy(compact([mod.icon, ...mod.elements.flatMap(listElementTextures)]), ({ id }) => id);
+}
+
+function listElementTextures(element: ModElement): (Texture | null)[] {
+    switch (element.kind) {
+        case 'mob':
+        case 'creature':
+            return [element.skin];
+    }
+}

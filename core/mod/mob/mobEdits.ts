@@ -1,0 +1,57 @@
+import { cloneDeep } from 'es-toolkit';
+
+import { buildBaseModel } from '@/core/catalog/mobs/buildBaseModel';
+import { MOB_BASES, type MobBaseId } from '@/core/catalog/mobs/mobBases';
+import type { EditContext } from '@/core/mod/modEdit';
+import { createVanillaReference } from '@/core/mod/reference';
+
+import { createDefaultSkin } from './createDefaultSkin';
+import type { Mob, MobSettings } from './mobSchema';
+
+export const DEFAULT_MOB_SETTINGS: MobSettings = {
+    healthHearts: 10,
+    attackDamage: 3,
+    speedBps: 3,
+    scale: 1,
+    behavior: 'neutral',
+    tameItem: createVanillaReference('bone'),
+    attackStyle: 'melee',
+    explosionBreaksBlocks: false,
+    canFly: false,
+    locomotion: 'walk',
+    isRideable: false,
+    burnsInDaylight: false,
+    isFireImmune: false,
+    soundSetId: null,
+    spawnsNaturally: false,
+    spawnBiomes: ['plains', 'forest'],
+    spawnTime: 'day',
+    spawnRarity: 'uncommon',
+    drops: [],
+};
+
+/** Creates a mob with a copy of the base's model, so that a later change to the base cannot scramble its skin. */
+export function createMob(baseId: MobBaseId, { generateId, translate }: EditContext): Mob {
+    const base = MOB_BASES[baseId];
+    return {
+        ...cloneDeep({ ...DEFAULT_MOB_SETTINGS, soundSetId: baseId, ...base.settings }),
+        id: generateId(),
+        kind: 'mob',
+        displayName: translate(`mob.${baseId}.name`),
+        exportedName: null,
+        baseId,
+        model: buildBaseModel(base),
+        skin: null,
+    };
+}
+
+export function applyDefaultSkin(mob: Mob, { addTexture }: EditContext): void {
+    mob.skin = addTexture(createDefaultSkin(mob));
+}
+
+/** Replaces the body, size and sounds and keeps the other settings. A painted mob gets the new default skin. */
+export function changeMobBase(mob: Mob, baseId: MobBaseId, context: EditContext): void {
+    const { model, scale, soundSetId } = createMob(baseId, context);
+    Object.assign(mob, { baseId, model, scale, soundSetId });
+    if (mob.skin) applyDefaultSkin(mob, context);
+}

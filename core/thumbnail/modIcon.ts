@@ -1,0 +1,44 @@
+import { PACK_ICON_SIZE_PX, type Mod } from '@/core/mod/modSchema';
+import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
+import { mixColors, parseHexColor } from '@/core/paint/color';
+import { drawBitmap } from '@/core/paint/drawBitmap';
+import { resizeNearest } from '@/core/paint/resizeBitmap';
+
+import { CATEGORY_GRADIENTS, getElementCategory, type ElementCategory } from './elementCategory';
+import { hashElementAppearance, renderElementThumbnail, type TextureLoader } from './elementThumbnail';
+
+const EMPTY_MOD_CATEGORY: ElementCategory = 'structure';
+const ICON_MARGIN_RATIO = 1 / 8;
+
+/** Returns the painted icon, or else the first element on the gradient of its category. */
+export async function renderModIcon(mod: Mod, loadTexture: TextureLoader, sizePx = PACK_ICON_SIZE_PX): Promise<Bitmap> {
+    if (mod.icon) return resizeNearest(await loadTexture(mod.icon), sizePx, sizePx);
+
+    const firstElement = mod.elements.at(0);
+    if (!firstElement) return renderGradient(EMPTY_MOD_CATEGORY, sizePx);
+
+    const icon = renderGradient(getElementCategory(firstElement), sizePx);
+    const marginPx = sizePx * ICON_MARGIN_RATIO;
+    drawBitmap(
+        icon,
+        await renderElementThumbnail(firstElement, loadTexture, sizePx - 2 * marginPx),
+        marginPx,
+        marginPx,
+    );
+    return icon;
+}
+
+/** Returns a hash that changes whenever the result of `renderModIcon` does, or null if it is only a gradient. */
+export function hashModIcon(mod: Mod): string | null {
+    const firstElement = mod.elements.at(0);
+    return mod.icon?.id ?? (firstElement ? hashElementAppearance(firstElement) : null);
+}
+
+function renderGradient(category: ElementCategory, sizePx: number): Bitmap {
+    const [topColor, bottomColor] = CATEGORY_GRADIENTS[category].map(parseHexColor);
+    const bitmap = createBitmap(sizePx, sizePx);
+    for (let y = 0; y < sizePx; y++) {
+        bitmap.pixels.fill(mixColors(topColor, bottomColor, y / (sizePx - 1)), y * sizePx, (y + 1) * sizePx);
+    }
+    return bitmap;
+}

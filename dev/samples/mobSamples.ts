@@ -1,0 +1,18 @@
+import { MOB_BASE_IDS } from '@/core/catalog/mobs/mobBases';
+
+import { createPaintedMob } from './createPaintedMob';
+import { createSampleMod, type SampleMod } from './sampleMod';
+
+export function createZombieSample(): SampleMod {
+    return createSampleMod('Zombie', (mod, context) => {
+        mod.description = 'One zombie with ten hearts.';
+        mod.elements = [createPaintedMob('zombie', context, { healthHearts: 10 })];
+    });
+}
+
+export function createAllBasesSample(): SampleMod {
+    return createSampleMod('All Bases', (mod, context) => {
+        mod.description = 'One mob of every base.';
+        mod.elements = MOB_BASE_IDS.map((baseId) => createPaintedMob(baseId, context));
+    });
+}

@@ -1,0 +1,55 @@
+import { createIntl } from 'react-intl';
+import { v5 as createNameBasedUuid } from 'uuid';
+
+import type { CompilerInput } from '@/core/compiler/compileContext';
+import { createMod } from '@/core/mod/createMod';
+import { describeTexture } from '@/core/mod/describeTexture';
+import { applyEdit, type Edit, type EditContext } from '@/core/mod/modEdit';
+import type { Mod } from '@/core/mod/modSchema';
+import type { Texture } from '@/core/mod/textureSchema';
+import { decodePng, encodePng } from '@/core/paint/png';
+import type { Translate } from '@/core/text/message';
+import { renderModIcon } from '@/core/thumbnail/modIcon';
+import englishMessages from '@/i18n/messages/en.json';
+
+export type SampleMod = { mod: Mod; texturePngs: Map<string, Uint8Array> };
+
+const englishIntl = createIntl({ locale: 'en', messages: englishMessages });
+
+export const translateToEnglish: Translate = (id, values) => englishIntl.formatMessage({ id }, values);
+
+/** Creates an edit context whose ids depend only on `seed`, and which encodes added textures into `texturePngs`. */
+export function createSampleContext(seed: string, texturePngs = new Map<string, Uint8Array>()): EditContext {
+    let idCount = 0;
+    const generateId = () => createNameBasedUuid(JSON.stringify([seed, idCount++]), createNameBasedUuid.URL);
+    return {
+        generateId,
+        translate: translateToEnglish,
+        addTexture(bitmap) {
+            const texture = describeTexture(generateId(), bitmap);
+            texturePngs.set(texture.id, encodePng(bitmap));
+            return texture;
+        },
+    };
+}
+
+/** Builds a mod by applying `edit` to an empty one, as the editors do. */
+export function createSampleMod(name: string, edit: Edit<Mod>): SampleMod {
+    const texturePngs = new Map<string, Uint8Array>();
+    const context = createSampleContext(name, texturePngs);
+    const createdAt = new Date();
+    return { mod: applyEdit(createMod(name, createdAt, context.generateId), edit, context, createdAt), texturePngs };
+}
+
+export function getSamplePng({ texturePngs }: SampleMod, texture: Texture): Uint8Array {
+    const png = texturePngs.get(texture.id);
+    if (!png) throw new Error(`texturePngs has no PNG for texture ${texture.id}`);
+    return png;
+}
+
+export async function createCompilerInput(sample: SampleMod): Promise<CompilerInput> {
+    const icon = await renderModIcon(sample.mod, (texture) =>
+        Promise.resolve(decodePng(getSamplePng(sample, texture))),
+    );
+    return { ...sample, iconPng: encodePng(icon), translate: translateToEnglish };
+}
