@@ -1,0 +1,4 @@
+export type NetworkMonitor = {
+    /** Reads the state that the OS reports; it sends no request. */
+    isOffline: () => Promise<boolean>;
+};

@@ -1,0 +1,27 @@
+import { strFromU8, unzipSync } from 'fflate';
+
+/** Unzips an `.mcaddon` into readers for its two packs. Paths are relative to the pack. */
+export function readAddon(addonBytes) {
+    const entries = Object.entries(unzipSync(addonBytes));
+    return {
+        behaviorPack: createPackReader(entries, /^\w+_bp\//),
+        resourcePack: createPackReader(entries, /^\w+_rp\//),
+    };
+}
+
+function createPackReader(entries, directoryPattern) {
+    const files = new Map<string, Uint8Array>(
+        entries
+            .filter(([path]) => directoryPattern.test(path))
+            .map(([path, bytes]) => [path.replace(directoryPattern, ''), bytes]),
+    );
+    const paths = [...files.keys()];
+
+    function readBytes(path) {
+        if (!files.has(path)) throw new Error(`path must be one of ${paths.join(', ')}; got ${path}`);
+        return files.get(path);
+    }
+
+    const readText = (path) => strFromU8(readBytes(path));
+    return { paths, readBytes, readText, readJson: (path) => JSON.parse(readText(path)) };
+}
