@@ -9,7 +9,7 @@ export type HeldItem = {
     bands?: Band[];
     /** The item drawn upright and facing right. Its dimensions are the size of the box. */
     side: PixelGrid;
-    /** The distance in pixels from the bottom of the item to the hand. */
+    /** The distance in pixels from the bottom of the item to the hand. Negative if the item rests on the hand. */
     gripHeight: number;
     /** The forward rotation of the arm, where 90 is horizontal. */
     armLiftDegrees: number;
