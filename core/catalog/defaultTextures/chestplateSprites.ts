@@ -1,0 +1,89 @@
+import { BLUE, BONE, GOLD, GREEN, ICE, MONOCHROME, OBSIDIAN, PURPLE, RED, STEEL, WOOD } from './colorRamps';
+import type { Sprite } from '../sprites/sprite';
+
+export const CHESTPLATE_SPRITES = {
+    ice: {
+        legend: { ...GOLD, ...ICE, ...MONOCHROME },
+        grid: `
+            ................
+            .55553....35555.
+            5HHIIY3..3YIIIi5
+            5HHIIIY33YHIIIi5
+            5HIIIIIYYIIIIIi5
+            5HIIHIIIIIIIIii5
+            5IiiHIIZYIIiiii5
+            .555HIZ**YIi555.
+            ...5HIY*HyIi5...
+            ...5HIIYyIIi5...
+            ...5HIIIIIIi5...
+            ...5IIIIIIii5...
+            ...3ZZYYYYYy3...
+            ...5iIIIIiii5...
+            ....55555555....
+            ................
+        `,
+    },
+    dragon: {
+        legend: { ...RED, ...GOLD, ...OBSIDIAN, ...BONE },
+        grid: `
+            .%............%.
+            %M%..........%M%
+            %MN113....311MN%
+            .%NQQZ3..3YRRn%.
+            1QQRRRZ33YRRRRr1
+            1QRRrQRZYRRrRrr1
+            3ZYyrQRRRRRrYyy3
+            .331QRZZYYRr133.
+            ...1QRyyyyRr1...
+            ...1QrZZYYrr1...
+            ...1QRyyyyRr1...
+            ...1QrRZYRrr1...
+            ...#KKKYyKKk#...
+            ...1QRrRRrRr1...
+            ...1R11Rr11r1...
+            ....1..11..1....
+        `,
+    },
+    knight: {
+        legend: { ...GOLD, ...BLUE, ...WOOD, ...STEEL },
+        grid: `
+            ................
+            ..000......000..
+            .0TTS00..00TSs0.
+            0TTSSsT00SsTSSs0
+            0TSSSsTTSSsSSss0
+            3ZYYyABBBBbZYyy3
+            .0TsTABZYBbsSs0.
+            .0TsTAZZYYbsSs0.
+            .0SsTAYYYybsss0.
+            ..00TABZYBbs00..
+            ...0SABYyBbs0...
+            ...9WWWZYWww9...
+            ...0TABBBBbs0...
+            ...0SBBBBbbs0...
+            ....06Bbbb60....
+            ......6666......
+        `,
+    },
+    shadow: {
+        legend: { ...GREEN, ...PURPLE, ...OBSIDIAN },
+        grid: `
+            ................
+            ....7......7....
+            ...7U7....7V7...
+            ..77UV7..7Vv77..
+            .7UUUVV44VVVVv7.
+            7UUVVVVLGVVVVvv7
+            7UVVVVvGgvVVVVv7
+            7UVvUVvJKvVVvVv7
+            7UVvUVvJKvVVvVv7
+            4LG7UVvJKvVv7Gg4
+            .447GGGLLGgg744.
+            ..7UUVvJKvVVv7..
+            ..7UVVvKKvVVv7..
+            .7UUVVvKkvVVvv7.
+            .7UV7Vv77vV7vv7.
+            ..77.77..77.77..
+        `,
+    },
+} satisfies Record<string, Sprite>;
