@@ -11,10 +11,10 @@ type LegPair = { name: string; z: number; rotation: Vector3 };
 
 // A leg that fans out further about Y is lifted further about Z, so that every foot rests on y = 0.
 const LEG_PAIRS: LegPair[] = [
-    { name: 'front', z: -5, rotation: [0, -42, 31] },
-    { name: 'second', z: -2.5, rotation: [0, -10, 27] },
-    { name: 'third', z: -0.5, rotation: [0, 20, 28] },
-    { name: 'back', z: 1.5, rotation: [0, 50, 34] },
+    { name: 'front', z: -5, rotation: [0, -42, 33] },
+    { name: 'second', z: -2.5, rotation: [0, -10, 28] },
+    { name: 'third', z: -0.5, rotation: [0, 20, 29] },
+    { name: 'back', z: 1.5, rotation: [0, 50, 36] },
 ];
 
 const FANG = `
