@@ -1,0 +1,9 @@
+/** A file's `format_version` selects the game's parser, so a version changes only together with the forms written. */
+export const FORMAT_VERSIONS = {
+    behaviorEntity: '1.21.90',
+    spawnRules: '1.8.0',
+    clientEntity: '1.10.0',
+    geometry: '1.12.0',
+    animation: '1.8.0',
+    renderController: '1.8.0',
+};

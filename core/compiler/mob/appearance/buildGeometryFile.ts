@@ -1,0 +1,61 @@
+import { round } from 'es-toolkit';
+
+import { FORMAT_VERSIONS } from '@/core/compiler/formatVersions';
+import { calculateInflations } from '@/core/model/inflation';
+import { PIXELS_PER_BLOCK, type Model, type Part, type Vector3 } from '@/core/model/modelSchema';
+import { getPivot } from '@/core/model/pivot';
+import type { Bounds } from '@/core/model/quads';
+
+import type { ModelMetrics } from '../measureModel';
+
+export type GeometrySource = { model: Model; metrics: ModelMetrics; scale: number };
+
+const ANIMATION_MARGIN_BLOCKS = 1;
+
+export function buildGeometryFile({ model, metrics, scale }: GeometrySource, identifier: string): object {
+    const description = {
+        identifier,
+        texture_width: model.textureWidth,
+        texture_height: model.textureHeight,
+        ...buildVisibleBounds(metrics.bounds, scale),
+    };
+    return {
+        format_version: FORMAT_VERSIONS.geometry,
+        'minecraft:geometry': [{ description, bones: buildBones(model.parts, metrics.offsetY) }],
+    };
+}
+
+/** The culling box, in blocks. It covers the enlarged mob, because the game is not known to scale it. */
+function buildVisibleBounds({ min, max }: Bounds, scale: number): object {
+    const blocksPerPixel = Math.max(scale, 1) / PIXELS_PER_BLOCK;
+    const radiusPx = Math.hypot(Math.max(-min[0], max[0]), Math.max(-min[2], max[2]));
+    return {
+        visible_bounds_width: round(2 * radiusPx * blocksPerPixel + ANIMATION_MARGIN_BLOCKS, 2),
+        visible_bounds_height: round(max[1] * blocksPerPixel + ANIMATION_MARGIN_BLOCKS, 2),
+        visible_bounds_offset: [0, round((max[1] / 2) * blocksPerPixel, 2), 0],
+    };
+}
+
+/** Builds one bone per part, with each parent before its children. */
+function buildBones(parts: Part[], offsetY: number): object[] {
+    const inflations = calculateInflations(parts);
+
+    function translatePoint([x, y, z]: Vector3): number[] {
+        return [x, y + offsetY, z].map((coordinate) => round(coordinate, 3));
+    }
+
+    function buildSubtree(part: Part, parent?: Part): object[] {
+        const inflate = round(inflations[parts.indexOf(part)], 3);
+        const bone = {
+            name: part.id,
+            parent: parent?.id,
+            pivot: translatePoint(getPivot(part, parent)),
+            rotation: part.rotation,
+            cubes: [{ origin: translatePoint(part.origin), size: part.size, uv: part.uv, inflate }],
+        };
+        const children = parts.filter(({ parentId }) => parentId === part.id);
+        return [bone, ...children.flatMap((child) => buildSubtree(child, part))];
+    }
+
+    return parts.filter(({ parentId }) => parentId === null).flatMap((root) => buildSubtree(root));
+}

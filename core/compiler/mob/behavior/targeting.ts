@@ -1,0 +1,80 @@
+import { round } from 'es-toolkit';
+
+import type { CompileContext } from '@/core/compiler/compileContext';
+import type { MobSettings } from '@/core/mod/mob/mobSchema';
+
+import { createGroupSwap, createSelfTrigger, type Components, type EntityFragment } from '../entityFragment';
+import { calculateGoalMultiplier } from './speed';
+
+const PANIC_MULTIPLIER = 1.25;
+
+const NEUTRAL_COMPONENTS: Components = { 'minecraft:behavior.hurt_by_target': { priority: 3 } };
+const HOSTILE_COMPONENTS: Components = {
+    ...NEUTRAL_COMPONENTS,
+    'minecraft:type_family': { family: ['monster'] },
+    'minecraft:behavior.nearest_attackable_target': {
+        priority: 4,
+        must_see: true,
+        reselect_targets: true,
+        entity_types: [{ filters: { test: 'is_family', subject: 'other', value: 'player' }, max_dist: 24 }],
+    },
+};
+
+export function getTamedGroupName(namespace: string): string {
+    return `${namespace}:tamed`;
+}
+
+/** Builds the goals by which `mob.behavior` decides whom the mob attacks, flees or follows. */
+export function buildTargetingFragment(mob: MobSettings, context: CompileContext): EntityFragment {
+    switch (mob.behavior) {
+        case 'peaceful': {
+            const speedMultiplier = round(PANIC_MULTIPLIER * calculateGoalMultiplier(mob), 4);
+            return { components: { 'minecraft:behavior.panic': { priority: 1, speed_multiplier: speedMultiplier } } };
+        }
+        case 'neutral':
+            return { components: NEUTRAL_COMPONENTS };
+        case 'hostile':
+            return { components: HOSTILE_COMPONENTS };
+        case 'tameable':
+            return buildTamingFragment(mob, context);
+    }
+}
+
+function buildTamingFragment(mob: MobSettings, { namespace, resolveReference }: CompileContext): EntityFragment {
+    const wildGroup = `${namespace}:wild`;
+    const tamedGroup = getTamedGroupName(namespace);
+    const tameEvent = `${namespace}:on_tame`;
+    const wildComponents = {
+        'minecraft:tameable': {
+            probability: 0.33,
+            tame_items: [resolveReference(mob.tameItem)],
+            tame_event: createSelfTrigger(tameEvent),
+        },
+    };
+    return {
+        // The base repeats `wildComponents`, because a custom spawn event replaces `entity_spawned`.
+        components: { ...NEUTRAL_COMPONENTS, ...wildComponents },
+        componentGroups: { [wildGroup]: wildComponents, [tamedGroup]: buildTamedComponents(mob) },
+        events: {
+            'minecraft:entity_spawned': { add: { component_groups: [wildGroup] } },
+            [tameEvent]: createGroupSwap(wildGroup, tamedGroup),
+        },
+    };
+}
+
+function buildTamedComponents(mob: MobSettings): Components {
+    return {
+        'minecraft:is_tamed': {},
+        'minecraft:persistent': {},
+        'minecraft:behavior.owner_hurt_by_target': { priority: 1 },
+        'minecraft:behavior.owner_hurt_target': { priority: 2 },
+        'minecraft:behavior.follow_owner': {
+            priority: 5,
+            speed_multiplier: calculateGoalMultiplier(mob),
+            start_distance: 10,
+            stop_distance: 2,
+        },
+        // Sitting and mounting use the same button.
+        ...(!mob.isRideable && { 'minecraft:sittable': {}, 'minecraft:behavior.stay_while_sitting': { priority: 2 } }),
+    };
+}

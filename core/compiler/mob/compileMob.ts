@@ -1,0 +1,83 @@
+import { deriveName } from '@/core/mod/identifiers';
+import type { Mob } from '@/core/mod/mob/mobSchema';
+import { buildAnimations } from '@/core/model/animation/buildAnimations';
+
+import { buildLootTable, getLootTablePath } from '../buildLootTable';
+import type { CompileContext } from '../compileContext';
+import type { PackContent, PackFiles } from '../packContent';
+import { compileAppearance } from './appearance/compileAppearance';
+import { getProjectileStyle } from './behavior/attack';
+import { buildMobFragments } from './behavior/buildMobFragments';
+import { buildSoundsFile } from './buildSoundsFile';
+import { buildSpawnRules, hasSpawnRules } from './buildSpawnRules';
+import { compileProjectile } from './compileProjectile';
+import { buildEntityFile, type EntityFragment } from './entityFragment';
+import { measureModel } from './measureModel';
+
+const DISMOUNT_HINT = 'Sneak to get off';
+
+/** `extraFragments` are merged after the mob's own, so their values win. */
+export function compileMob(mob: Mob, context: CompileContext, extraFragments: EntityFragment[] = []): PackContent {
+    const name = context.getName(mob.id);
+    const identifier = `${context.namespace}:${name}`;
+    const metrics = measureModel(mob.model.parts);
+    const fragments = [...buildMobFragments(mob, metrics, context), ...extraFragments];
+    const projectile = compileMobProjectile(mob, context);
+    const appearance = compileAppearance(
+        {
+            name,
+            model: mob.model,
+            metrics,
+            scale: mob.scale,
+            texturePng: context.getTexturePng(mob.skin),
+            animations: buildAnimations(mob.model.parts),
+            spawnEggColors: mob.skin,
+        },
+        context,
+    );
+    return {
+        behaviorFiles: { ...buildBehaviorFiles(mob, fragments, context), ...projectile.behaviorFiles },
+        resourceFiles: { ...appearance.resourceFiles, ...projectile.resourceFiles },
+        resourceFileFragments: { ...appearance.resourceFileFragments, 'sounds.json': buildSoundsFile(mob, identifier) },
+        langEntries: { ...buildLangEntries(mob, identifier, context), ...projectile.langEntries },
+    };
+}
+
+function buildBehaviorFiles(mob: Mob, fragments: EntityFragment[], context: CompileContext): PackFiles {
+    const { namespace } = context;
+    const name = context.getName(mob.id);
+    const identifier = `${namespace}:${name}`;
+    const fileName = `${namespace}_${name}.json`;
+    const lootTable = buildLootTable(mob.drops, context);
+    const lootTablePath = getLootTablePath(namespace, name);
+    const hasLoot = lootTable.pools.length > 0;
+    const lootFragment = hasLoot ? { components: { 'minecraft:loot': { table: lootTablePath } } } : {};
+    return {
+        [`entities/${fileName}`]: buildEntityFile({ identifier, hasSpawnEgg: true }, [lootFragment, ...fragments]),
+        ...(hasLoot && { [lootTablePath]: lootTable }),
+        ...(hasSpawnRules(mob) && { [`spawn_rules/${fileName}`]: buildSpawnRules(mob, identifier) }),
+    };
+}
+
+function compileMobProjectile(mob: Mob, context: CompileContext): PackContent {
+    const style = getProjectileStyle(mob);
+    if (style === null) return {};
+    const name = deriveName(context.getName(mob.id), 'projectile');
+    return compileProjectile(
+        { name, displayName: context.getDisplayName(mob), style, damage: mob.attackDamage },
+        context,
+    );
+}
+
+function buildLangEntries(mob: Mob, identifier: string, context: CompileContext): Record<string, string> {
+    const displayName = context.getDisplayName(mob);
+    return {
+        [`entity.${identifier}.name`]: displayName,
+        [`item.spawn_egg.entity.${identifier}.name`]: displayName,
+        ...(mob.isRideable && {
+            [`action.hint.exit.${identifier}`]: DISMOUNT_HINT,
+            [`action.hint.exit.console.${identifier}`]: DISMOUNT_HINT,
+            [`action.hint.exit.scheme.${identifier}`]: DISMOUNT_HINT,
+        }),
+    };
+}

@@ -1,0 +1,48 @@
+import { mergeWith } from 'es-toolkit';
+
+import { FORMAT_VERSIONS } from '../formatVersions';
+
+/** Components by their full name, such as `minecraft:health`. */
+export type Components = Record<string, object>;
+
+/** What one feature adds to a behaviour entity. */
+export type EntityFragment = {
+    components?: Components;
+    componentGroups?: Record<string, Components>;
+    events?: Record<string, object>;
+    properties?: Record<string, object>;
+};
+
+type EntityDescription = { identifier: string; hasSpawnEgg: boolean };
+
+/**
+ * Builds an entity file by deep-merging `fragments`. A later scalar replaces an earlier one and arrays are
+ * concatenated, so several fragments can add families, sensor triggers, or groups to the same event.
+ */
+export function buildEntityFile({ identifier, hasSpawnEgg }: EntityDescription, fragments: EntityFragment[]): object {
+    const entity: EntityFragment = {};
+    for (const fragment of fragments) mergeWith(entity, fragment, concatenateArrays);
+
+    const { components, componentGroups, events, properties } = entity;
+    return {
+        format_version: FORMAT_VERSIONS.behaviorEntity,
+        'minecraft:entity': {
+            description: { identifier, is_spawnable: hasSpawnEgg, is_summonable: true, properties },
+            component_groups: componentGroups,
+            components,
+            events,
+        },
+    };
+}
+
+export function createSelfTrigger(eventName: string): object {
+    return { event: eventName, target: 'self' };
+}
+
+export function createGroupSwap(removedGroup: string, addedGroup: string): object {
+    return { remove: { component_groups: [removedGroup] }, add: { component_groups: [addedGroup] } };
+}
+
+function concatenateArrays(target: unknown, source: unknown): unknown[] | undefined {
+    return Array.isArray(target) && Array.isArray(source) ? target.concat(source) : undefined;
+}
