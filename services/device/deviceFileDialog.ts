@@ -1,4 +1,4 @@
-import { errorCodes, isErrorWithCode, pick, saveDocuments, types } from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker';
 import { File } from 'expo-file-system';
 
 import type { FileDialog, PickedFile } from '@/services/FileDialog';
@@ -18,16 +18,33 @@ async function pickFile(type: 'image' | 'any'): Promise<PickedFile | null> {
     }
 
     const [{ uri, size }] = documents;
-    const file = new File(uri);
     if (size !== null) {
-        return { byteCount: size, readBytes: () => file.bytes() };
+        return { byteCount: size, readBytes: async () => new File(uri).bytes() };
     }
 
-    // The provider states no size, or its metadata is unreadable. On Android `file.size` asks the same provider and
+    // The provider states no size, or its metadata is unreadable. On Android `File.size` asks the same provider and
     // would return 0, so a local copy is measured instead.
-    const localCopy = resolveFile(PICKED_FILE_COPY_PATH);
-    await file.copy(localCopy, { overwrite: true });
+    const localCopy = await copyToCache(uri);
     return { byteCount: localCopy.size, readBytes: () => localCopy.bytes() };
+}
+
+async function copyToCache(uri: string): Promise<File> {
+    const localCopy = resolveFile(PICKED_FILE_COPY_PATH);
+    // `keepLocalCopy` reads to the end of a stream; on Android `File.copy` trusts its length, which is 0 for a pipe.
+    const [result] = await keepLocalCopy({
+        files: [{ uri, fileName: localCopy.name }],
+        destination: 'cachesDirectory',
+    });
+    if (result.status === 'error') {
+        throw new Error(`failed to copy ${uri} to the cache: ${result.copyError}`);
+    }
+
+    // The library creates a new directory for each copy and never deletes it.
+    const temporaryFile = new File(result.localUri);
+    const temporaryDirectory = temporaryFile.parentDirectory;
+    await temporaryFile.move(localCopy, { overwrite: true });
+    temporaryDirectory.delete();
+    return localCopy;
 }
 
 async function saveZipFile(path: StorePath): Promise<'saved' | 'cancelled'> {
