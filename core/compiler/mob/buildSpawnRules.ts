@@ -101,3 +101,7 @@ function buildLocationFilters(mob: MobSettings, biome: Biome): object {
 function isUnderwaterSpawn(mob: MobSettings, biome: Biome): boolean {
     return biome === 'ocean' || (biome === 'river' && isSwimmer(mob));
 }
+
+function createTagFilter(tag: string, operator: '==' | '!=' = '=='): object {
+    return { test: 'has_biome_tag', operator, value: tag };
+}
