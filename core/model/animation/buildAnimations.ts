@@ -59,8 +59,8 @@ function buildGaitChannels(rig: Rig): Channel[] {
     if (rig.legs.length > 0) return buildLegChannels(rig, 45, STRIDE_WAVE);
     if (rig.tailSegments.length > 0) {
         return [
-            ...rig.roots.map((root) => createRotation(root, 'y', -8, STRIDE_WAVE)),
-            ...buildTailChannels(rig, 18, STRIDE_WAVE),
+            ...rig.roots.map((root) => createRotation(root, 'y', 10, STRIDE_WAVE)),
+            ...buildTailChannels(rig, 15, delayWave(STRIDE_WAVE, 1)),
         ];
     }
     return rig.roots.flatMap((root) => [
@@ -109,15 +109,24 @@ function buildLookChannels({ heads }: Rig): Channel[] {
     ]);
 }
 
-/** Points the upright legs forwards and lowers the body by the height that the shortest of them loses. */
-function buildSitChannels({ roots, legs }: Rig): Channel[] {
-    const uprightLegs = legs.filter((leg) => !isSidewaysLimb(leg));
-    const heightLossesPx = uprightLegs.map(({ size: [, height, depth] }) => height - depth);
-    const dropPx = uprightLegs.length > 0 ? Math.max(Math.min(...heightLossesPx), MIN_SIT_DROP_PX) : MIN_SIT_DROP_PX;
+/** Points the upright legs forwards and lowers the body until it, or one of those legs, lies on the ground. */
+function buildSitChannels({ roots, legs, groundY }: Rig): Channel[] {
+    const uprightLegs = legs.filter(isUprightLeg);
+    const lowestY = Math.min(
+        ...roots.map(({ origin }) => origin[1]),
+        ...uprightLegs.map(({ origin, size: [, height, depth] }) => origin[1] + height - depth),
+    );
+    const dropPx = uprightLegs.length > 0 ? Math.max(lowestY - groundY, MIN_SIT_DROP_PX) : MIN_SIT_DROP_PX;
     return [
         ...uprightLegs.map((leg) => createRotation(leg, 'x', -80, CONSTANT)),
         ...roots.map((root) => createTranslation(root, 'y', -dropPx, CONSTANT)),
     ];
+}
+
+/** False for a spider's leg, and for a flipper that is more than twice as long as it is high. */
+function isUprightLeg(leg: Part): boolean {
+    const [, height, depth] = leg.size;
+    return !isSidewaysLimb(leg) && depth <= 2 * height;
 }
 
 /** Each leg moves against its neighbours: the leg on the other side, and the legs in the adjacent rows. */

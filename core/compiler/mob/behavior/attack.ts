@@ -1,4 +1,4 @@
-import { clamp, round } from 'es-toolkit';
+import { round } from 'es-toolkit';
 
 import type { CompileContext } from '@/core/compiler/compileContext';
 import { deriveName } from '@/core/mod/identifiers';
@@ -8,11 +8,10 @@ import { createSelfTrigger, type EntityFragment } from '../entityFragment';
 import type { ProjectileStyle } from '../projectileArt';
 import { calculateGoalMultiplier } from './speed';
 
-// power = 3 × √(attackDamage / 20), so a damage of 20 gives a creeper's blast.
+// The blast's volume grows with `attackDamage`, and the creeper's damage gives the creeper's power.
 const CREEPER_POWER = 3;
-const CREEPER_DAMAGE = 20;
+const CREEPER_DAMAGE = 3;
 const MIN_EXPLOSION_POWER = 1;
-const MAX_EXPLOSION_POWER = 8;
 const MIN_FUSE_RANGE_BLOCKS = 2.5;
 const FUSE_REACH_BLOCKS = 1.5;
 const FUSE_ESCAPE_BLOCKS = 3.5;
@@ -90,11 +89,11 @@ function buildExplosionFragment(mob: Mob, widthBlocks: number, { namespace }: Co
 }
 
 function buildExplosion({ attackDamage, explosionBreaksBlocks }: Mob): object {
-    const power = CREEPER_POWER * Math.sqrt(attackDamage / CREEPER_DAMAGE);
+    const power = CREEPER_POWER * Math.cbrt(attackDamage / CREEPER_DAMAGE);
     return {
         fuse_length: 1.5,
         fuse_lit: true,
-        power: round(clamp(power, MIN_EXPLOSION_POWER, MAX_EXPLOSION_POWER), 2),
+        power: round(Math.max(power, MIN_EXPLOSION_POWER), 2),
         ...(attackDamage === 0 && { damage_scaling: 0 }),
         causes_fire: false,
         allow_underwater: true,

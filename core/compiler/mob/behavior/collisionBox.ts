@@ -31,7 +31,7 @@ export function calculateCollisionBox(mob: MobSettings, { bounds, partBounds }: 
     return {
         // One width serves both horizontal axes.
         width: convertToBlocks((widthPx + depthPx) / 2),
-        // One pixel of clearance lets a mob of the player's height pass a doorway.
+        // One pixel of clearance lets a model that is two blocks tall pass a doorway.
         height: convertToBlocks(solidBounds.max[1] - 1),
     };
 }
