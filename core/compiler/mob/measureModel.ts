@@ -5,7 +5,7 @@ import type { Part, PartType, Vector3 } from '@/core/model/modelSchema';
 import { calculatePartMatrices, REST_POSE } from '@/core/model/partMatrices';
 import { calculateBounds, type Bounds } from '@/core/model/quads';
 
-export type PartBounds = Bounds & { type: PartType };
+type PartBounds = Bounds & { type: PartType };
 
 /** The rest pose in pixels. Every bound includes `offsetY`, which moves the lowest point to y = 0. */
 export type ModelMetrics = { offsetY: number; bounds: Bounds; partBounds: PartBounds[] };

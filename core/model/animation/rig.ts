@@ -1,7 +1,7 @@
 import type { Part, PartType } from '../modelSchema';
 
 /** One part of a chain of parts of one type. `index` is 0 for the part that is attached to the body. */
-export type Segment = { part: Part; index: number };
+type Segment = { part: Part; index: number };
 
 /** The parts that animations move. A head, arm or leg that descends from another only follows it. */
 export type Rig = {

@@ -7,7 +7,7 @@ const OPAQUE_WHITE = 0xffffffff;
 const CUBE = createTestPart({ size: [2, 2, 2] });
 
 /** Renders `CUBE` at 2×2 with one opaque texel, and returns the two rows with `#` for an opaque pixel. */
-function renderTexel([x, y], view) {
+function renderTexel([x, y]: number[], view) {
     const texture = createBitmap(8, 4);
     texture.pixels[y * texture.width + x] = OPAQUE_WHITE;
     const characters = [...renderModel([CUBE], texture, 2, view).pixels].map((pixel) => (pixel === 0 ? '.' : '#'));
