@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
-
 import { Ajv } from 'ajv';
+import { memoize } from 'es-toolkit';
+
+import { readCreatorToolsResource } from './vanillaData';
 
 // Blockception's schemas by path prefix. Its jigsaw schema is left out: it rejects a constant `start_height`, which
 // Mojang/bedrock-samples:metadata/json_schemas/client_server/world/1.21.20/ConstantHeightProviderType.json allows.
@@ -36,7 +37,7 @@ const ajv = new Ajv({
     unicodeRegExp: false,
     addUsedSchema: false,
 });
-const validatorsBySchemaName = new Map();
+const getValidator = memoize((schemaName) => ajv.compile(readCreatorToolsResource(`schemas/${schemaName}`)));
 
 export function* checkSchemas(addon) {
     for (const { path, buffer } of addon.files) {
@@ -47,14 +48,6 @@ export function* checkSchemas(addon) {
             yield `${path}: ${validate.errors.map(formatError).join('; ')}`;
         }
     }
-}
-
-function getValidator(schemaName) {
-    if (!validatorsBySchemaName.has(schemaName)) {
-        const schemaPath = require.resolve(`@minecraft/creator-tools/res/latest/schemas/${schemaName}.json`);
-        validatorsBySchemaName.set(schemaName, ajv.compile(JSON.parse(readFileSync(schemaPath, 'utf8'))));
-    }
-    return validatorsBySchemaName.get(schemaName);
 }
 
 /** A `JSON.parse` reviver. The forms are removed before validation because ajv stops at the first error. */
