@@ -15,7 +15,9 @@ const readVanillaNameTrie = once(() => {
 export function* checkSounds(addon) {
     const path = 'RP/sounds.json';
     for (const event of findNestedValues(addon.getContent(path), 'events').flatMap(Object.values)) {
-        yield* checkSoundName(path, event.sound ?? event);
+        const name = event.sound ?? event;
+        // As in vanilla's `sounds.json`, an empty name silences the event.
+        if (name !== '') yield* checkSoundName(path, name);
     }
 }
 
