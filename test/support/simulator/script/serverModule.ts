@@ -1,0 +1,108 @@
+import { SCRIPT_API_DECLARATIONS } from '../../validation/vanillaData';
+import { isPlayer } from '../worldState';
+import { assertReadable, assertWritable, createApiObject, guardMethods, throwFatal } from './apiObject';
+import { Entity, Player, wrapDimension, wrapEntity } from './entityApi';
+
+const WORLD_AFTER_EVENTS = [
+    'entityDie',
+    'entityHitEntity',
+    'itemCompleteUse',
+    'playerBreakBlock',
+    'playerLeave',
+    'playerSpawn',
+    'worldLoad',
+];
+
+/** Every enum of `@minecraft/server`, read from its declarations. */
+const ENUMS = Object.fromEntries(
+    [...SCRIPT_API_DECLARATIONS.matchAll(/^export enum (\w+) \{(.*?)^\}/gms)].map(([, name, body]) => {
+        const members = [...body.matchAll(/^ {4}'?(\w+)'? = (?:'(.*)'|(-?\d+)),/gm)];
+        return [name, Object.fromEntries(members.map(([, key, text, number]) => [key, text ?? Number(number)]))];
+    }),
+);
+
+/** Returns the fake `@minecraft/server`. */
+export function createServerModule(runtime) {
+    return createApiObject(runtime, '@minecraft/server', {
+        ...ENUMS,
+        Entity,
+        Player,
+        system: createSystemApi(runtime),
+        world: createWorldApi(runtime),
+    });
+}
+
+function createSystemApi(runtime) {
+    function scheduleRun(callback, delayTicks, isRepeating) {
+        const intervalTicks = Math.max(delayTicks, 1);
+        const runId = runtime.nextRunId++;
+        runtime.scheduledRuns.set(runId, {
+            callback,
+            intervalTicks,
+            isRepeating,
+            dueTick: runtime.state.currentTick + intervalTicks,
+        });
+        return runId;
+    }
+
+    return createApiObject(runtime, 'system', {
+        afterEvents: createSignals(runtime, 'afterEvents', ['scriptEventReceive']),
+        beforeEvents: createSignals(runtime, 'beforeEvents', ['startup']),
+        get currentTick() {
+            return runtime.state.currentTick;
+        },
+        run: (callback) => scheduleRun(callback, 1, false),
+        runTimeout: (callback, delayTicks = 1) => scheduleRun(callback, delayTicks, false),
+        runInterval: (callback, intervalTicks = 1) => scheduleRun(callback, intervalTicks, true),
+        clearRun: (runId) => runtime.scheduledRuns.delete(runId),
+    });
+}
+
+function createWorldApi(runtime) {
+    const { state } = runtime;
+    const guardReads = (className, methods) =>
+        guardMethods((name) => assertReadable(runtime, `${className}.${name}`), methods);
+    const scoreboardMethods = guardReads('Scoreboard', { getObjective: (name) => wrapObjective(runtime, name) });
+    return createApiObject(runtime, 'world', {
+        afterEvents: createSignals(runtime, 'afterEvents', WORLD_AFTER_EVENTS),
+        beforeEvents: createSignals(runtime, 'beforeEvents', ['entityHurt', 'itemUse']),
+        scoreboard: createApiObject(runtime, 'Scoreboard', scoreboardMethods),
+        ...guardReads('world', {
+            getAllPlayers: () => state.entities.filter(isPlayer).map((player) => wrapEntity(runtime, player)),
+            getDifficulty: () => state.difficulty,
+            getDimension: (id) => wrapDimension(runtime, id.replace('minecraft:', '')),
+            getTimeOfDay: () => state.timeOfDay,
+        }),
+    });
+}
+
+function wrapObjective(runtime, name) {
+    const scores = runtime.state.scoresByObjective.get(name);
+    if (!scores) return undefined;
+    const getHolder = (participant) =>
+        typeof participant === 'string' ? participant : runtime.state.entities.find(({ id }) => id === participant.id);
+    return createApiObject(runtime, 'ScoreboardObjective', {
+        getScore: (participant) => scores.get(getHolder(participant)),
+        setScore(participant, score) {
+            assertWritable(runtime, 'ScoreboardObjective.setScore');
+            scores.set(getHolder(participant), score);
+        },
+    });
+}
+
+function createSignals(runtime, groupName, eventNames) {
+    const signals = eventNames.map((eventName) => [eventName, createSignal(runtime, `${groupName}.${eventName}`)]);
+    return createApiObject(runtime, groupName, Object.fromEntries(signals));
+}
+
+function createSignal(runtime, signalName) {
+    return createApiObject(runtime, signalName, {
+        subscribe(callback, { namespaces, ...otherOptions } = {}) {
+            const [optionName] = Object.keys(otherOptions);
+            if (optionName)
+                throwFatal(runtime, `the simulator does not model the option ${optionName} of ${signalName}`);
+            runtime.subscriptions.push({ signalName, callback, namespaces });
+            return callback;
+        },
+    });
+}

@@ -1,0 +1,58 @@
+export const TICKS_PER_SECOND = 20;
+
+/** Returns the mutable state that every module of the simulator takes as its first parameter. */
+export function createWorldState({ seed, groundBlockId }) {
+    return {
+        addons: [],
+        /** The index of the files of all `addons`. */
+        content: undefined,
+        commandsByFunctionName: new Map(),
+        currentTick: 0,
+        timeOfDay: 1000,
+        difficulty: 'Normal',
+        nextEntityId: 1,
+        /** Loaded entities, online players included. */
+        entities: [],
+        playersByName: new Map(),
+        /** For each objective, the scores by holder: an entity or a name. */
+        scoresByObjective: new Map(),
+        groundBlockId,
+        changedBlocks: new Map(),
+        droppedItems: [],
+        explosions: [],
+        particles: [],
+        sounds: [],
+        /** After-events that scripts have not received yet. */
+        queuedScriptEvents: [],
+        getRandom: createRandomGenerator(seed),
+    };
+}
+
+export function getRandomInteger(state, min, max) {
+    return min + Math.floor(state.getRandom() * (max - min + 1));
+}
+
+export function isPlayer(entity) {
+    return entity.typeId === 'minecraft:player';
+}
+
+export function throwUnsupported(feature) {
+    throw new Error(`the simulator does not model ${feature}`);
+}
+
+/** Throws when `object`, a part of `subject`, has a key outside `supportedKeys`. */
+export function assertSupportedKeys(subject, object, supportedKeys) {
+    const unsupportedKey = Object.keys(object).find((key) => !supportedKeys.includes(key));
+    if (unsupportedKey) throwUnsupported(`${unsupportedKey} in ${subject}`);
+}
+
+/** Mulberry32. */
+function createRandomGenerator(seed) {
+    let counter = seed;
+    return () => {
+        counter = (counter + 0x6d2b79f5) | 0;
+        let bits = Math.imul(counter ^ (counter >>> 15), counter | 1);
+        bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+        return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
+    };
+}
