@@ -16,16 +16,18 @@ const EMPTY_MOD_PROBLEM: Problem = {
 export function checkMod(mod: Mod): Problem[] {
     if (mod.elements.length === 0) return [EMPTY_MOD_PROBLEM];
 
-    return mod.elements.flatMap((element) =>
-        [...checkIdentifier(element, mod), ...checkElement(element)].map((problem) => ({
-            ...problem,
-            elementId: element.id,
-            values: { name: element.displayName, ...problem.values },
-        })),
-    );
+    return mod.elements.flatMap((element) => checkElement(element, mod));
 }
 
-function checkElement(element: ModElement): ElementProblem[] {
+export function checkElement(element: ModElement, mod: Mod): Problem[] {
+    return [...checkIdentifier(element, mod), ...checkKindRules(element)].map((problem) => ({
+        ...problem,
+        elementId: element.id,
+        values: { name: element.displayName, ...problem.values },
+    }));
+}
+
+function checkKindRules(element: ModElement): ElementProblem[] {
     switch (element.kind) {
         case 'mob':
         case 'creature':

@@ -1,5 +1,4 @@
-import { v5 as createNameBasedUuid } from 'uuid';
-
+import { deriveUuid } from '@/core/mod/deriveUuid';
 import { formatVersion } from '@/core/mod/version';
 
 import type { CompileContext } from './compileContext';
@@ -20,7 +19,7 @@ export function compileManifests({ mod, namespace }: CompileContext): PackConten
     };
 
     function createModule(type: string, packUuid: string) {
-        return { type, uuid: createNameBasedUuid(type, packUuid), version };
+        return { type, uuid: deriveUuid(packUuid, type), version };
     }
 
     const behaviorManifest = {

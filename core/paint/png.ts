@@ -1,6 +1,6 @@
 import { buf as calculateCrc32 } from 'crc-32';
 import { sumBy } from 'es-toolkit';
-import { strToU8, zlibSync } from 'fflate';
+import { strFromU8, strToU8, zlibSync } from 'fflate';
 import UPNG from 'upng-js';
 
 import { getRgbaBytes, type Bitmap } from './bitmap';
@@ -33,6 +33,10 @@ export function decodePng(bytes: Uint8Array): Bitmap {
     const image = UPNG.decode(new Uint8Array(bytes).buffer);
     const [firstFrame] = UPNG.toRGBA8(image);
     return { width: image.width, height: image.height, pixels: new Uint32Array(firstFrame) };
+}
+
+export function createPngDataUri(png: Uint8Array): string {
+    return `data:image/png;base64,${btoa(strFromU8(png, true))}`;
 }
 
 function encodeChunk(type: string, data: Uint8Array): Uint8Array {

@@ -236,3 +236,13 @@ export const COMMON_ITEM_NAMES_BY_CATEGORY = {
 } as const satisfies Record<ItemCategory, readonly string[]>;
 
 export type CommonItemName = (typeof COMMON_ITEM_NAMES_BY_CATEGORY)[ItemCategory][number];
+
+const COMMON_ITEM_NAMES_BY_ID = new Map(
+    Object.values(COMMON_ITEM_NAMES_BY_CATEGORY)
+        .flat()
+        .map((name) => [`minecraft:${name}`, name]),
+);
+
+export function findCommonItemName(itemId: string): CommonItemName | undefined {
+    return COMMON_ITEM_NAMES_BY_ID.get(itemId);
+}

@@ -14,8 +14,6 @@ import { compileProjectile } from './compileProjectile';
 import { buildEntityFile, type EntityFragment } from './entityFragment';
 import { measureModel } from './measureModel';
 
-const DISMOUNT_HINT = 'Sneak to get off';
-
 /** `extraFragments` are merged after the mob's own, so their values win. */
 export function compileMob(mob: Mob, context: CompileContext, extraFragments: EntityFragment[] = []): PackContent {
     const name = context.getName(mob.id);
@@ -71,13 +69,14 @@ function compileMobProjectile(mob: Mob, context: CompileContext): PackContent {
 
 function buildLangEntries(mob: Mob, identifier: string, context: CompileContext): Record<string, string> {
     const displayName = context.getDisplayName(mob);
+    const dismountHint = context.translate('game.dismountHint');
     return {
         [`entity.${identifier}.name`]: displayName,
         [`item.spawn_egg.entity.${identifier}.name`]: displayName,
         ...(mob.isRideable && {
-            [`action.hint.exit.${identifier}`]: DISMOUNT_HINT,
-            [`action.hint.exit.console.${identifier}`]: DISMOUNT_HINT,
-            [`action.hint.exit.scheme.${identifier}`]: DISMOUNT_HINT,
+            [`action.hint.exit.${identifier}`]: dismountHint,
+            [`action.hint.exit.console.${identifier}`]: dismountHint,
+            [`action.hint.exit.scheme.${identifier}`]: dismountHint,
         }),
     };
 }

@@ -1,7 +1,7 @@
 import { cloneDeep } from 'es-toolkit';
 
 import { buildBaseModel } from '@/core/catalog/mobs/buildBaseModel';
-import { MOB_BASES, type MobBaseId } from '@/core/catalog/mobs/mobBases';
+import { isMobBaseId, MOB_BASES, type MobBaseId } from '@/core/catalog/mobs/mobBases';
 import type { EditContext } from '@/core/mod/modEdit';
 import { createVanillaReference } from '@/core/mod/reference';
 
@@ -51,7 +51,9 @@ export function applyDefaultSkin(mob: Mob, { addTexture }: EditContext): void {
 
 /** Replaces the body, size and sounds and keeps the other settings. A painted mob gets the new default skin. */
 export function changeMobBase(mob: Mob, baseId: MobBaseId, context: EditContext): void {
-    const { model, scale, soundSetId } = createMob(baseId, context);
+    const { displayName, model, scale, soundSetId } = createMob(baseId, context);
+    const hasDefaultName = isMobBaseId(mob.baseId) && mob.displayName === context.translate(`mob.${mob.baseId}.name`);
+    if (hasDefaultName) mob.displayName = displayName;
     Object.assign(mob, { baseId, model, scale, soundSetId });
     if (mob.skin) applyDefaultSkin(mob, context);
 }

@@ -145,7 +145,7 @@ export const dragonBase: MobBase = {
             parent: 'body',
             size: [16, 11, 1],
             origin: [-19.5, 4, -2],
-            rotation: [35, 25, 35],
+            rotation: [20, 0, 42],
             pivotRatio: [1, 0.85, 0.5],
             color: PALETTE.membrane,
             front: WING,

@@ -1,0 +1,24 @@
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+import { GENERATED_DIRECTORY, type GeneratedFile } from './assets/generatedFile';
+import { listGeneratedFiles } from './assets/listGeneratedFiles';
+
+function isOutdated({ path, content }: GeneratedFile): boolean {
+    return !existsSync(path) || !readFileSync(path).equals(Buffer.from(content));
+}
+
+function writeGeneratedFiles(files: GeneratedFile[]): void {
+    rmSync(GENERATED_DIRECTORY, { recursive: true, force: true });
+    for (const { path, content } of files) {
+        mkdirSync(dirname(path), { recursive: true });
+        writeFileSync(path, content);
+    }
+    console.log(`Wrote ${files.length} files.`);
+}
+
+if (process.argv.includes('--list-outdated')) {
+    for (const { path } of listGeneratedFiles().filter(isOutdated)) console.log(path);
+} else {
+    writeGeneratedFiles(listGeneratedFiles());
+}
