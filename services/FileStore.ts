@@ -5,6 +5,7 @@
 export type StorePath = `documents/${string}` | `cache/${string}`;
 
 export type FileStore = {
+    hasFile: (path: StorePath) => Promise<boolean>;
     /** Rejects if the file does not exist. */
     readFile: (path: StorePath) => Promise<Uint8Array>;
     /** Creates parent directories. On failure it leaves no file, and rejects with `StorageFullError` if the disk is full. */

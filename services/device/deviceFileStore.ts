@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous native exception into a rejection. */
 import { type Directory, type File, Paths } from 'expo-file-system';
 
 import { type FileStore, StorageFullError, type StorePath } from '@/services/FileStore';
@@ -9,6 +8,7 @@ import { resolveDirectory, resolveFile } from './resolveStorePath';
 const LOW_DISK_SPACE_BYTES = 200 * 1024 * 1024;
 
 export const deviceFileStore: FileStore = {
+    hasFile: async (path) => resolveFile(path).exists,
     readFile: async (path) => resolveFile(path).bytes(),
     writeFile,
     listDirectory,

@@ -5,4 +5,5 @@ import type { SettingsStore } from '@/services/SettingsStore';
 export const deviceSettingsStore: SettingsStore = {
     getItem: (key) => AsyncStorage.getItem(key),
     setItem: (key, value) => AsyncStorage.setItem(key, value),
+    removeItem: (key) => AsyncStorage.removeItem(key),
 };

@@ -1,0 +1,55 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useState, type PropsWithChildren } from 'react';
+
+import type { Services } from '@/services/Services';
+import { createAutosaver, type Autosaver } from '@/storage/createAutosaver';
+import { createTextureStore, type TextureStore } from '@/storage/createTextureStore';
+import { saveMod } from '@/storage/saveMod';
+
+import { useServices } from './ServicesContext';
+
+type Storage = { autosaver: Autosaver; textureStore: TextureStore };
+
+const StorageContext = createContext<Storage | null>(null);
+
+export function StorageProvider({ children }: PropsWithChildren) {
+    const services = useServices();
+    const [storage] = useState(() => createStorage(services));
+    const [queryClient] = useState(createQueryClient);
+
+    return (
+        <StorageContext value={storage}>
+            <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        </StorageContext>
+    );
+}
+
+export function useStorage(): Storage {
+    const storage = use(StorageContext);
+    if (!storage) throw new Error('useStorage must be called inside StorageProvider');
+    return storage;
+}
+
+function createStorage(services: Services): Storage {
+    const textureStore = createTextureStore(services.fileStore, services.generateId);
+    const autosaver = createAutosaver((mod) =>
+        saveMod(services, mod, (texture) => textureStore.loadPng(mod.id, texture)),
+    );
+    return { autosaver, textureStore };
+}
+
+/** All data is local and only this app changes it, so a query needs no network, no retry and no refetch. */
+function createQueryClient(): QueryClient {
+    return new QueryClient({
+        defaultOptions: {
+            queries: {
+                networkMode: 'always',
+                staleTime: Infinity,
+                gcTime: Infinity,
+                retry: false,
+                structuralSharing: false,
+            },
+            mutations: { networkMode: 'always', gcTime: 0 },
+        },
+    });
+}

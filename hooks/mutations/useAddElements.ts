@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { createMod } from '@/core/mod/createMod';
+import { insertElement } from '@/core/mod/elementEdits';
+import type { ModElement } from '@/core/mod/elementSchema';
+import { applyEdit, type EditContext } from '@/core/mod/modEdit';
+import type { Mod } from '@/core/mod/modSchema';
+import { useFetchMod } from '@/hooks/queries/useMod';
+import { useEditContext } from '@/hooks/useEditContext';
+import { useUniqueModName } from '@/hooks/useUniqueModName';
+
+import { useModDrafts } from './useModDrafts';
+
+/** Creates the element to open, followed by any others that come with it. */
+export type ElementFactory = (context: EditContext) => [ModElement, ...ModElement[]];
+
+/** Adds elements to the mod `modId`, or to a new mod named after the first one if `modId` is undefined. */
+export function useAddElements(modId: string | undefined) {
+    const { setDraft } = useModDrafts();
+    const fetchMod = useFetchMod();
+    const createUniqueModName = useUniqueModName();
+    const context = useEditContext();
+
+    function createNamedMod({ displayName }: ModElement): Mod {
+        const name = createUniqueModName(context.translate('mod.defaultName', { elementName: displayName }));
+        return createMod(name, new Date(), context.generateId);
+    }
+
+    return useMutation({
+        async mutationFn(createElements: ElementFactory) {
+            const elements = createElements(context);
+            const mod = modId === undefined ? createNamedMod(elements[0]) : await fetchMod(modId);
+            const insertElements = (draft: Mod) => elements.forEach((element) => insertElement(draft, element));
+            setDraft(applyEdit(mod, insertElements, context, new Date()));
+            return { modId: mod.id, elementId: elements[0].id };
+        },
+    });
+}

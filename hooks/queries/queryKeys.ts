@@ -1,0 +1,6 @@
+export const queryKeys = {
+    modList: ['modList'],
+    getModKey: (modId: string) => ['mod', modId],
+    getTextureKey: (textureId: string | undefined) => ['texture', textureId],
+    getThumbnailKey: (cacheKey: string | null) => ['thumbnail', cacheKey],
+};

@@ -1,0 +1,41 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { delay, Mutex } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+
+import { useServices } from '@/context/ServicesContext';
+import type { Bitmap } from '@/core/paint/bitmap';
+import { getThumbnailUri } from '@/storage/thumbnailCache';
+
+import { queryKeys } from './queryKeys';
+
+const THUMBNAIL_SIZE_PX = 192;
+
+const renderMutex = new Mutex();
+
+/** The URI of a cached thumbnail. It is refreshed only while its screen has focus, never behind an editor. */
+export function useThumbnailUri(
+    cacheKey: string | null,
+    renderThumbnail: (sizePx: number) => Promise<Bitmap>,
+): string | undefined {
+    const { fileStore } = useServices();
+    const isFocused = useIsFocused();
+
+    // One render per task lets touches through while a long list fills in.
+    async function renderInOwnTask(): Promise<Bitmap> {
+        await renderMutex.acquire();
+        try {
+            await delay(0);
+            return await renderThumbnail(THUMBNAIL_SIZE_PX);
+        } finally {
+            renderMutex.release();
+        }
+    }
+
+    const { data: uri } = useQuery({
+        queryKey: queryKeys.getThumbnailKey(cacheKey),
+        queryFn: cacheKey === null ? skipToken : () => getThumbnailUri(fileStore, cacheKey, renderInOwnTask),
+        enabled: isFocused,
+        placeholderData: keepPreviousData,
+    });
+    return cacheKey === null ? undefined : uri;
+}

@@ -1,0 +1,94 @@
+import { delay } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { isError, type Problem } from '@/core/check/problem';
+import { StorageFullError, type StorePath } from '@/services/FileStore';
+import { showAdIfAvailable } from '@/services/showAdIfAvailable';
+
+import { useExportMod } from './mutations/useExportMod';
+import { useRunCheck } from './mutations/useRunCheck';
+
+/** Where the file goes. Sharing needs no game and shows no ad. */
+export type PlayTarget = 'game' | 'share';
+
+export type PlayFailure = 'gameMissing' | 'storageFull' | 'buildFailed' | 'handOverFailed';
+
+export type PlayState = { target: PlayTarget } & (
+    | { step: 'blocked'; errors: Problem[] }
+    | { step: 'preparing' | 'building' | 'handingOver' }
+    | { step: 'built' | 'sent'; filePath: StorePath }
+    | { step: 'failed'; failure: PlayFailure }
+);
+
+export type PlayFlow = {
+    /** Null while no flow is running. */
+    state: PlayState | null;
+    /** Runs the steps up to `built`. A call while they are running is ignored. */
+    startFlow: (target: PlayTarget) => void;
+    /** Continues from `built`, or repeats the hand-over. The caller dismisses its sheet first. */
+    handOverFile: (target: PlayTarget, filePath: StorePath) => void;
+    closeFlow: () => void;
+};
+
+export function usePlayFlow(modId: string): PlayFlow {
+    const services = useServices();
+    const runCheck = useRunCheck(modId);
+    const { mutateAsync: exportMod } = useExportMod(modId);
+    const [state, setState] = useState<PlayState | null>(null);
+    const activeRunRef = useRef<AbortController>(null);
+
+    useEffect(() => () => activeRunRef.current?.abort(), []);
+
+    /** Resolves the state in which the run ends, or null if it was cancelled. */
+    async function buildFile(target: PlayTarget, signal: AbortSignal): Promise<PlayState | null> {
+        const errors = runCheck().filter(isError);
+        if (errors.length > 0) return { target, step: 'blocked', errors };
+
+        if (target === 'game') {
+            setState({ target, step: 'preparing' });
+            if (!(await services.gameLauncher.isGameInstalled()))
+                return { target, step: 'failed', failure: 'gameMissing' };
+            await showAdIfAvailable(services, signal);
+            if (signal.aborted) return null;
+        }
+
+        setState({ target, step: 'building' });
+        // Compiling is synchronous, so the progress has to render first.
+        await delay(0);
+        return { target, step: 'built', filePath: await exportMod() };
+    }
+
+    async function runFlow(target: PlayTarget): Promise<void> {
+        if (activeRunRef.current) return;
+        const run = new AbortController();
+        activeRunRef.current = run;
+
+        const finalState = await buildFile(target, run.signal).catch((error: unknown): PlayState => {
+            if (error instanceof StorageFullError) return { target, step: 'failed', failure: 'storageFull' };
+            console.error(`export of mod ${modId} failed`, error);
+            return { target, step: 'failed', failure: 'buildFailed' };
+        });
+        if (run.signal.aborted) return;
+        activeRunRef.current = null;
+        setState(finalState);
+    }
+
+    function handOverFile(target: PlayTarget, filePath: StorePath): void {
+        setState({ target, step: 'handingOver' });
+        const handOver =
+            target === 'game' ? services.gameLauncher.openFile(filePath) : services.fileSharer.shareFile(filePath);
+        handOver.then(
+            () => setState(target === 'game' ? { target, step: 'sent', filePath } : null),
+            () => setState({ target, step: 'failed', failure: 'handOverFailed' }),
+        );
+    }
+
+    function closeFlow(): void {
+        activeRunRef.current?.abort();
+        activeRunRef.current = null;
+        setState(null);
+    }
+
+    return { state, startFlow: (target) => void runFlow(target), handOverFile, closeFlow };
+}

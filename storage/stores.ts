@@ -1,0 +1,3 @@
+import type { Services } from '@/services/Services';
+
+export type Stores = Pick<Services, 'fileStore' | 'settingsStore'>;
