@@ -1,0 +1,129 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Option } from '@/components/ui/Chip';
+import { FilterChips } from '@/components/ui/FilterChips';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Illustration } from '@/components/ui/Illustration';
+import { MessageBlock } from '@/components/ui/MessageBlock';
+import { PictureCard } from '@/components/ui/PictureCard';
+import { PictureGrid } from '@/components/ui/PictureGrid';
+import { SearchField } from '@/components/ui/SearchField';
+import { layout } from '@/components/ui/theme';
+import { matchesSearch } from '@/core/text/matchesSearch';
+import { useTranslate } from '@/hooks/useTranslate';
+
+export type CatalogEntry<Value> = {
+    key: string;
+    value: Value;
+    label: string;
+    /** Other words that find the entry. */
+    keywords: string;
+    categories: readonly string[];
+    renderImage: (size: number) => ReactNode;
+};
+
+export type Catalog<Value> = {
+    entries: CatalogEntry<Value>[];
+    categories: Option<string>[];
+    searchLabel: string;
+    /** Uses smaller cards. */
+    isCompact?: boolean;
+};
+
+type CatalogBrowserProps<Value> = {
+    catalog: Catalog<Value>;
+    selectedKey?: string | null;
+    onSelect: (value: Value) => void;
+    listRef?: RefObject<FlashListRef<CatalogEntry<Value>> | null>;
+    bottomInset?: number;
+};
+
+const ALL_CATEGORIES = 'all';
+
+/** A searchable grid of pictures with category chips. A search covers every category. */
+export function CatalogBrowser<Value>({
+    catalog,
+    selectedKey,
+    onSelect,
+    listRef,
+    bottomInset,
+}: CatalogBrowserProps<Value>) {
+    const translate = useTranslate();
+    const ownListRef = useRef<FlashListRef<CatalogEntry<Value>>>(null);
+    const gridRef = listRef ?? ownListRef;
+    const [filter, setFilter] = useState({ query: '', category: ALL_CATEGORIES });
+
+    function changeFilter(query: string, category: string): void {
+        setFilter({ query, category });
+        gridRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+
+    return (
+        <View style={styles.container}>
+            <View style={styles.search}>
+                <SearchField
+                    label={catalog.searchLabel}
+                    value={filter.query}
+                    onChange={(query) => changeFilter(query, ALL_CATEGORIES)}
+                />
+            </View>
+            <FilterChips
+                options={[{ value: ALL_CATEGORIES, label: translate('common.all') }, ...catalog.categories]}
+                value={filter.category}
+                onChange={(category) => changeFilter('', category)}
+            />
+            <PictureGrid
+                listRef={gridRef}
+                items={filterEntries(catalog.entries, filter.query, filter.category)}
+                getKey={({ key }) => key}
+                minCardWidth={catalog.isCompact ? 88 : 120}
+                bottomInset={bottomInset}
+                renderCard={({ key, label, value, renderImage }) => (
+                    <PictureCard
+                        label={label}
+                        isCompact={catalog.isCompact}
+                        isSelected={key === selectedKey}
+                        onPress={() => onSelect(value)}
+                    >
+                        {renderImage(catalog.isCompact ? 48 : 88)}
+                    </PictureCard>
+                )}
+                emptyState={<NoSearchResults />}
+            />
+        </View>
+    );
+}
+
+function NoSearchResults() {
+    const translate = useTranslate();
+
+    return (
+        <MessageBlock
+            illustration={
+                <Illustration>
+                    <IconBadge icon={SearchX} tone="info" size={72} />
+                </Illustration>
+            }
+            title={translate('search.noResults.title')}
+            description={translate('search.noResults.description')}
+        />
+    );
+}
+
+/** Entries whose label matches come before those that match only by keyword. */
+function filterEntries<Value>(entries: CatalogEntry<Value>[], query: string, category: string): CatalogEntry<Value>[] {
+    if (category !== ALL_CATEGORIES) return entries.filter(({ categories }) => categories.includes(category));
+    if (query.trim() === '') return entries;
+
+    const labelMatches = entries.filter(({ label }) => matchesSearch(label, query));
+    const allMatches = entries.filter(({ label, keywords }) => matchesSearch(`${label} ${keywords}`, query));
+    return [...new Set([...labelMatches, ...allMatches])];
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1, gap: 6 },
+    search: { paddingHorizontal: layout.screenInset, paddingTop: 12, paddingBottom: 4 },
+});

@@ -1,0 +1,71 @@
+import { Canvas, useThree } from '@react-three/fiber/native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type PropsWithChildren } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { GestureDetector, type ComposedGesture, type GestureType } from 'react-native-gesture-handler';
+import type { OrthographicCamera, PerspectiveCamera } from 'three';
+
+/** Camera state that outlives the GL context. */
+export type CameraController = {
+    camera: PerspectiveCamera | OrthographicCamera;
+    setViewportSize: (width: number, height: number) => void;
+    subscribeToChanges: (listener: () => void) => () => void;
+};
+
+type SceneViewportProps = PropsWithChildren<{
+    label: string;
+    cameraController: CameraController;
+    gesture: ComposedGesture | GestureType;
+    /** Renders every frame instead of on demand. */
+    isAnimating?: boolean;
+}>;
+
+/** The app's only GL view. It fills its parent, and is mounted only while its screen has focus. */
+export function SceneViewport({ label, cameraController, gesture, isAnimating, children }: SceneViewportProps) {
+    const isFocused = useIsFocused();
+
+    return (
+        <GestureDetector gesture={gesture}>
+            <View
+                accessible
+                role="img"
+                aria-label={label}
+                collapsable={false}
+                onLayout={({ nativeEvent: { layout } }) =>
+                    cameraController.setViewportSize(layout.width, layout.height)
+                }
+                style={StyleSheet.absoluteFill}
+            >
+                {isFocused && (
+                    // No colour management, so that texels look as they do in thumbnails. The canvas's own
+                    // touch responder is off because it conflicts with the gesture.
+                    <Canvas
+                        flat
+                        linear
+                        legacy
+                        pointerEvents="none"
+                        camera={cameraController.camera}
+                        frameloop={isAnimating ? 'always' : 'demand'}
+                    >
+                        <FrameRequester cameraController={cameraController} />
+                        {children}
+                    </Canvas>
+                )}
+            </View>
+        </GestureDetector>
+    );
+}
+
+function FrameRequester({ cameraController }: { cameraController: CameraController }) {
+    const invalidate = useThree((state) => state.invalidate);
+
+    useEffect(() => cameraController.subscribeToChanges(() => invalidate()), [cameraController, invalidate]);
+
+    useEffect(() => {
+        // iOS suspends GL while the app is inactive.
+        const subscription = AppState.addEventListener('change', () => invalidate());
+        return () => subscription.remove();
+    }, [invalidate]);
+
+    return null;
+}

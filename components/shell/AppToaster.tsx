@@ -1,0 +1,18 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+
+// Clears the tab bar and the action bar.
+const BOTTOM_OFFSET = 84;
+
+export function AppToaster() {
+    const insets = useSafeAreaInsets();
+    return (
+        <Toaster
+            theme="dark"
+            position="bottom-center"
+            offset={insets.bottom + BOTTOM_OFFSET}
+            visibleToasts={2}
+            swipeToDismissDirection="left"
+        />
+    );
+}

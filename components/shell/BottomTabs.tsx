@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { colors, layout, radii } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTranslate } from '@/hooks/useTranslate';
+
+const TABS = [
+    { routeName: 'index', labelId: 'tab.create', icon: Plus },
+    { routeName: 'mods', labelId: 'tab.mods', icon: Package },
+] as const;
+
+export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
+    const translate = useTranslate();
+
+    return (
+        <View style={[styles.container, { paddingBottom: insets.bottom + layout.screenInset }]}>
+            <View role="tablist" style={styles.bar}>
+                {TABS.map(({ routeName, labelId, icon }) => {
+                    const isSelected = state.routes[state.index].name === routeName;
+                    const color = isSelected ? colors.text : colors.textMuted;
+                    return (
+                        <Touchable
+                            key={routeName}
+                            role="tab"
+                            label={translate(labelId)}
+                            aria-selected={isSelected}
+                            onPress={() => navigation.navigate(routeName)}
+                            style={styles.tab}
+                        >
+                            <View style={[styles.iconArea, isSelected && styles.selectedIconArea]}>
+                                <Icon source={icon} size={20} color={color} />
+                            </View>
+                            <AppText variant="iconLabel" color={color} numberOfLines={1}>
+                                {translate(labelId)}
+                            </AppText>
+                        </Touchable>
+                    );
+                })}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {
+        width: '100%',
+        maxWidth: layout.maxContentWidth,
+        alignSelf: 'center',
+        paddingTop: 4,
+        paddingHorizontal: layout.screenInset,
+    },
+    bar: {
+        height: layout.tabBarHeight,
+        flexDirection: 'row',
+        borderRadius: radii.medium,
+        backgroundColor: colors.surface,
+    },
+    tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+    iconArea: { paddingHorizontal: 16, paddingVertical: 3, borderRadius: radii.small, overflow: 'hidden' },
+    selectedIconArea: { backgroundColor: colors.primary },
+});

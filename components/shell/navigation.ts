@@ -1,0 +1,27 @@
+import { router, type Href } from 'expo-router';
+
+import type { ElementCategory } from '@/core/thumbnail/elementCategory';
+
+/** Goes back, or to the first tab if a link opened the current screen directly. */
+export function navigateBack(): void {
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+}
+
+/** `field` names the form field to scroll to and highlight. */
+export function getModRoute(modId: string, field?: string): Href {
+    return { pathname: '/mod/[modId]', params: { modId, field } };
+}
+
+export function getElementRoute(modId: string, elementId: string, field?: string): Href {
+    return { pathname: '/mod/[modId]/element/[elementId]', params: { modId, elementId, field } };
+}
+
+export function getCheckRoute(modId: string): Href {
+    return { pathname: '/mod/[modId]/check', params: { modId } };
+}
+
+/** Without `modId`, the element goes into a new mod. */
+export function getNewElementRoute(category: ElementCategory, modId?: string): Href {
+    return { pathname: `/new/${category}`, params: { modId } };
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { colors } from './theme';
+
+type MessageBlockProps = { illustration: ReactNode; title: string; description?: string };
+
+export function MessageBlock({ illustration, title, description }: MessageBlockProps) {
+    return (
+        <View aria-live="polite" style={styles.block}>
+            {illustration}
+            <AppText role="heading" variant="title" isCentered>
+                {title}
+            </AppText>
+            {description !== undefined && (
+                <AppText color={colors.textMuted} isCentered>
+                    {description}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    block: { gap: 8 },
+});

@@ -1,0 +1,27 @@
+import { TrueSheet, type TrueSheetProps } from '@lodev09/react-native-true-sheet';
+
+import type { SheetController } from '@/hooks/useSheet';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { colors, radii } from './theme';
+
+type SheetFrameProps = TrueSheetProps & { controller: SheetController; title: string };
+
+/** The app's styling of TrueSheet. Use `Sheet` unless the content brings its own list. */
+export function SheetFrame({ controller: { sheetRef, handleDidDismiss }, title, ...sheetProps }: SheetFrameProps) {
+    const translate = useTranslate();
+
+    return (
+        <TrueSheet
+            ref={sheetRef}
+            backgroundColor={colors.background}
+            backgroundStyle={{ backgroundColor: colors.background }}
+            cornerRadius={radii.sheet}
+            dimOpacity={0.7}
+            grabberOptions={{ color: colors.controlSelected, adaptive: false, width: 36, height: 5, topMargin: 12 }}
+            accessibilityOptions={{ paneTitle: title, grabberLabel: translate('sheet.grabber') }}
+            onDidDismiss={handleDidDismiss}
+            {...sheetProps}
+        />
+    );
+}

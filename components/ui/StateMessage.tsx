@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MessageBlock } from './MessageBlock';
+
+type StateMessageProps = {
+    illustration: ReactNode;
+    title: string;
+    description: string;
+    /** The button that leads out of this state. */
+    children?: ReactNode;
+};
+
+/** Fills a screen that is empty, failed or has nothing to show, and says what to do next. */
+export function StateMessage({ children, ...messageProps }: StateMessageProps) {
+    return (
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <MessageBlock {...messageProps} />
+            <View style={styles.action}>{children}</View>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, padding: 20, gap: 20, justifyContent: 'center' },
+    action: { minWidth: 200, alignSelf: 'center' },
+});

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { Row } from './Row';
+import { colors, layout, MAX_FONT_SCALE, radii } from './theme';
+
+type TextFieldProps = Omit<TextInputProps, 'style'> & {
+    /** What a screen reader announces. */
+    label: string;
+    leading?: ReactNode;
+    trailing?: ReactNode;
+    isInvalid?: boolean;
+    style?: StyleProp<ViewStyle>;
+};
+
+export function TextField({ label, leading, trailing, isInvalid, style, onBlur, ...inputProps }: TextFieldProps) {
+    const [isFocused, setIsFocused] = useState(false);
+
+    return (
+        <Row style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
+            {leading}
+            <TextInput
+                aria-label={label}
+                keyboardAppearance="dark"
+                placeholderTextColor={colors.textMuted}
+                cursorColor={colors.link}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                onFocus={() => setIsFocused(true)}
+                onBlur={(event) => {
+                    setIsFocused(false);
+                    onBlur?.(event);
+                }}
+                style={[styles.input, inputProps.multiline && styles.multilineInput]}
+                {...inputProps}
+            />
+            {trailing}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: {
+        paddingLeft: 12,
+        borderWidth: 2,
+        borderColor: colors.border,
+        borderRadius: radii.medium,
+        backgroundColor: colors.surfaceRaised,
+    },
+    focused: { borderColor: colors.primary },
+    invalid: { borderColor: colors.danger },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: layout.minTouchSize,
+        paddingVertical: 0,
+        paddingRight: 12,
+        fontSize: 17,
+        color: colors.text,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+    multilineInput: { height: 104, paddingTop: 10, paddingBottom: 10, verticalAlign: 'top' },
+});
