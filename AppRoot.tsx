@@ -1,0 +1,18 @@
+import './polyfills';
+
+import { ExpoRoot } from 'expo-router';
+
+import { ServicesContext } from '@/context/ServicesContext';
+import type { Services } from '@/services/Services';
+
+const routeContext = require.context('./app', true, /\.tsx$/);
+
+type AppRootProps = { services: Services };
+
+export function AppRoot({ services }: AppRootProps) {
+    return (
+        <ServicesContext value={services}>
+            <ExpoRoot context={routeContext} />
+        </ServicesContext>
+    );
+}

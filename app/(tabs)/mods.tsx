@@ -1,0 +1,1 @@
+export { MyModsScreen as default } from '@/components/mods/MyModsScreen';

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CategoryTiles } from '@/components/common/CategoryTiles';
+import { BrandHeader } from '@/components/shell/AppHeader';
+import { getNewElementRoute } from '@/components/shell/navigation';
+import { Screen } from '@/components/shell/Screen';
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import type { ElementCategory } from '@/core/thumbnail/elementCategory';
+import { useModList } from '@/hooks/queries/useModList';
+import { useTranslate } from '@/hooks/useTranslate';
+import { DestinationSheet } from '@/sheets/DestinationSheet';
+
+export function CreateScreen() {
+    const translate = useTranslate();
+    const hasNoMods = useModList().data?.summaries.length === 0;
+    const [selectedCategory, setSelectedCategory] = useState<ElementCategory | null>(null);
+
+    return (
+        <Screen header={<BrandHeader />}>
+            <ScrollView contentContainerStyle={styles.content}>
+                <AppText role="heading" variant="title">
+                    {translate('create.title')}
+                </AppText>
+                {hasNoMods && <Notice tone="info" text={translate('create.firstLaunchHint')} />}
+                <CategoryTiles onSelect={setSelectedCategory} />
+            </ScrollView>
+            {selectedCategory && (
+                <DestinationSheet
+                    onSelect={(modId) => router.navigate(getNewElementRoute(selectedCategory, modId))}
+                    onClose={() => setSelectedCategory(null)}
+                />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { padding: 16, paddingTop: 20, gap: 12 },
+});

@@ -1,0 +1,45 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { MAX_DROP_COUNT, type Drop } from '@/core/mod/dropSchema';
+import { useTranslate } from '@/hooks/useTranslate';
+import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
+
+import { DropCard } from './DropCard';
+import { FormField } from './EditorForm';
+
+type DropFieldsProps = { drops: Drop[]; emptyText: string; onChange: (drops: Drop[]) => void };
+
+export function DropFields({ drops, emptyText, onChange }: DropFieldsProps) {
+    const translate = useTranslate();
+    const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+    return (
+        <>
+            {drops.length === 0 && <Notice tone="info" text={emptyText} />}
+            {drops.map((drop, index) => (
+                <FormField key={index} name={`drops.${index}`}>
+                    <DropCard
+                        drop={drop}
+                        onChange={(changedDrop) => onChange(drops.with(index, changedDrop))}
+                        onRemove={() => onChange(drops.toSpliced(index, 1))}
+                    />
+                </FormField>
+            ))}
+            {drops.length < MAX_DROP_COUNT ? (
+                <Button label={translate('drop.add')} icon={Plus} onPress={() => setIsPickerOpen(true)} />
+            ) : (
+                <Notice tone="info" text={translate('drop.limit', { max: MAX_DROP_COUNT })} />
+            )}
+            {isPickerOpen && (
+                <ItemPickerSheet
+                    title={translate('itemPicker.title')}
+                    onSelect={(item) => onChange([...drops, { item, minCount: 1, maxCount: 1, chancePercent: 100 }])}
+                    onClose={() => setIsPickerOpen(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+
+import { getElementRoute } from '@/components/shell/navigation';
+import { showToast } from '@/components/ui/toasts';
+import { useAddElements, type ElementFactory } from '@/hooks/mutations/useAddElements';
+import { useTranslate } from '@/hooks/useTranslate';
+
+/** Returns a function that adds elements and replaces the screen with the first one's editor. A double tap adds once. */
+export function useOpenNewElement(modId: string | undefined): (createElements: ElementFactory) => void {
+    const translate = useTranslate();
+    const { mutate: addElements } = useAddElements(modId);
+    const hasStartedRef = useRef(false);
+
+    return (createElements) => {
+        if (hasStartedRef.current) return;
+        hasStartedRef.current = true;
+        addElements(createElements, {
+            onSuccess: (result) => router.replace(getElementRoute(result.modId, result.elementId)),
+            onError() {
+                hasStartedRef.current = false;
+                showToast(translate('failure.loadMod'), 'error');
+            },
+        });
+    };
+}

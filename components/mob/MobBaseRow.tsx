@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { MOB_IMAGES } from '@/assets/generated/mobImages';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SquareImage } from '@/components/ui/SquareImage';
+import type { MobBaseId } from '@/core/catalog/mobs/mobBases';
+import { useTranslate } from '@/hooks/useTranslate';
+import { MobBasePickerSheet } from '@/sheets/MobBasePickerSheet';
+
+type MobBaseRowProps = { title: string; pickerTitle: string; baseId: MobBaseId; onSelect: (baseId: MobBaseId) => void };
+
+/** Shows a base, and opens the base picker to replace it. */
+export function MobBaseRow({ title, pickerTitle, baseId, onSelect }: MobBaseRowProps) {
+    const translate = useTranslate();
+    const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+    return (
+        <>
+            <RowGroup>
+                <ListRow
+                    title={title}
+                    subtitle={translate(`mob.${baseId}.name`)}
+                    leading={<SquareImage source={MOB_IMAGES[baseId]} size={56} />}
+                    onPress={() => setIsPickerOpen(true)}
+                />
+            </RowGroup>
+            {isPickerOpen && (
+                <MobBasePickerSheet
+                    title={pickerTitle}
+                    selectedKey={baseId}
+                    onSelect={onSelect}
+                    onClose={() => setIsPickerOpen(false)}
+                />
+            )}
+        </>
+    );
+}

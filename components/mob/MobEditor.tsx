@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { ElementEditorScreen } from '@/components/editor/ElementEditorScreen';
+
+import { MobAppearanceFields } from './MobAppearanceFields';
+import { MobBehaviorFields } from './MobBehaviorFields';
+import { MobDropFields } from './MobDropFields';
+import { MobPreview } from './MobPreview';
+import { MobStatFields } from './MobStatFields';
+import type { MobProps } from './useEditMob';
+
+export function MobEditor({ mob }: MobProps) {
+    const [isPlayerShown, setIsPlayerShown] = useState(false);
+
+    return (
+        <ElementEditorScreen
+            element={mob}
+            preview={
+                <MobPreview
+                    mob={mob}
+                    isPlayerShown={isPlayerShown}
+                    onTogglePlayer={() => setIsPlayerShown(!isPlayerShown)}
+                />
+            }
+            tabs={[
+                {
+                    labelId: 'editorTab.appearance',
+                    fields: ['displayName', 'skin'],
+                    content: <MobAppearanceFields mob={mob} />,
+                },
+                {
+                    labelId: 'editorTab.stats',
+                    fields: ['attackDamage', 'speedBps'],
+                    content: <MobStatFields mob={mob} onScaleChange={() => setIsPlayerShown(true)} />,
+                },
+                {
+                    labelId: 'editorTab.behavior',
+                    fields: ['behavior', 'tameItem', 'attackStyle', 'burnsInDaylight', 'spawnBiomes'],
+                    content: <MobBehaviorFields mob={mob} />,
+                },
+                { labelId: 'editorTab.drops', fields: ['drops'], content: <MobDropFields mob={mob} /> },
+            ]}
+        />
+    );
+}

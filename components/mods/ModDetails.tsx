@@ -1,0 +1,57 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, View } from 'react-native';
+
+import { ModIcon } from '@/components/common/ModIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { colors, layout } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { useOpenMod } from '@/context/OpenModContext';
+import { formatVersion } from '@/core/mod/version';
+import { useTranslate } from '@/hooks/useTranslate';
+import { summarizeMod } from '@/storage/modIndex';
+
+import { StatusBadge } from './StatusBadge';
+
+/** The band of the Mod Editor: icon, name, description, status and version. */
+export function ModDetails({ onEdit }: { onEdit: () => void }) {
+    const translate = useTranslate();
+    const mod = useOpenMod();
+
+    return (
+        <Row gap={16} style={styles.details}>
+            <ModIcon summary={summarizeMod(mod)} size={96} />
+            <View style={styles.texts}>
+                <Touchable
+                    label={translate('mod.details.edit', { name: mod.name })}
+                    onPress={onEdit}
+                    style={styles.editArea}
+                >
+                    <Row>
+                        <AppText variant="sectionTitle" numberOfLines={2}>
+                            {mod.name}
+                        </AppText>
+                        <Icon source={Pencil} size={18} color={colors.link} />
+                    </Row>
+                    <AppText variant="caption" color={colors.textOnTint} numberOfLines={2}>
+                        {mod.description || translate('mod.description.placeholder')}
+                    </AppText>
+                </Touchable>
+                <Row style={styles.status}>
+                    <StatusBadge status={mod.status} />
+                    <AppText variant="caption" color={colors.textOnTint}>
+                        {translate('mod.version', { version: formatVersion(mod.version) })}
+                    </AppText>
+                </Row>
+            </View>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    details: { padding: 16 },
+    texts: { flex: 1, gap: 8 },
+    editArea: { minHeight: layout.minTouchSize, gap: 2 },
+    status: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share-2';
+
+import { ActionBar } from '@/components/shell/ActionBar';
+import { AppHeader } from '@/components/shell/AppHeader';
+import { getCheckRoute } from '@/components/shell/navigation';
+import { Screen } from '@/components/shell/Screen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { useOpenMod } from '@/context/OpenModContext';
+import { usePlayFlow } from '@/hooks/usePlayFlow';
+import { useTranslate } from '@/hooks/useTranslate';
+import { PlaySheet } from '@/sheets/play/PlaySheet';
+
+import { ElementList } from './ElementList';
+import { ModDetails } from './ModDetails';
+import { useModActions } from './useModActions';
+
+type ModEditorProps = { highlightedField?: string };
+
+export function ModEditor({ highlightedField }: ModEditorProps) {
+    const translate = useTranslate();
+    const mod = useOpenMod();
+    const playFlow = usePlayFlow(mod.id);
+    const { openModSheet, modSheet } = useModActions(() => router.dismissTo('/mods'));
+
+    return (
+        <Screen
+            header={
+                <AppHeader
+                    title={translate('mod.title')}
+                    action={
+                        <IconButton
+                            label={translate('common.moreActions', { name: mod.name })}
+                            icon={Ellipsis}
+                            onPress={() => openModSheet('menu', mod)}
+                        />
+                    }
+                />
+            }
+            band={<ModDetails onEdit={() => openModSheet('details', mod)} />}
+        >
+            <ElementList
+                isHighlighted={highlightedField === 'elements'}
+                footer={
+                    <Row>
+                        <Button
+                            isFlexible
+                            label={translate('check.title')}
+                            icon={ListChecks}
+                            onPress={() => router.navigate(getCheckRoute(mod.id))}
+                        />
+                        <Button
+                            isFlexible
+                            label={translate('play.share')}
+                            icon={Share}
+                            onPress={() => playFlow.startFlow('share')}
+                        />
+                    </Row>
+                }
+            />
+            <ActionBar>
+                <Button
+                    isFlexible
+                    label={translate('play.game')}
+                    icon={Play}
+                    variant="play"
+                    size="large"
+                    onPress={() => playFlow.startFlow('game')}
+                />
+            </ActionBar>
+            {modSheet}
+            <PlaySheet flow={playFlow} />
+        </Screen>
+    );
+}

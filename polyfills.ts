@@ -1,0 +1,4 @@
+import '@/i18n/intlPolyfills';
+
+// three's CommonJS build calls process.emitWarning while loading, and React Native does not define it.
+if (!process.emitWarning) process.emitWarning = () => undefined;

@@ -1,0 +1,77 @@
+import { setStringAsync } from 'expo-clipboard';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { showToast, showUndoToast } from '@/components/ui/toasts';
+import { useOpenMod } from '@/context/OpenModContext';
+import { duplicateElement, moveElement, removeElement } from '@/core/mod/elementEdits';
+import type { ModElement } from '@/core/mod/elementSchema';
+import { getNamespace, listElementNames } from '@/core/mod/identifiers';
+import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
+import { useEditMod } from '@/hooks/mutations/useEditMod';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { MenuSheet, type MenuItem } from './MenuSheet';
+
+type ElementMenuSheetProps = {
+    element: ModElement;
+    /** Offers to move the element, which makes sense only beside the list. */
+    canReorder?: boolean;
+    /** Called just before the element is deleted. */
+    onDelete?: () => void;
+    onClose: () => void;
+};
+
+export function ElementMenuSheet({ element, canReorder, onDelete, onClose }: ElementMenuSheetProps) {
+    const translate = useTranslate();
+    const mod = useOpenMod();
+    const editMod = useEditMod(mod.id);
+    const index = mod.elements.findIndex(({ id }) => id === element.id);
+    const name = element.displayName;
+
+    function handleDuplicate(): void {
+        editMod((draft, { generateId }) => duplicateElement(draft, element.id, generateId()));
+        showToast(translate('common.duplicated', { name }));
+    }
+
+    async function copyIdentifier(): Promise<void> {
+        const identifier = `${getNamespace(mod)}:${listElementNames(mod)[index]}`;
+        await setStringAsync(identifier);
+        showToast(translate('element.identifierCopied', { identifier }));
+    }
+
+    function handleDelete(): void {
+        onDelete?.();
+        editMod((draft) => removeElement(draft, element.id));
+        showUndoToast(translate('common.deleted', { name }), () =>
+            editMod((draft) => draft.elements.splice(index, 0, element)),
+        );
+    }
+
+    const moveBy = (indexOffset: number) => editMod((draft) => moveElement(draft, element.id, indexOffset));
+    const reorderItems: MenuItem[] = [
+        { label: translate('element.moveUp'), icon: ArrowUp, isDisabled: index === 0, onSelect: () => moveBy(-1) },
+        {
+            label: translate('element.moveDown'),
+            icon: ArrowDown,
+            isDisabled: index === mod.elements.length - 1,
+            onSelect: () => moveBy(1),
+        },
+    ];
+    const items: MenuItem[] = [
+        {
+            label: translate('common.duplicate'),
+            icon: Copy,
+            isDisabled: mod.elements.length >= MAX_ELEMENT_COUNT,
+            onSelect: handleDuplicate,
+        },
+        ...(canReorder ? reorderItems : []),
+        { label: translate('element.copyIdentifier'), icon: ClipboardCopy, onSelect: () => void copyIdentifier() },
+        { label: translate('common.delete'), icon: Trash, isDestructive: true, onSelect: handleDelete },
+    ];
+
+    return <MenuSheet title={name} items={items} onClose={onClose} />;
+}

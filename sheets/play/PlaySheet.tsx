@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+
+import { Sheet } from '@/components/ui/Sheet';
+import type { PlayFlow, PlayState } from '@/hooks/usePlayFlow';
+import { useSheet } from '@/hooks/useSheet';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { BlockedStep } from './BlockedStep';
+import { FailedStep } from './FailedStep';
+import { ProgressStep } from './ProgressStep';
+import { SentStep } from './SentStep';
+
+type PlaySheetProps = { flow: PlayFlow };
+
+/** Shows the running Play or Share flow. It is closed during the hand-over, and reopens afterwards. */
+export function PlaySheet({ flow }: PlaySheetProps) {
+    // A sheet presents only on mount, and React can batch a quick close and reopen into one render.
+    const [closeCount, setCloseCount] = useState(0);
+
+    function handleClose(): void {
+        flow.closeFlow();
+        setCloseCount(closeCount + 1);
+    }
+
+    if (!flow.state || flow.state.step === 'handingOver') return null;
+    return <OpenPlaySheet key={closeCount} flow={flow} state={flow.state} onClose={handleClose} />;
+}
+
+type OpenPlaySheetProps = PlaySheetProps & { state: PlayState; onClose: () => void };
+
+function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
+    const translate = useTranslate();
+    const sheet = useSheet(onClose);
+    const { dismissSheet } = sheet;
+
+    useEffect(() => {
+        if (state.step === 'built') dismissSheet(() => flow.handOverFile(state.target, state.filePath));
+    }, [state, flow, dismissSheet]);
+
+    function renderStep() {
+        switch (state.step) {
+            case 'blocked':
+                return (
+                    <BlockedStep
+                        target={state.target}
+                        errors={state.errors}
+                        dismissSheet={dismissSheet}
+                        onRetry={() => flow.startFlow(state.target)}
+                    />
+                );
+            case 'preparing':
+            case 'building':
+            case 'built':
+            case 'handingOver':
+                return <ProgressStep target={state.target} step={state.step} onCancel={dismissSheet} />;
+            case 'sent':
+                return (
+                    <SentStep
+                        onSendAgain={() => dismissSheet(() => flow.handOverFile(state.target, state.filePath))}
+                        onDone={dismissSheet}
+                    />
+                );
+            case 'failed':
+                return (
+                    <FailedStep
+                        failure={state.failure}
+                        onRetry={() => flow.startFlow(state.target)}
+                        onClose={dismissSheet}
+                    />
+                );
+        }
+    }
+
+    return (
+        <Sheet controller={sheet} title={translate(`play.${state.target}`)} isTitleHidden>
+            {renderStep()}
+        </Sheet>
+    );
+}

@@ -1,0 +1,67 @@
+import Check from 'lucide-react-native/icons/check';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ModIllustration } from '@/components/common/ModIllustration';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { MessageBlock } from '@/components/ui/MessageBlock';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { colors, radii } from '@/components/ui/theme';
+import { useOpenMod } from '@/context/OpenModContext';
+import type { MessageId } from '@/core/text/message';
+import type { PlayTarget } from '@/hooks/usePlayFlow';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { ShareSheetHint } from './ShareSheetHint';
+
+const STEP_PROGRESS = {
+    preparing: { taskIndex: 1, progress: 0.3 },
+    building: { taskIndex: 1, progress: 0.65 },
+    built: { taskIndex: 2, progress: 1 },
+    handingOver: { taskIndex: 2, progress: 1 },
+};
+const TASK_MARKER_SIZE = 30;
+
+type ProgressStepProps = { target: PlayTarget; step: keyof typeof STEP_PROGRESS; onCancel: () => void };
+
+export function ProgressStep({ target, step, onCancel }: ProgressStepProps) {
+    const translate = useTranslate();
+    const title = translate('play.progress.title', { name: useOpenMod().name });
+    const taskIds: MessageId[] = ['play.task.check', 'play.task.build', `play.task.handOver.${target}`];
+    const { taskIndex, progress } = STEP_PROGRESS[step];
+
+    return (
+        <>
+            <MessageBlock illustration={<ModIllustration size={128} />} title={title} />
+            <ProgressBar label={title} progress={progress} />
+            {taskIds.map((taskId, index) => (
+                <Row key={taskId} gap={12}>
+                    {index < taskIndex ? (
+                        <IconBadge icon={Check} tone="success" size={TASK_MARKER_SIZE} />
+                    ) : (
+                        <View style={styles.marker}>
+                            {index === taskIndex && <ActivityIndicator aria-hidden color={colors.link} />}
+                        </View>
+                    )}
+                    <AppText variant="label" color={index <= taskIndex ? colors.text : colors.textMuted}>
+                        {translate(taskId)}
+                    </AppText>
+                </Row>
+            ))}
+            {target !== 'share' && <ShareSheetHint />}
+            <Button label={translate('common.cancel')} onPress={onCancel} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    marker: {
+        width: TASK_MARKER_SIZE,
+        height: TASK_MARKER_SIZE,
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: colors.surfaceRaised,
+    },
+});
