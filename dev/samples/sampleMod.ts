@@ -1,8 +1,6 @@
-import { createIntl } from 'react-intl';
-import { v5 as createNameBasedUuid } from 'uuid';
-
 import type { CompilerInput } from '@/core/compiler/compileContext';
 import { createMod } from '@/core/mod/createMod';
+import { deriveUuid } from '@/core/mod/deriveUuid';
 import { describeTexture } from '@/core/mod/describeTexture';
 import { applyEdit, type Edit, type EditContext } from '@/core/mod/modEdit';
 import type { Mod } from '@/core/mod/modSchema';
@@ -11,6 +9,8 @@ import { decodePng, encodePng } from '@/core/paint/png';
 import type { Translate } from '@/core/text/message';
 import { renderModIcon } from '@/core/thumbnail/modIcon';
 import englishMessages from '@/i18n/messages/en.json';
+import { createIntl } from 'react-intl';
+import { NIL as NIL_UUID } from 'uuid';
 
 export type SampleMod = { mod: Mod; texturePngs: Map<string, Uint8Array> };
 
@@ -21,7 +21,7 @@ export const translateToEnglish: Translate = (id, values) => englishIntl.formatM
 /** Creates an edit context whose ids depend only on `seed`, and which encodes added textures into `texturePngs`. */
 export function createSampleContext(seed: string, texturePngs = new Map<string, Uint8Array>()): EditContext {
     let idCount = 0;
-    const generateId = () => createNameBasedUuid(JSON.stringify([seed, idCount++]), createNameBasedUuid.URL);
+    const generateId = () => deriveUuid(NIL_UUID, JSON.stringify([seed, idCount++]));
     return {
         generateId,
         translate: translateToEnglish,

@@ -1,0 +1,22 @@
+import { AppRoot } from '@/AppRoot';
+import { Notice } from '@/components/ui/Notice';
+import type { Services } from '@/services/Services';
+import { attemptAsync } from 'es-toolkit';
+import { use } from 'react';
+
+import { FakeAdOverlay } from '../FakeAdOverlay';
+import { createBrowserServices } from './browserServices';
+import { PhoneFrame } from './PhoneFrame';
+
+const servicesPromise = attemptAsync<Services, Error>(() => createBrowserServices(window.location.search));
+
+export default function BrowserApp() {
+    const [error, services] = use(servicesPromise);
+
+    return (
+        <PhoneFrame>
+            {error ? <Notice tone="error" text={error.message} /> : <AppRoot services={services} />}
+            <FakeAdOverlay />
+        </PhoneFrame>
+    );
+}

@@ -1,0 +1,36 @@
+import { StorageFullError, type FileStore } from '@/services/FileStore';
+import type { Services } from '@/services/Services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { showFakeAd } from '../FakeAdOverlay';
+import { createBrowserFileDialog, downloadFile, loadBrowserFileStore } from './browserFiles';
+import { parsePreviewOptions } from './previewOptions';
+import { installSample } from '../samples/installSample';
+import { SAMPLE_FACTORIES } from '../samples/sampleFactories';
+import { createFakeAdProvider } from '../services/fakeAdProvider';
+
+export async function createBrowserServices(queryString: string): Promise<Services> {
+    const options = parsePreviewOptions(queryString);
+    const fileStore = await loadBrowserFileStore();
+    const fullFileStore: FileStore = { ...fileStore, writeFile: (path) => Promise.reject(new StorageFullError(path)) };
+
+    if (options.samples) {
+        const stores = { fileStore, settingsStore: AsyncStorage };
+        await Promise.all(Object.values(SAMPLE_FACTORIES).map((createSample) => installSample(stores, createSample())));
+    }
+
+    return {
+        fileStore: options.disk === 'full' ? fullFileStore : fileStore,
+        settingsStore: AsyncStorage,
+        gameLauncher: {
+            usesShareSheet: false,
+            isGameInstalled: () => Promise.resolve(options.game === 'installed'),
+            openFile: (path) => downloadFile(fileStore, path),
+        },
+        fileSharer: { shareFile: (path) => downloadFile(fileStore, path) },
+        fileDialog: createBrowserFileDialog(fileStore),
+        adProvider: createFakeAdProvider(options.ad, showFakeAd),
+        networkMonitor: { isOffline: () => Promise.resolve(options.network === 'offline') },
+        generateId: () => crypto.randomUUID(),
+    };
+}
