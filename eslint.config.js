@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const formatjs = require('eslint-plugin-formatjs').default;
-const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
 const FEATURES = [
@@ -82,7 +82,7 @@ const ITERATOR_HELPER_SELECTOR =
     'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(entries|keys|values)$/][property.name!="next"]';
 
 module.exports = defineConfig(
-    { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'android', 'ios', 'test-results'] },
+    { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'android', 'ios', 'test-results', 'assets/generated'] },
     expoConfig,
     {
         settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
@@ -142,6 +142,8 @@ module.exports = defineConfig(
             ],
         },
     },
+    // A service marks a synchronous call `async` to turn its exception into a rejection.
+    { files: ['services/device/**', 'dev/services/**'], rules: { '@typescript-eslint/require-await': 'off' } },
     // The rule knows only DOM attributes; tsc checks the props of three.js elements.
     { files: ['**/*.tsx'], rules: { 'react/no-unknown-property': 'off' } },
 );

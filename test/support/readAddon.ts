@@ -25,3 +25,12 @@ function createPackReader(entries, directoryPattern) {
     const readText = (path) => strFromU8(readBytes(path));
     return { paths, readBytes, readText, readJson: (path) => JSON.parse(readText(path)) };
 }
+
+/** Returns the base components of the entity whose identifier, without its namespace, is `name`. */
+export function readEntityComponents(addonBytes, name) {
+    const { behaviorPack } = readAddon(addonBytes);
+    const path = behaviorPack.paths.find((candidate) =>
+        new RegExp(`^entities/[a-z0-9]+_[0-9a-f]{6}_${name}\\.json$`).test(candidate),
+    );
+    return behaviorPack.readJson(path)['minecraft:entity'].components;
+}

@@ -1,0 +1,48 @@
+import type { Scenario } from './scenario';
+
+export const MOB_SCENARIOS: Scenario[] = [
+    {
+        name: 'mob-picker',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.startNewMod('mob');
+            await driver.getControl('button', 'mob.zombie.name').waitFor();
+            await captureState('all');
+            await driver.getControl('radio', 'mobCategory.flying').tap();
+            await captureState('category');
+            await driver.getControl('textbox', 'mobPicker.search').fill('qqq');
+            await captureState('no-results');
+        },
+    },
+    {
+        name: 'mob',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.createMob('dragon');
+            await captureState('no-skin');
+            await driver.tapButton('common.useDefaultTexture');
+            await captureState('look');
+            await driver.tapTab('editorTab.stats');
+            await captureState('stats');
+            await driver.tapButton('number.increase', { label: driver.translate('size.label') });
+            await captureState('size');
+            await driver.tapTab('editorTab.behavior');
+            await captureState('behavior');
+            await driver.getControl('switch', 'spawn.enabled').tap();
+            await captureState('attack');
+            await driver.getControl('checkbox', 'biome.end').tap();
+            await captureState('spawning');
+            await driver.tapTab('editorTab.drops');
+            await captureState('drops');
+            await driver.tapButton('drop.add');
+            await captureState('item-picker');
+            await driver.tapButton('item.diamond');
+            await driver.tapTab('editorTab.appearance');
+            await driver.tapButton('mobEditor.base');
+            await captureState('base-picker');
+            await driver.tapButton('mob.wolf.name');
+            await driver.getControl('button', 'mobEditor.changeBase.confirm').waitFor();
+            await captureState('change-base');
+        },
+    },
+];
