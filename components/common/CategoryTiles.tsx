@@ -1,12 +1,12 @@
-import { StyleSheet, View, type ImageSourcePropType } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
+import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { MOB_IMAGES } from '@/assets/generated/mobImages';
 import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Row';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { radii } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import type { MessageId } from '@/core/text/message';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -14,45 +14,74 @@ import { CategoryGradient } from './CategoryGradient';
 
 type CategoryTilesProps = { onSelect: (category: ElementCategory) => void };
 
-const LARGE_TILES: { category: ElementCategory; hintId: MessageId; image: ImageSourcePropType }[] = [
-    { category: 'mob', hintId: 'category.mob.hint', image: MOB_IMAGES.zombie },
-];
+const LARGE_TILES = [
+    { category: 'mob', image: MOB_IMAGES.zombie },
+    { category: 'creature', image: MOB_IMAGES.dragon },
+] as const;
+
+const SMALL_TILES = [
+    { category: 'weapon', image: INTERFACE_IMAGES.sword },
+    { category: 'armor', image: INTERFACE_IMAGES.chestplate },
+    { category: 'questItem', image: INTERFACE_IMAGES.shard },
+    { category: 'food', image: INTERFACE_IMAGES.burger },
+    { category: 'block', image: INTERFACE_IMAGES.ore },
+    { category: 'mechanic', image: MOB_IMAGES.necromancer },
+    { category: 'structure', image: ITEM_IMAGES.stone_bricks },
+    { category: 'customStructure', image: ITEM_IMAGES.oak_planks },
+] as const;
 
 /** One tile for each kind of element that the user can make. */
 export function CategoryTiles({ onSelect }: CategoryTilesProps) {
     const translate = useTranslate();
 
     return (
-        <Row>
-            {LARGE_TILES.map(({ category, hintId, image }) => (
+        <View style={styles.grid}>
+            {LARGE_TILES.map(({ category, image }) => (
                 <Touchable
                     key={category}
                     label={translate(`category.${category}`)}
-                    accessibilityHint={translate(hintId)}
+                    accessibilityHint={translate(`category.${category}.hint`)}
                     onPress={() => onSelect(category)}
                     style={styles.largeTile}
                 >
                     <CategoryGradient category={category} style={styles.largeGradient}>
                         <SquareImage source={image} size={104} style={styles.largeImage} />
-                        <View>
-                            <AppText variant="headerTitle">{translate(`category.${category}`)}</AppText>
-                            <AppText variant="caption">{translate(hintId)}</AppText>
-                        </View>
+                        <AppText variant="headerTitle">{translate(`category.${category}`)}</AppText>
+                        <AppText variant="caption">{translate(`category.${category}.hint`)}</AppText>
                     </CategoryGradient>
                 </Touchable>
             ))}
-        </Row>
+            {SMALL_TILES.map(({ category, image }) => (
+                <Touchable
+                    key={category}
+                    label={translate(`category.${category}`)}
+                    onPress={() => onSelect(category)}
+                    style={styles.smallTile}
+                >
+                    <CategoryGradient category={category} style={styles.smallGradient}>
+                        <SquareImage source={image} size={60} />
+                    </CategoryGradient>
+                    <AppText variant="iconLabel" isCentered>
+                        {translate(`category.${category}`)}
+                    </AppText>
+                </Touchable>
+            ))}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    largeTile: { flex: 1 },
+    grid: { margin: -4, flexDirection: 'row', flexWrap: 'wrap' },
+    largeTile: { width: '50%', padding: 4 },
     largeGradient: {
-        height: 156,
+        flexGrow: 1,
         padding: 10,
+        paddingTop: 98,
         alignItems: 'stretch',
-        justifyContent: 'flex-end',
+        justifyContent: 'flex-start',
         borderRadius: radii.medium,
     },
     largeImage: { position: 'absolute', top: 6, right: 6 },
+    smallTile: { width: '25%', padding: 4, gap: 4 },
+    smallGradient: { height: 84, borderRadius: radii.medium },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { ElementEditorScreen } from '@/components/editor/ElementEditorScreen';
+import { PaintButton } from '@/components/editor/PaintButton';
 
 import { MobAppearanceFields } from './MobAppearanceFields';
 import { MobBehaviorFields } from './MobBehaviorFields';
@@ -22,6 +23,7 @@ export function MobEditor({ mob }: MobProps) {
                     onTogglePlayer={() => setIsPlayerShown(!isPlayerShown)}
                 />
             }
+            secondaryAction={<PaintButton elementId={mob.id} field="skin" />}
             tabs={[
                 {
                     labelId: 'editorTab.appearance',

@@ -1,4 +1,8 @@
+import { listBlockFacts } from '@/core/mod/block/listBlockFacts';
 import type { ModElement } from '@/core/mod/elementSchema';
+import { listItemFacts } from '@/core/mod/item/listItemFacts';
+import { listMechanicFacts } from '@/core/mod/mechanic/listMechanicFacts';
+import { listStructureFacts } from '@/core/mod/structure/listStructureFacts';
 import type { Translate } from '@/core/text/message';
 
 /** Returns the line under an element's name in the Mod Editor. */
@@ -15,5 +19,18 @@ function listFacts(element: ModElement, translate: Translate): string[] {
                 translate('health.value', { count: element.healthHearts }),
                 translate(`behavior.${element.behavior}`),
             ];
+        case 'weapon':
+        case 'tool':
+        case 'shield':
+        case 'armor':
+        case 'questItem':
+        case 'food':
+            return listItemFacts(element, translate);
+        case 'block':
+            return listBlockFacts(element, translate);
+        case 'mechanic':
+            return listMechanicFacts(element, translate);
+        case 'structure':
+            return listStructureFacts(element, translate);
     }
 }

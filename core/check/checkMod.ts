@@ -2,7 +2,12 @@ import { findElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';
 import type { Mod } from '@/core/mod/modSchema';
 
+import { checkBlock } from './checkBlock';
+import { checkItem } from './checkItem';
+import { checkMechanic } from './checkMechanic';
 import { checkMob } from './checkMob';
+import { checkReferences } from './checkReferences';
+import { checkStructure } from './checkStructure';
 import type { ElementProblem, Problem } from './problem';
 
 const EMPTY_MOD_PROBLEM: Problem = {
@@ -20,18 +25,33 @@ export function checkMod(mod: Mod): Problem[] {
 }
 
 export function checkElement(element: ModElement, mod: Mod): Problem[] {
-    return [...checkIdentifier(element, mod), ...checkKindRules(element)].map((problem) => ({
-        ...problem,
-        elementId: element.id,
-        values: { name: element.displayName, ...problem.values },
-    }));
+    return [...checkIdentifier(element, mod), ...checkReferences(element, mod), ...checkKindRules(element, mod)].map(
+        (problem) => ({
+            ...problem,
+            elementId: element.id,
+            values: { name: element.displayName, ...problem.values },
+        }),
+    );
 }
 
-function checkKindRules(element: ModElement): ElementProblem[] {
+function checkKindRules(element: ModElement, mod: Mod): ElementProblem[] {
     switch (element.kind) {
         case 'mob':
         case 'creature':
             return checkMob(element);
+        case 'weapon':
+        case 'tool':
+        case 'shield':
+        case 'armor':
+        case 'questItem':
+        case 'food':
+            return checkItem(element, mod);
+        case 'block':
+            return checkBlock(element, mod);
+        case 'mechanic':
+            return checkMechanic(element, mod);
+        case 'structure':
+            return checkStructure(element, mod);
     }
 }
 

@@ -13,6 +13,7 @@ export function createMod(name: string, createdAt: Date, generateId: IdGenerator
         resourcePackUuid: generateId(),
         version: [1, 0, 0],
         icon: null,
+        givesItemsOnJoin: true,
         status: 'draft',
         createdAt: createdAt.toISOString(),
         updatedAt: createdAt.toISOString(),
@@ -26,6 +27,7 @@ export function createModCopy(source: Mod, name: string, createdAt: Date, genera
         ...createMod(name, createdAt, generateId),
         description: source.description,
         icon: source.icon,
+        givesItemsOnJoin: source.givesItemsOnJoin,
         elements: source.elements.map((element) => ({ ...element, exportedName: null })),
     };
 }

@@ -1,6 +1,8 @@
 import { compact, uniqBy } from 'es-toolkit';
 
+import { listBlockTextures } from './block/blockTextures';
 import type { ModElement } from './elementSchema';
+import { listItemTextures } from './item/itemTextures';
 import type { Mod } from './modSchema';
 import type { Texture } from './textureSchema';
 
@@ -14,5 +16,17 @@ function listElementTextures(element: ModElement): (Texture | null)[] {
         case 'mob':
         case 'creature':
             return [element.skin];
+        case 'weapon':
+        case 'tool':
+        case 'shield':
+        case 'armor':
+        case 'questItem':
+        case 'food':
+            return listItemTextures(element);
+        case 'block':
+            return listBlockTextures(element);
+        case 'mechanic':
+        case 'structure':
+            return [];
     }
 }

@@ -28,6 +28,8 @@ export const modSchema = z.object({
     version: z.tuple([versionComponentSchema, versionComponentSchema, versionComponentSchema]),
     /** The painted pack icon, or null to render one from the first element. */
     icon: textureSchema.nullable(),
+    /** Hands the mod's spawn eggs and items to each player who joins a world. */
+    givesItemsOnJoin: z.boolean(),
     status: z.enum(['draft', 'problems', 'ready']),
     createdAt: z.iso.datetime(),
     updatedAt: z.iso.datetime(),

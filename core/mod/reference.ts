@@ -8,6 +8,9 @@ export const referenceSchema = z.discriminatedUnion('source', [
 
 export type Reference = z.infer<typeof referenceSchema>;
 
+/** A reference together with the path of the form field that holds it. */
+export type FieldReference = { field: string; reference: Reference };
+
 /** `name` is the identifier without its `minecraft:` prefix. */
 export function createVanillaReference(name: string): Reference {
     return { source: 'vanilla', id: `minecraft:${name}` };

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Bitmap } from '@/core/paint/bitmap';
+
 export const MAX_TEXTURE_SIZE_PX = 1024;
 
 const sizeSchema = z.int().min(1).max(MAX_TEXTURE_SIZE_PX);
@@ -19,3 +21,5 @@ export const textureSchema = z.object({
 });
 
 export type Texture = z.infer<typeof textureSchema>;
+
+export type TextureLoader = (texture: Texture) => Promise<Bitmap>;

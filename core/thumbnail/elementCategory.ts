@@ -30,10 +30,6 @@ export const CATEGORY_GRADIENTS: Record<ElementCategory, [string, string]> = {
     customStructure: ['#7E9A26', '#39470F'],
 };
 
-export function getElementCategory(element: ModElement): ElementCategory {
-    switch (element.kind) {
-        case 'mob':
-        case 'creature':
-            return element.kind;
-    }
+export function getElementCategory({ kind }: ModElement): ElementCategory {
+    return kind === 'tool' || kind === 'shield' ? 'weapon' : kind;
 }

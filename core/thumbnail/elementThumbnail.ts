@@ -2,11 +2,14 @@ import { str as calculateCrc32 } from 'crc-32';
 
 import type { ModElement } from '@/core/mod/elementSchema';
 import { createDefaultSkin } from '@/core/mod/mob/createDefaultSkin';
-import type { Texture } from '@/core/mod/textureSchema';
+import type { TextureLoader } from '@/core/mod/textureSchema';
 import { renderModel } from '@/core/model/renderModel';
 import type { Bitmap } from '@/core/paint/bitmap';
 
-export type TextureLoader = (texture: Texture) => Promise<Bitmap>;
+import { listBlockAppearanceFields, renderBlockThumbnail } from './blockThumbnail';
+import { listItemAppearanceFields, renderItemThumbnail } from './itemThumbnail';
+import { listMechanicAppearanceFields, renderMechanicThumbnail } from './mechanicThumbnail';
+import { listStructureAppearanceFields, renderStructureThumbnail } from './structureThumbnail';
 
 /** Renders `element` on a transparent square. An element without a texture shows its default one. */
 export async function renderElementThumbnail(
@@ -20,6 +23,19 @@ export async function renderElementThumbnail(
             const skin = element.skin ? await loadTexture(element.skin) : createDefaultSkin(element);
             return renderModel(element.model.parts, skin, sizePx);
         }
+        case 'weapon':
+        case 'tool':
+        case 'shield':
+        case 'armor':
+        case 'questItem':
+        case 'food':
+            return renderItemThumbnail(element, loadTexture, sizePx);
+        case 'block':
+            return renderBlockThumbnail(element, loadTexture, sizePx);
+        case 'mechanic':
+            return renderMechanicThumbnail(element, sizePx);
+        case 'structure':
+            return renderStructureThumbnail(element, sizePx);
     }
 }
 
@@ -33,5 +49,18 @@ function listAppearanceFields(element: ModElement): unknown[] {
         case 'mob':
         case 'creature':
             return [element.baseId, element.skin?.id, element.model];
+        case 'weapon':
+        case 'tool':
+        case 'shield':
+        case 'armor':
+        case 'questItem':
+        case 'food':
+            return listItemAppearanceFields(element);
+        case 'block':
+            return listBlockAppearanceFields(element);
+        case 'mechanic':
+            return listMechanicAppearanceFields(element);
+        case 'structure':
+            return listStructureAppearanceFields(element);
     }
 }

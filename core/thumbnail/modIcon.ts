@@ -1,11 +1,12 @@
 import { PACK_ICON_SIZE_PX, type Mod } from '@/core/mod/modSchema';
+import type { TextureLoader } from '@/core/mod/textureSchema';
 import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
 import { mixColors, parseHexColor } from '@/core/paint/color';
 import { drawBitmap } from '@/core/paint/drawBitmap';
 import { resizeNearest } from '@/core/paint/resizeBitmap';
 
 import { CATEGORY_GRADIENTS, getElementCategory, type ElementCategory } from './elementCategory';
-import { hashElementAppearance, renderElementThumbnail, type TextureLoader } from './elementThumbnail';
+import { hashElementAppearance, renderElementThumbnail } from './elementThumbnail';
 
 const EMPTY_MOD_CATEGORY: ElementCategory = 'structure';
 const ICON_MARGIN_RATIO = 1 / 8;

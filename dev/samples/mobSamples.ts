@@ -3,6 +3,8 @@ import { MOB_BASE_IDS } from '@/core/catalog/mobs/mobBases';
 import { createPaintedMob } from './createPaintedMob';
 import { createSampleMod, type SampleMod } from './sampleMod';
 
+export const MOB_SAMPLES = { zombie: createZombieSample, 'all-bases': createAllBasesSample };
+
 export function createZombieSample(): SampleMod {
     return createSampleMod('Zombie', (mod, context) => {
         mod.description = 'One zombie with ten hearts.';

@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 
+import { DEFAULT_BLOCK_SPRITES } from '@/core/catalog/defaultTextures/defaultBlockSprites';
 import { DEFAULT_ITEM_SPRITES } from '@/core/catalog/defaultTextures/defaultItemSprites';
 import { COMMON_ITEM_ICONS } from '@/core/catalog/items/commonItemIcons';
 import { renderItemIcon } from '@/core/catalog/items/itemIcon';
@@ -8,7 +9,11 @@ import { HEART_SPRITE, LOGO_SPRITE } from '@/core/catalog/sprites/interfaceSprit
 
 import { createAppIcons } from './appIcons';
 import { createImageSet, type GeneratedFile } from './generatedFile';
+import { createItemFiles } from './itemFiles';
+import { createMechanicFiles } from './mechanicFiles';
+import { createProfileFiles } from './profileFiles';
 import { renderModelArt, renderSquareSprite } from './renderArt';
+import { createStructureFiles } from './structureFiles';
 
 const MOB_IMAGE_SIZE_PX = 320;
 const ITEM_IMAGE_SIZE_PX = 144;
@@ -17,14 +22,23 @@ const LOGO_IMAGE_SIZE_PX = 80;
 export function listGeneratedFiles(): GeneratedFile[] {
     const mobBitmaps = mapValues(MOB_BASES, (base) => renderModelArt(base, MOB_IMAGE_SIZE_PX));
     const itemBitmaps = mapValues(COMMON_ITEM_ICONS, (icon) => renderItemIcon(icon, ITEM_IMAGE_SIZE_PX));
+    const oreSprite = DEFAULT_BLOCK_SPRITES.ore.side;
     return [
         ...createAppIcons(),
+        ...createItemFiles(),
+        ...createMechanicFiles(),
+        ...createStructureFiles(),
+        ...createProfileFiles(),
         ...createImageSet('mob', mobBitmaps),
         ...createImageSet('item', itemBitmaps),
         ...createImageSet('interface', {
             logo: renderSquareSprite(LOGO_SPRITE, LOGO_IMAGE_SIZE_PX),
             heart: renderSquareSprite(HEART_SPRITE, ITEM_IMAGE_SIZE_PX),
             sword: renderSquareSprite(DEFAULT_ITEM_SPRITES.sword.flameBlade, ITEM_IMAGE_SIZE_PX),
+            chestplate: renderSquareSprite(DEFAULT_ITEM_SPRITES.chestplate.ice, ITEM_IMAGE_SIZE_PX),
+            shard: renderSquareSprite(DEFAULT_ITEM_SPRITES.shard.dragonShard, ITEM_IMAGE_SIZE_PX),
+            burger: renderSquareSprite(DEFAULT_ITEM_SPRITES.food.burger, ITEM_IMAGE_SIZE_PX),
+            ore: renderItemIcon({ shape: 'cube', top: oreSprite, side: oreSprite }, ITEM_IMAGE_SIZE_PX),
         }),
     ];
 }

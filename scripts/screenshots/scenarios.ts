@@ -1,5 +1,21 @@
+import { CREATURE_SCENARIOS } from './creatureScenarios';
+import { ITEM_SCENARIOS } from './itemScenarios';
+import { MECHANIC_SCENARIOS } from './mechanicScenarios';
 import { MOB_SCENARIOS } from './mobScenarios';
 import { MOD_SCENARIOS } from './modScenarios';
+import { PAINT_SCENARIOS } from './paintScenarios';
 import { PLAY_SCENARIOS } from './playScenarios';
+import { PROFILE_SCENARIOS } from './profileScenarios';
+import { STRUCTURE_SCENARIOS } from './structureScenarios';
 
-export const SCENARIOS = [...MOD_SCENARIOS, ...MOB_SCENARIOS, ...PLAY_SCENARIOS];
+export const SCENARIOS = [
+    ...MOD_SCENARIOS,
+    ...MOB_SCENARIOS,
+    ...PLAY_SCENARIOS,
+    ...PAINT_SCENARIOS,
+    ...CREATURE_SCENARIOS,
+    ...ITEM_SCENARIOS,
+    ...MECHANIC_SCENARIOS,
+    ...STRUCTURE_SCENARIOS,
+    ...PROFILE_SCENARIOS,
+];

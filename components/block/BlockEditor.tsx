@@ -1,0 +1,5 @@
+import type { Block } from '@/core/mod/block/blockSchema';
+
+export function BlockEditor({ block }: { block: Block }) {
+    return null;
+}

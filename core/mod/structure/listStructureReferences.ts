@@ -1,0 +1,7 @@
+import type { FieldReference } from '@/core/mod/reference';
+
+import type { Structure } from './structureSchema';
+
+export function listStructureReferences(structure: Structure): FieldReference[] {
+    return [];
+}

@@ -1,0 +1,1 @@
+export const MECHANIC_SAMPLES = {};

@@ -1,0 +1,5 @@
+import type { GeneratedFile } from './generatedFile';
+
+export function createProfileFiles(): GeneratedFile[] {
+    return [];
+}
