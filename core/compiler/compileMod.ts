@@ -1,22 +1,31 @@
 import type { ModElement } from '@/core/mod/elementSchema';
 
 import { compileBlock } from './block/compileBlock';
+import { combinePackContents } from './combinePackContents';
 import { createCompileContext, type CompileContext, type CompilerInput } from './compileContext';
 import { compileManifests } from './compileManifests';
+import { compileJoinItems } from './functions/compileJoinItems';
+import { compileScheduler } from './functions/compileScheduler';
 import { compileItem } from './item/compileItem';
 import { compileMechanic } from './mechanic/compileMechanic';
 import { mergePackContents, type CompiledPacks } from './mergePackContents';
 import { compileMob } from './mob/compileMob';
 import type { PackContent } from './packContent';
+import { compileScript } from './script/compileScript';
 import { compileStructure } from './structure/compileStructure';
 
 export function compileMod(input: CompilerInput): CompiledPacks {
     const context = createCompileContext(input);
     const iconFiles = { 'pack_icon.png': input.iconPng };
+    const elementContents = input.mod.elements.map((element) => compileElement(element, context));
+    const joinContent = input.mod.givesItemsOnJoin ? compileJoinItems(elementContents, context) : {};
+    const content = combinePackContents([...elementContents, joinContent]);
     return mergePackContents([
-        compileManifests(context),
+        compileManifests(context, content.scriptData !== undefined),
         { behaviorFiles: iconFiles, resourceFiles: iconFiles },
-        ...input.mod.elements.map((element) => compileElement(element, context)),
+        content,
+        compileScheduler(content, context.namespace),
+        compileScript(content, context.namespace),
     ]);
 }
 

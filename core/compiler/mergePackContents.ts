@@ -1,38 +1,25 @@
-import { merge } from 'es-toolkit';
-
+import { combinePackContents, mergeFiles } from './combinePackContents';
 import type { PackContent, PackFiles } from './packContent';
 import { sanitizeText } from './sanitizeText';
 
 export type CompiledPacks = { behaviorFiles: PackFiles; resourceFiles: PackFiles };
 
+/** Builds the files of the two packs from the files, fragments and language entries of `contents`. */
 export function mergePackContents(contents: PackContent[]): CompiledPacks {
-    const sharedResourceFiles: PackFiles = {};
-    for (const { resourceFileFragments = {} } of contents) merge(sharedResourceFiles, resourceFileFragments);
-
+    const {
+        behaviorFiles = {},
+        resourceFiles = {},
+        resourceFileFragments = {},
+        langEntries = {},
+    } = combinePackContents(contents);
     return {
-        behaviorFiles: mergeFiles(contents.map(({ behaviorFiles = {} }) => behaviorFiles)),
-        resourceFiles: mergeFiles([
-            ...contents.map(({ resourceFiles = {} }) => resourceFiles),
-            sharedResourceFiles,
-            buildLanguageFiles(contents),
-        ]),
+        behaviorFiles,
+        resourceFiles: mergeFiles([resourceFiles, resourceFileFragments, buildLanguageFiles(langEntries)]),
     };
-}
-
-function mergeFiles(fileSets: PackFiles[]): PackFiles {
-    const mergedFiles: PackFiles = {};
-    for (const [path, content] of fileSets.flatMap((files) => Object.entries(files))) {
-        if (path in mergedFiles) throw new Error(`each pack path must be written once, got ${path} twice`);
-        mergedFiles[path] = content;
-    }
-    return mergedFiles;
 }
 
 /** `en_US` is the only language that a pack must have, so it holds the text whatever the app's language is. */
-function buildLanguageFiles(contents: PackContent[]): PackFiles {
-    const entries = contents.flatMap(({ langEntries = {} }) => Object.entries(langEntries));
-    return {
-        'texts/languages.json': ['en_US'],
-        'texts/en_US.lang': entries.map(([key, text]) => `${key}=${sanitizeText(text)}\n`).join(''),
-    };
+function buildLanguageFiles(langEntries: Record<string, string>): PackFiles {
+    const lines = Object.entries(langEntries).map(([key, text]) => `${key}=${sanitizeText(text)}\n`);
+    return { 'texts/languages.json': ['en_US'], 'texts/en_US.lang': lines.join('') };
 }

@@ -1,5 +1,6 @@
 import type { GeneratedFile } from './generatedFile';
+import { createPackScriptModule } from './packScriptModule';
 
 export function createMechanicFiles(): GeneratedFile[] {
-    return [];
+    return [createPackScriptModule()];
 }

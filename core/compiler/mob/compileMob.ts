@@ -3,6 +3,7 @@ import type { Mob } from '@/core/mod/mob/mobSchema';
 import { buildAnimations } from '@/core/model/animation/buildAnimations';
 
 import { buildLootTable, getLootTablePath } from '../buildLootTable';
+import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
 import type { PackContent, PackFiles } from '../packContent';
 import { compileAppearance } from './appearance/compileAppearance';
@@ -14,13 +15,14 @@ import { compileProjectile } from './compileProjectile';
 import { buildEntityFile, type EntityFragment } from './entityFragment';
 import { measureModel } from './measureModel';
 
+const JOIN_SPAWN_EGG_COUNT = 4;
+
 /** `extraFragments` are merged after the mob's own, so their values win. */
 export function compileMob(mob: Mob, context: CompileContext, extraFragments: EntityFragment[] = []): PackContent {
     const name = context.getName(mob.id);
     const identifier = `${context.namespace}:${name}`;
     const metrics = measureModel(mob.model.parts);
     const fragments = [...buildMobFragments(mob, metrics, context), ...extraFragments];
-    const projectile = compileMobProjectile(mob, context);
     const appearance = compileAppearance(
         {
             name,
@@ -33,12 +35,16 @@ export function compileMob(mob: Mob, context: CompileContext, extraFragments: En
         },
         context,
     );
-    return {
-        behaviorFiles: { ...buildBehaviorFiles(mob, fragments, context), ...projectile.behaviorFiles },
-        resourceFiles: { ...appearance.resourceFiles, ...projectile.resourceFiles },
-        resourceFileFragments: { ...appearance.resourceFileFragments, 'sounds.json': buildSoundsFile(mob, identifier) },
-        langEntries: { ...buildLangEntries(mob, identifier, context), ...projectile.langEntries },
-    };
+    return combinePackContents([
+        {
+            behaviorFiles: buildBehaviorFiles(mob, fragments, context),
+            resourceFileFragments: { 'sounds.json': buildSoundsFile(mob, identifier) },
+            langEntries: buildLangEntries(mob, identifier, context),
+            joinStacks: [{ itemId: deriveName(identifier, 'spawn_egg'), count: JOIN_SPAWN_EGG_COUNT }],
+        },
+        appearance,
+        compileMobProjectile(mob, context),
+    ]);
 }
 
 function buildBehaviorFiles(mob: Mob, fragments: EntityFragment[], context: CompileContext): PackFiles {

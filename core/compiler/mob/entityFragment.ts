@@ -1,6 +1,5 @@
-import { mergeWith } from 'es-toolkit';
-
 import { FORMAT_VERSIONS } from '../formatVersions';
+import { mergeFragments } from '../mergeFragments';
 
 /** Components by their full name, such as `minecraft:health`. */
 export type Components = Record<string, object>;
@@ -20,10 +19,7 @@ type EntityDescription = { identifier: string; hasSpawnEgg: boolean };
  * concatenated, so several fragments can add families, sensor triggers, or groups to the same event.
  */
 export function buildEntityFile({ identifier, hasSpawnEgg }: EntityDescription, fragments: EntityFragment[]): object {
-    const entity: EntityFragment = {};
-    for (const fragment of fragments) mergeWith(entity, fragment, concatenateArrays);
-
-    const { components, componentGroups, events, properties } = entity;
+    const { components, componentGroups, events, properties } = mergeFragments(fragments);
     return {
         format_version: FORMAT_VERSIONS.behaviorEntity,
         'minecraft:entity': {
@@ -41,8 +37,4 @@ export function createSelfTrigger(eventName: string): object {
 
 export function createGroupSwap(removedGroup: string, addedGroup: string): object {
     return { remove: { component_groups: [removedGroup] }, add: { component_groups: [addedGroup] } };
-}
-
-function concatenateArrays(target: unknown, source: unknown): unknown[] | undefined {
-    return Array.isArray(target) && Array.isArray(source) ? target.concat(source) : undefined;
 }

@@ -1,11 +1,12 @@
+import { combinePackContents } from '@/core/compiler/combinePackContents';
 import type { CompileContext } from '@/core/compiler/compileContext';
-import { FORMAT_VERSIONS } from '@/core/compiler/formatVersions';
 import type { PackContent } from '@/core/compiler/packContent';
 import type { Texture } from '@/core/mod/textureSchema';
 import type { Animation } from '@/core/model/animation/animation';
 
 import { buildAnimateScript, buildAnimationFile } from './buildAnimationFile';
 import { buildGeometryFile, type GeometrySource } from './buildGeometryFile';
+import { compileClientEntity } from './compileClientEntity';
 
 type Appearance = GeometrySource & {
     /** The entity's identifier without its namespace. */
@@ -15,48 +16,20 @@ type Appearance = GeometrySource & {
     spawnEggColors: Pick<Texture, 'primaryColor' | 'secondaryColor'> | null;
 };
 
-const RENDER_CONTROLLER = {
-    geometry: 'Geometry.default',
-    materials: [{ '*': 'Material.default' }],
-    textures: ['Texture.default'],
-};
-
-/** Compiles the resource pack files that draw one entity. */
+/** Compiles the resource pack files that draw and animate one entity. */
 export function compileAppearance(appearance: Appearance, { namespace }: CompileContext): PackContent {
     const { name, texturePng, animations, spawnEggColors } = appearance;
-    const fileName = `${namespace}_${name}.json`;
-    const texturePath = `textures/${namespace}/entity/${name}`;
-    const geometryId = `geometry.${namespace}.${name}`;
-    const renderControllerId = `controller.render.${namespace}.default`;
     const getAnimationId = (animation: Animation) => `animation.${namespace}.${name}.${animation.name}`;
-
-    const description = {
-        identifier: `${namespace}:${name}`,
-        materials: { default: 'entity_alphatest' },
-        textures: { default: texturePath },
-        geometry: { default: geometryId },
+    const buildGeometry = (geometryId: string) => buildGeometryFile(appearance, geometryId);
+    const extraDescription = {
         animations: Object.fromEntries(animations.map((animation) => [animation.name, getAnimationId(animation)])),
         scripts: { animate: buildAnimateScript(animations) },
-        render_controllers: [renderControllerId],
         ...(spawnEggColors && {
             spawn_egg: { base_color: spawnEggColors.primaryColor, overlay_color: spawnEggColors.secondaryColor },
         }),
     };
-    return {
-        resourceFiles: {
-            [`entity/${fileName}`]: {
-                format_version: FORMAT_VERSIONS.clientEntity,
-                'minecraft:client_entity': { description },
-            },
-            [`models/entity/${fileName}`]: buildGeometryFile(appearance, geometryId),
-            [`animations/${fileName}`]: buildAnimationFile(animations, getAnimationId),
-            [`${texturePath}.png`]: texturePng,
-        },
-        resourceFileFragments: {
-            [`render_controllers/${namespace}_default.json`]: {
-                format_version: FORMAT_VERSIONS.renderController,
-                render_controllers: { [renderControllerId]: RENDER_CONTROLLER },
-            },
-        },
-    };
+    return combinePackContents([
+        compileClientEntity({ name, texturePng, buildGeometry, extraDescription }, namespace),
+        { resourceFiles: { [`animations/${namespace}_${name}.json`]: buildAnimationFile(animations, getAnimationId) } },
+    ]);
 }

@@ -27,6 +27,7 @@ export function createServerModule(runtime) {
         ...ENUMS,
         Entity,
         Player,
+        TicksPerSecond: 20,
         system: createSystemApi(runtime),
         world: createWorldApi(runtime),
     });

@@ -1,0 +1,3 @@
+import type { ItemScriptData } from './itemScriptData';
+
+export function registerItemHandlers(data: ItemScriptData): void {}

@@ -1,0 +1,7 @@
+// The values that the script and the compiled functions must agree on.
+
+/** The score holder of state that belongs to the world instead of a player. */
+export const WORLD_SCORE_HOLDER = '.world';
+
+/** The scores of the clock objective. `peaceful` applies at any time of day. */
+export const CLOCK_STATES = { day: 1, night: 2, peaceful: 3 };
