@@ -40,6 +40,7 @@ const LAYERS = [
     ['storage'],
     ['i18n'],
     ['core'],
+    ['pack-script'],
 ];
 
 const layerZones = LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() }));
