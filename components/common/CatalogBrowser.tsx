@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { partition } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,11 +23,15 @@ export type CatalogEntry<Value> = {
     /** Other words that find the entry. */
     keywords: string;
     categories: readonly string[];
+    /** Lists the entry only among search results. */
+    isSearchOnly?: boolean;
     renderImage: (size: number) => ReactNode;
 };
 
 export type Catalog<Value> = {
     entries: CatalogEntry<Value>[];
+    /** The entries that the user picked last, newest first. They get a category of their own. */
+    recentEntries?: CatalogEntry<Value>[];
     categories: Option<string>[];
     searchLabel: string;
     /** Uses smaller cards. */
@@ -42,6 +47,7 @@ type CatalogBrowserProps<Value> = {
 };
 
 const ALL_CATEGORIES = 'all';
+const RECENT_CATEGORY = 'recent';
 
 /** A searchable grid of pictures with category chips. A search covers every category. */
 export function CatalogBrowser<Value>({
@@ -71,13 +77,19 @@ export function CatalogBrowser<Value>({
                 />
             </View>
             <FilterChips
-                options={[{ value: ALL_CATEGORIES, label: translate('common.all') }, ...catalog.categories]}
+                options={[
+                    { value: ALL_CATEGORIES, label: translate('common.all') },
+                    ...(catalog.recentEntries?.length
+                        ? [{ value: RECENT_CATEGORY, label: translate('catalog.recent') }]
+                        : []),
+                    ...catalog.categories,
+                ]}
                 value={filter.category}
                 onChange={(category) => changeFilter('', category)}
             />
             <PictureGrid
                 listRef={gridRef}
-                items={filterEntries(catalog.entries, filter.query, filter.category)}
+                items={filterEntries(catalog, filter.query, filter.category)}
                 getKey={({ key }) => key}
                 minCardWidth={catalog.isCompact ? 88 : 120}
                 bottomInset={bottomInset}
@@ -114,13 +126,17 @@ function NoSearchResults() {
 }
 
 /** Entries whose label matches come before those that match only by keyword. */
-function filterEntries<Value>(entries: CatalogEntry<Value>[], query: string, category: string): CatalogEntry<Value>[] {
+function filterEntries<Value>(
+    { entries, recentEntries = [] }: Catalog<Value>,
+    query: string,
+    category: string,
+): CatalogEntry<Value>[] {
+    if (category === RECENT_CATEGORY) return recentEntries;
     if (category !== ALL_CATEGORIES) return entries.filter(({ categories }) => categories.includes(category));
-    if (query.trim() === '') return entries;
+    if (query.trim() === '') return entries.filter(({ isSearchOnly }) => !isSearchOnly);
 
-    const labelMatches = entries.filter(({ label }) => matchesSearch(label, query));
-    const allMatches = entries.filter(({ label, keywords }) => matchesSearch(`${label} ${keywords}`, query));
-    return [...new Set([...labelMatches, ...allMatches])];
+    const matches = entries.filter(({ label, keywords }) => matchesSearch(`${label} ${keywords}`, query));
+    return partition(matches, ({ label }) => matchesSearch(label, query)).flat();
 }
 
 const styles = StyleSheet.create({

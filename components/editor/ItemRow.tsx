@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ItemImage } from '@/components/common/ItemImage';
+import type { ItemFilter } from '@/components/common/useItemCatalog';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Reference } from '@/core/mod/reference';
@@ -12,12 +13,14 @@ type ItemRowProps = {
     item: Reference;
     /** What the item is for. */
     subtitle: string;
+    /** Limits what the picker offers. */
+    filter?: ItemFilter;
     trailing?: ReactNode;
     onChange: (item: Reference) => void;
 };
 
 /** Shows an item, and opens the item picker to replace it. */
-export function ItemRow({ item, subtitle, trailing, onChange }: ItemRowProps) {
+export function ItemRow({ item, subtitle, filter, trailing, onChange }: ItemRowProps) {
     const translate = useTranslate();
     const itemName = useItemName(item);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -36,6 +39,7 @@ export function ItemRow({ item, subtitle, trailing, onChange }: ItemRowProps) {
             {isPickerOpen && (
                 <ItemPickerSheet
                     title={translate('itemPicker.title')}
+                    filter={filter}
                     selectedKey={item.id}
                     onSelect={onChange}
                     onClose={() => setIsPickerOpen(false)}

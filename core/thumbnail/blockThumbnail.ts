@@ -1,11 +1,19 @@
-import type { Block } from '@/core/mod/block/blockSchema';
-import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
+import type { Block, BlockFace } from '@/core/mod/block/blockSchema';
+import { createDefaultFaceBitmap, getFaceTexture } from '@/core/mod/block/blockTextures';
 import type { TextureLoader } from '@/core/mod/textureSchema';
+import { renderCube } from '@/core/model/cubeModel';
+import type { Bitmap } from '@/core/paint/bitmap';
 
-export function renderBlockThumbnail(block: Block, loadTexture: TextureLoader, sizePx: number): Bitmap {
-    return createBitmap(sizePx, sizePx);
+export async function renderBlockThumbnail(block: Block, loadTexture: TextureLoader, sizePx: number): Promise<Bitmap> {
+    async function loadFace(face: BlockFace): Promise<Bitmap> {
+        const texture = getFaceTexture(block, face);
+        return texture ? await loadTexture(texture) : createDefaultFaceBitmap(block, face);
+    }
+
+    const [top, side, bottom] = await Promise.all([loadFace('top'), loadFace('side'), loadFace('bottom')]);
+    return renderCube({ top, side, bottom }, sizePx);
 }
 
-export function listBlockAppearanceFields(block: Block): unknown[] {
-    return [];
+export function listBlockAppearanceFields({ spriteId, hasSeparateFaces, textures }: Block): unknown[] {
+    return [spriteId, hasSeparateFaces, textures];
 }

@@ -1,11 +1,14 @@
 import type { Item } from '@/core/mod/item/itemSchema';
-import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
+import { createDefaultItemBitmap } from '@/core/mod/item/itemTextures';
 import type { TextureLoader } from '@/core/mod/textureSchema';
+import type { Bitmap } from '@/core/paint/bitmap';
+import { resizeNearest } from '@/core/paint/resizeBitmap';
 
-export function renderItemThumbnail(item: Item, loadTexture: TextureLoader, sizePx: number): Bitmap {
-    return createBitmap(sizePx, sizePx);
+export async function renderItemThumbnail(item: Item, loadTexture: TextureLoader, sizePx: number): Promise<Bitmap> {
+    const icon = item.texture ? await loadTexture(item.texture) : createDefaultItemBitmap(item);
+    return resizeNearest(icon, sizePx, sizePx);
 }
 
-export function listItemAppearanceFields(item: Item): unknown[] {
-    return [];
+export function listItemAppearanceFields({ itemType, spriteId, texture }: Item): unknown[] {
+    return [itemType, spriteId, texture?.id];
 }

@@ -19,3 +19,20 @@ export const DEFAULT_BLOCK_SPRITES = {
     cloud: CLOUD_BLOCK,
     rainbow: RAINBOW_BLOCK,
 } satisfies Record<string, BlockSprites>;
+
+export type BlockSpriteId = keyof typeof DEFAULT_BLOCK_SPRITES;
+
+export const BLOCK_SPRITE_IDS = Object.keys(DEFAULT_BLOCK_SPRITES).filter(isBlockSpriteId);
+
+function isBlockSpriteId(id: string): id is BlockSpriteId {
+    return Object.hasOwn(DEFAULT_BLOCK_SPRITES, id);
+}
+
+/** A `spriteId` that this version of the app lacks, as a restored backup can hold, gives the first id. */
+export function resolveBlockSpriteId(spriteId: string): BlockSpriteId {
+    return isBlockSpriteId(spriteId) ? spriteId : BLOCK_SPRITE_IDS[0];
+}
+
+export function getBlockSprites(spriteId: string): BlockSprites {
+    return DEFAULT_BLOCK_SPRITES[resolveBlockSpriteId(spriteId)];
+}

@@ -1,7 +1,8 @@
+import { listRecipeReferences } from '@/core/mod/recipe/ingredients';
 import type { FieldReference } from '@/core/mod/reference';
 
 import type { Item } from './itemSchema';
 
-export function listItemReferences(item: Item): FieldReference[] {
-    return [];
+export function listItemReferences({ recipe }: Item): FieldReference[] {
+    return listRecipeReferences(recipe);
 }

@@ -1,0 +1,33 @@
+import { upperFirst } from 'es-toolkit';
+
+import { VANILLA_BLOCK_NAMES, VANILLA_NON_BLOCK_NAMES } from '@/assets/generated/vanillaItemNames';
+
+const addNamespace = (name: string) => `minecraft:${name}`;
+
+/** Every item that a player can obtain in Survival at the packs' minimum engine version. */
+export const VANILLA_ITEM_IDS: ReadonlySet<string> = new Set(
+    [...VANILLA_NON_BLOCK_NAMES, ...VANILLA_BLOCK_NAMES].map(addNamespace),
+);
+
+/** The items whose identifier is also that of a block. */
+export const VANILLA_BLOCK_IDS: ReadonlySet<string> = new Set(VANILLA_BLOCK_NAMES.map(addNamespace));
+
+/** The items that a player eats or drinks from the hand, which excludes cake. */
+export const VANILLA_FOOD_IDS: ReadonlySet<string> = new Set(
+    [
+        ...['beef', 'chicken', 'cod', 'mutton', 'porkchop', 'rabbit', 'salmon'].flatMap((meat) => [
+            meat,
+            `cooked_${meat}`,
+        ]),
+        ...['apple', 'golden_apple', 'enchanted_golden_apple', 'melon_slice', 'chorus_fruit'],
+        ...['sweet_berries', 'glow_berries', 'dried_kelp', 'beetroot', 'carrot', 'golden_carrot'],
+        ...['potato', 'baked_potato', 'poisonous_potato', 'bread', 'cookie', 'pumpkin_pie'],
+        ...['beetroot_soup', 'mushroom_stew', 'rabbit_stew', 'honey_bottle', 'milk_bucket'],
+        ...['tropical_fish', 'pufferfish', 'rotten_flesh', 'spider_eye'],
+    ].map(addNamespace),
+);
+
+/** Derives an English name for an item that the message catalog does not name. */
+export function formatVanillaItemId(itemId: string): string {
+    return itemId.replace('minecraft:', '').split('_').map(upperFirst).join(' ');
+}
