@@ -20,6 +20,16 @@ export function getAlpha(color: Color): number {
     return color >>> 24;
 }
 
+export function setAlpha(color: Color, alpha: number): Color {
+    return ((alpha << 24) | (color & 0xffffff)) >>> 0;
+}
+
+/** Returns the perceived brightness between 0 and 255, with the weights of Rec. 601. */
+export function getLuma(color: Color): number {
+    const { red, green, blue } = unpackColor(color);
+    return 0.299 * red + 0.587 * green + 0.114 * blue;
+}
+
 /** Parses `#RRGGBB` or `#RRGGBBAA`. */
 export function parseHexColor(hex: string): Color {
     const { r, g, b, a } = colord(hex).toRgb();
