@@ -22,6 +22,10 @@ export function getPaintRoute(modId: string, elementId?: string, field?: string)
     return { pathname: '/mod/[modId]/paint', params: { modId, elementId, field } };
 }
 
+export function getRecipeRoute(modId: string, elementId: string): Href {
+    return { pathname: '/mod/[modId]/element/[elementId]/recipe', params: { modId, elementId } };
+}
+
 export function getCheckRoute(modId: string): Href {
     return { pathname: '/mod/[modId]/check', params: { modId } };
 }

@@ -8,7 +8,9 @@ type PictureGridProps<Item> = {
     /** Returns a `PictureCard`. Cells are recycled, so it must keep no state. */
     renderCard: (item: Item) => ReactElement;
     minCardWidth: number;
-    emptyState: ReactElement;
+    /** Scrolls with the cards, above them. */
+    header?: ReactElement;
+    emptyState?: ReactElement;
     listRef?: Ref<FlashListRef<Item>>;
     /** Space after the last row, to clear the home indicator. */
     bottomInset?: number;
@@ -22,6 +24,7 @@ export function PictureGrid<Item>({
     getKey,
     renderCard,
     minCardWidth,
+    header,
     emptyState,
     listRef,
     bottomInset = 0,
@@ -36,6 +39,7 @@ export function PictureGrid<Item>({
                 keyExtractor={getKey}
                 renderItem={({ item }) => renderCard(item)}
                 numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / minCardWidth))}
+                ListHeaderComponent={header}
                 ListEmptyComponent={emptyState}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
