@@ -1,7 +1,7 @@
 import type { Part } from './modelSchema';
+import { AXES } from './vector';
 
 const INFLATION_STEP_PX = 0.02;
-const AXES = [0, 1, 2];
 
 /**
  * Returns, by part index, how far each box's faces move outwards. Touching boxes with a coplanar face get

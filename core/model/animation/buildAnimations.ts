@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
 
 import type { Part } from '../modelSchema';
+import { REST_POSE, type Pose } from '../partMatrices';
+import { calculateLowestY } from '../partSpace';
 import { getBoxCenter, isOnRightSide, isSidewaysLimb } from '../pivot';
 import type { Animation, Axis, Channel, InputName, Signal, Wave } from './animation';
 import { buildRig, type Rig } from './rig';
@@ -19,6 +21,8 @@ const HOP_WAVE: Wave = { ...createSineWave('distanceMoved', 19), shape: 'rectifi
 const SEGMENT_PHASE_LAG_DEGREES = 40;
 const ATTACK_ARM_PITCH_DEGREES = -100;
 const MIN_ATTACK_SWING_DEGREES = 45;
+const SIT_LEG_PITCH_DEGREES = -80;
+const SIT_ARM_PITCH_DEGREES = -45;
 const MIN_SIT_DROP_PX = 1;
 
 /** Generates the animations of a model from its part types. An animation that would move no part is omitted. */
@@ -32,7 +36,7 @@ export function buildAnimations(parts: Part[]): Animation[] {
         { name: 'swim', weightInput: 'isInWater', channels: buildSwimChannels(rig) },
         { name: 'tail', weightInput: null, channels: buildTailChannels(rig, 12, TAIL_WAVE) },
         { name: 'look', weightInput: null, channels: buildLookChannels(rig) },
-        { name: 'sit', weightInput: 'isSitting', channels: buildSitChannels(rig) },
+        { name: 'sit', weightInput: 'isSitting', channels: buildSitChannels(rig, parts) },
     ];
     return animations.filter(({ channels }) => channels.length > 0);
 }
@@ -109,18 +113,21 @@ function buildLookChannels({ heads }: Rig): Channel[] {
     ]);
 }
 
-/** Points the upright legs forwards and lowers the body until it, or one of those legs, lies on the ground. */
-function buildSitChannels({ roots, legs, groundY }: Rig): Channel[] {
-    const uprightLegs = legs.filter(isUprightLeg);
-    const lowestY = Math.min(
-        ...roots.map(({ origin }) => origin[1]),
-        ...uprightLegs.map(({ origin, size: [, height, depth] }) => origin[1] + height - depth),
-    );
-    const dropPx = uprightLegs.length > 0 ? Math.max(lowestY - groundY, MIN_SIT_DROP_PX) : MIN_SIT_DROP_PX;
-    return [
-        ...uprightLegs.map((leg) => createRotation(leg, 'x', -80, CONSTANT)),
-        ...roots.map((root) => createTranslation(root, 'y', -dropPx, CONSTANT)),
+/** Points the upright legs forwards, lifts hanging arms, and lowers the body until some part meets the ground. */
+function buildSitChannels({ roots, arms, legs }: Rig, parts: Part[]): Channel[] {
+    const hangingArms = arms.filter((arm) => !isSidewaysLimb(arm) && arm.rotation[0] > SIT_ARM_PITCH_DEGREES);
+    const limbChannels = [
+        ...legs
+            .filter(isUprightLeg)
+            .map((leg) => createRotation(leg, 'x', SIT_LEG_PITCH_DEGREES - leg.rotation[0], CONSTANT)),
+        ...hangingArms.map((arm) => createRotation(arm, 'x', SIT_ARM_PITCH_DEGREES - arm.rotation[0], CONSTANT)),
     ];
+    const limbPose: Pose = new Map(
+        limbChannels.map(({ partId, amplitude }) => [partId, { rotation: [amplitude, 0, 0], position: [0, 0, 0] }]),
+    );
+    const clearancePx = Math.round(calculateLowestY(parts, limbPose) - calculateLowestY(parts, REST_POSE));
+    const dropPx = Math.max(clearancePx, MIN_SIT_DROP_PX);
+    return [...limbChannels, ...roots.map((root) => createTranslation(root, 'y', -dropPx, CONSTANT))];
 }
 
 /** False for a spider's leg, and for a flipper that is more than twice as long as it is high. */

@@ -11,8 +11,6 @@ export type Rig = {
     legs: Part[];
     wingSegments: Segment[];
     tailSegments: Segment[];
-    /** The lowest point of the model before rotation. */
-    groundY: number;
 };
 
 export function buildRig(parts: Part[]): Rig {
@@ -38,6 +36,5 @@ export function buildRig(parts: Part[]): Rig {
         legs: listFirstSegments('leg'),
         wingSegments: listSegments('wing'),
         tailSegments: listSegments('tail'),
-        groundY: Math.min(...parts.map(({ origin }) => origin[1])),
     };
 }
