@@ -13,6 +13,7 @@ const FALLBACK_SOUND_SET_ID: MobBaseId = 'wolf';
 export function MobSoundFields({ mob }: MobProps) {
     const translate = useTranslate();
     const { setFields } = useEditMob(mob);
+    const defaultSoundSetId = isMobBaseId(mob.baseId) ? mob.baseId : FALLBACK_SOUND_SET_ID;
 
     return (
         <>
@@ -22,9 +23,7 @@ export function MobSoundFields({ mob }: MobProps) {
                 icon={Volume}
                 iconColor={accentColors.blue}
                 value={mob.soundSetId !== null}
-                onChange={(hasSounds) =>
-                    setFields({ soundSetId: hasSounds ? (mob.baseId ?? FALLBACK_SOUND_SET_ID) : null })
-                }
+                onChange={(hasSounds) => setFields({ soundSetId: hasSounds ? defaultSoundSetId : null })}
             />
             {isMobBaseId(mob.soundSetId) && (
                 <MobBaseRow

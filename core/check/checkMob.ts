@@ -12,6 +12,7 @@ const MAX_RECOMMENDED_SPEED_BPS = 10;
 
 export function checkMob(mob: Mob): ElementProblem[] {
     const rules = [
+        checkBody,
         checkSkin,
         checkSpeed,
         checkDaylightBurning,
@@ -27,7 +28,18 @@ function createFix(mob: Mob, labelId: MessageId, edit: Edit<Mob>): ElementProble
     return { labelId, edit: createElementEdit(mob.id, isMob, edit) };
 }
 
+function checkBody(mob: Mob): ElementProblem | null {
+    if (mob.model.parts.length > 0) return null;
+    return {
+        severity: 'error',
+        field: 'model',
+        titleId: 'problem.emptyBody.title',
+        detailId: 'problem.emptyBody.detail',
+    };
+}
+
 function checkSkin(mob: Mob): ElementProblem | null {
+    if (mob.model.parts.length === 0) return null;
     if (mob.skin !== null && mob.skin.opacity !== 'transparent') return null;
     const problem = { field: 'skin', fix: createFix(mob, 'common.useDefaultTexture', applyDefaultSkin) };
     return mob.skin === null

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 
-import type { Model, Part } from './modelSchema';
+import { getNetSize, type Model, type Part } from './modelSchema';
 
 const MIN_TEXTURE_SIZE = 64;
 
@@ -10,11 +10,7 @@ type Net = { partIndex: number; width: number; height: number };
 
 /** Gives every part its own UV region in the smallest power-of-two texture, from 64×64, that holds them all. */
 export function layOutModel(parts: UnmappedPart[]): Model {
-    const nets = parts.map(({ size: [width, height, depth] }, partIndex) => ({
-        partIndex,
-        width: 2 * (width + depth),
-        height: depth + height,
-    }));
+    const nets = parts.map(({ size }, partIndex) => ({ partIndex, ...getNetSize(size) }));
     const tallestFirst = orderBy(nets, ['height', 'width', 'partIndex'], ['desc', 'desc', 'asc']);
 
     let textureWidth = MIN_TEXTURE_SIZE;

@@ -1,6 +1,6 @@
 import type { Part, Vector3 } from './modelSchema';
 
-type Box = Pick<Part, 'origin' | 'size'>;
+export type Box = Pick<Part, 'origin' | 'size'>;
 
 const CENTER_RATIO: Vector3 = [0.5, 0.5, 0.5];
 

@@ -64,6 +64,9 @@ export type ModelArt = {
     parts: BasePart[];
 };
 
+/** A plain body that a creature can start from. */
+export type BodyPlan = ModelArt & { settings: Partial<MobSettings> };
+
 export type MobBase = ModelArt & {
     categories: MobCategory[];
     settings: Pick<MobSettings, 'healthHearts' | 'attackDamage' | 'speedBps' | 'behavior'> & Partial<MobSettings>;

@@ -1,6 +1,7 @@
 import { cloneDeep } from 'es-toolkit';
 
 import { buildBaseModel } from '@/core/catalog/mobs/buildBaseModel';
+import type { BodyPlan, MobBase } from '@/core/catalog/mobs/mobBase';
 import { isMobBaseId, MOB_BASES, type MobBaseId } from '@/core/catalog/mobs/mobBases';
 import type { EditContext } from '@/core/mod/modEdit';
 import { createVanillaReference } from '@/core/mod/reference';
@@ -30,17 +31,22 @@ export const DEFAULT_MOB_SETTINGS: MobSettings = {
     drops: [],
 };
 
-/** Creates a mob with a copy of the base's model, so that a later change to the base cannot scramble its skin. */
 export function createMob(baseId: MobBaseId, { generateId, translate }: EditContext): Mob {
     const base = MOB_BASES[baseId];
+    return createMobFromArt(
+        { ...base, settings: { soundSetId: baseId, ...base.settings } },
+        { id: generateId(), baseId, displayName: translate(`mob.${baseId}.name`) },
+    );
+}
+
+/** Creates a mob with its own copy of the model, so that a later change to `art` cannot scramble its skin. */
+export function createMobFromArt(art: BodyPlan | MobBase, identity: Pick<Mob, 'id' | 'baseId' | 'displayName'>): Mob {
     return {
-        ...cloneDeep({ ...DEFAULT_MOB_SETTINGS, soundSetId: baseId, ...base.settings }),
-        id: generateId(),
+        ...cloneDeep({ ...DEFAULT_MOB_SETTINGS, ...art.settings }),
+        ...identity,
         kind: 'mob',
-        displayName: translate(`mob.${baseId}.name`),
         exportedName: null,
-        baseId,
-        model: buildBaseModel(base),
+        model: buildBaseModel(art),
         skin: null,
     };
 }
@@ -51,9 +57,9 @@ export function applyDefaultSkin(mob: Mob, { addTexture }: EditContext): void {
 
 /** Replaces the body, size and sounds and keeps the other settings. A painted mob gets the new default skin. */
 export function changeMobBase(mob: Mob, baseId: MobBaseId, context: EditContext): void {
-    const { displayName, model, scale, soundSetId } = createMob(baseId, context);
+    const { kind, displayName, model, scale, soundSetId } = createMob(baseId, context);
     const hasDefaultName = isMobBaseId(mob.baseId) && mob.displayName === context.translate(`mob.${mob.baseId}.name`);
     if (hasDefaultName) mob.displayName = displayName;
-    Object.assign(mob, { baseId, model, scale, soundSetId });
+    Object.assign(mob, { kind, baseId, model, scale, soundSetId });
     if (mob.skin) applyDefaultSkin(mob, context);
 }

@@ -65,15 +65,21 @@ const mobSettingsSchema = z.object({
 });
 
 /** A creature is a mob whose `model` the user edits. */
-export const mobSchema = z.object({
-    ...elementBaseSchema.shape,
-    ...mobSettingsSchema.shape,
-    kind: z.enum(['mob', 'creature']),
-    /** The base that `model` was copied from, or null for a creature that was built without one. */
-    baseId: z.string().nullable(),
-    model: modelSchema,
-    skin: textureSchema.nullable(),
-});
+export const mobSchema = z
+    .object({
+        ...elementBaseSchema.shape,
+        ...mobSettingsSchema.shape,
+        kind: z.enum(['mob', 'creature']),
+        /** The mob base or body plan that `model` was copied from. */
+        baseId: z.string(),
+        model: modelSchema,
+        skin: textureSchema.nullable(),
+    })
+    .refine(
+        ({ model, skin }) =>
+            skin === null || (skin.width === model.textureWidth && skin.height === model.textureHeight),
+        'skin must measure model.textureWidth × model.textureHeight',
+    );
 
 export type MobSettings = z.infer<typeof mobSettingsSchema>;
 export type Mob = z.infer<typeof mobSchema>;

@@ -101,7 +101,8 @@ export const dragonBase: MobBase = {
         {
             name: 'neck',
             type: 'other',
-            parent: 'body',
+            // The head turns about the base of the neck, and a copy of the head brings its own neck.
+            parent: 'head',
             size: [5, 9, 5],
             origin: [-2.5, 9, -8.5],
             rotation: [20, 0, 0],
@@ -114,7 +115,7 @@ export const dragonBase: MobBase = {
             parent: 'body',
             size: [8, 7, 7],
             origin: [-4, 16, -12],
-            pivotRatio: [0.5, 0, 0.7],
+            pivotRatio: [0.5, -0.7, 1],
             color: PALETTE.scales,
             front: FACE,
             side: CHEEK,

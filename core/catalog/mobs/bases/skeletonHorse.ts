@@ -13,16 +13,16 @@ const PALETTE = {
 
 const FACE = `
     ......
-    c....c
-    F....F
-    c....c
+    cc..cc
+    cF..Fc
+    cc..cc
 `;
 
 const CHEEK = `
     ......
     ...ccc
-    ...cFF
-    ....cc
+    ...cFc
+    ...ccc
 `;
 
 const NOSTRILS = `
@@ -39,73 +39,113 @@ const TEETH = `
     .c.c.
 `;
 
+// The gaps between the ribs are holes, on the sides, the back and the belly alike.
 const RIBS = `
-    ................
-    ....c.c.c.c.c...
-    .c..c.c.c.c.c...
-    .cc.c.c.c.c.c...
-    ....c.c.c.c.c...
-    ...cc.c.c.c.c...
-    ...cccc.c.c.c...
-    ...cccccccccc...
+    ...__.__.__.__..
+    ...__.__.__.__..
+    .c.__.__.__.__..
+    ...__.__.__.__..
+    _..__.__.__.__..
+    _..__.__.__.__..
+    _.._____.__.__..
+    _.._____........
 `;
 
 const SPINE = `
     ........
     ........
     ........
+    ___jj___
+    ___..___
     ........
-    cccccc..
+    ___jj___
+    ___..___
     ........
-    cccccc..
+    ___jj___
+    ___..___
     ........
-    cccccc..
+    ___jj___
+    ___..___
+`;
+
+const BELLY = `
+    ________
+    ..____..
+    ..____..
+    ________
+    ________
+    ________
+    ________
+    ________
     ........
-    cccccc..
+    ________
+    ________
     ........
-    cccccc..
+    ________
+    ________
+`;
+
+const VERTEBRAE = `
+    F..
+    ___
+    F..
+    ___
+    F..
+    ___
+    F..
+    ___
+    ___
+    ___
 `;
 
 export const skeletonHorseBase: MobBase = {
     categories: ['monster', 'animal'],
-    legend: { c: PALETTE.cavity, F: PALETTE.flame },
-    parts: createEquineParts({
-        body: { color: PALETTE.bone, side: RIBS, top: SPINE },
-        neck: {
-            size: [3, 10, 4],
-            origin: [-1.5, 13.5, -8],
-            color: PALETTE.bone,
-            bands: [
-                { from: 'bottom', offset: 3, thickness: 1, color: PALETTE.joint },
-                { from: 'bottom', offset: 5, thickness: 1, color: PALETTE.joint },
-            ],
+    legend: { c: PALETTE.cavity, j: PALETTE.joint, F: PALETTE.flame },
+    parts: [
+        ...createEquineParts({
+            body: { color: PALETTE.bone, side: RIBS, top: SPINE, bottom: BELLY },
+            neck: {
+                size: [2, 10, 2],
+                origin: [-1, 13.5, -8],
+                color: PALETTE.bone,
+                bands: [
+                    { from: 'bottom', offset: 3, thickness: 1, color: PALETTE.joint },
+                    { from: 'bottom', offset: 5, thickness: 1, color: PALETTE.joint },
+                ],
+            },
+            head: { color: PALETTE.bone, front: FACE, side: CHEEK },
+            muzzle: { color: PALETTE.bone, front: NOSTRILS, side: TEETH },
+            mane: { size: [1, 10, 3], origin: [-0.5, 14, -7], color: PALETTE.bone, side: VERTEBRAE, isExtruded: true },
+            forelock: { color: PALETTE.flame },
+            tail: {
+                size: [2, 11, 2],
+                origin: [-1, 5.5, 8],
+                color: PALETTE.darkFlame,
+                bands: [
+                    { from: 'top', thickness: 3, color: PALETTE.bone },
+                    { from: 'bottom', thickness: 4, color: PALETTE.flame, isRagged: true },
+                ],
+            },
+            leg: {
+                size: [2, 9, 2],
+                color: PALETTE.bone,
+                bands: [
+                    { from: 'bottom', offset: 4, thickness: 1, color: PALETTE.joint },
+                    { from: 'bottom', thickness: 1, color: PALETTE.darkFlame },
+                ],
+            },
+            ear: { color: PALETTE.bone },
+        }),
+        { name: 'spine', type: 'other', parent: 'body', size: [2, 2, 16], origin: [-1, 15.5, -7], color: PALETTE.bone },
+        {
+            name: 'heart',
+            type: 'other',
+            parent: 'body',
+            size: [3, 4, 4],
+            origin: [-1.5, 11.5, -4],
+            color: PALETTE.flame,
         },
-        head: { color: PALETTE.bone, front: FACE, side: CHEEK },
-        muzzle: { color: PALETTE.bone, front: NOSTRILS, side: TEETH },
-        mane: {
-            color: PALETTE.darkFlame,
-            bands: [{ from: 'back', thickness: 1, color: PALETTE.flame, isRagged: true }],
-        },
-        forelock: { color: PALETTE.flame },
-        tail: {
-            size: [2, 11, 2],
-            origin: [-1, 5.5, 8],
-            color: PALETTE.darkFlame,
-            bands: [
-                { from: 'top', thickness: 3, color: PALETTE.bone },
-                { from: 'bottom', thickness: 4, color: PALETTE.flame, isRagged: true },
-            ],
-        },
-        leg: {
-            size: [2, 9, 2],
-            color: PALETTE.bone,
-            bands: [
-                { from: 'bottom', offset: 4, thickness: 1, color: PALETTE.joint },
-                { from: 'bottom', thickness: 1, color: PALETTE.darkFlame },
-            ],
-        },
-        ear: { color: PALETTE.bone },
-    }),
+    ],
     settings: {
         healthHearts: 7.5,
         attackDamage: 0,
