@@ -17,6 +17,11 @@ export function getElementRoute(modId: string, elementId: string, field?: string
     return { pathname: '/mod/[modId]/element/[elementId]', params: { modId, elementId, field } };
 }
 
+/** The Creature Builder. */
+export function getBodyRoute(modId: string, elementId: string): Href {
+    return { pathname: '/mod/[modId]/element/[elementId]/body', params: { modId, elementId } };
+}
+
 /** Paints the texture in `field` of an element, or the pack icon if `elementId` is undefined. */
 export function getPaintRoute(modId: string, elementId?: string, field?: string): Href {
     return { pathname: '/mod/[modId]/paint', params: { modId, elementId, field } };

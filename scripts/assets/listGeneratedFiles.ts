@@ -8,6 +8,7 @@ import { MOB_BASES } from '@/core/catalog/mobs/mobBases';
 import { HEART_SPRITE, LOGO_SPRITE } from '@/core/catalog/sprites/interfaceSprites';
 
 import { createAppIcons } from './appIcons';
+import { createCreatureFiles } from './creatureFiles';
 import { createImageSet, type GeneratedFile } from './generatedFile';
 import { createItemFiles } from './itemFiles';
 import { createMechanicFiles } from './mechanicFiles';
@@ -25,6 +26,7 @@ export function listGeneratedFiles(): GeneratedFile[] {
     const oreSprite = DEFAULT_BLOCK_SPRITES.ore.side;
     return [
         ...createAppIcons(),
+        ...createCreatureFiles(),
         ...createItemFiles(),
         ...createMechanicFiles(),
         ...createStructureFiles(),
