@@ -1,11 +1,12 @@
-import { buf as calculateCrc32 } from 'crc-32';
-import { sumBy } from 'es-toolkit';
-import { strFromU8, strToU8, zlibSync } from 'fflate';
+import { range } from 'es-toolkit';
+import { strFromU8, zlibSync } from 'fflate';
 import UPNG from 'upng-js';
 
-import { getRgbaBytes, type Bitmap } from './bitmap';
+import { createBitmap, getRgbaBytes, type Bitmap } from './bitmap';
+import { concatBytes, createDataView, encodeUint32, readPngChunks, writePngChunks, type PngChunk } from './pngChunks';
+import { INDEXED_COLOR_TYPE, readPngHeader } from './pngHeader';
+import { readScanlines } from './pngScanlines';
 
-const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 // Bit depth 8, colour type 6 (RGBA), deflate compression, standard filters, no interlacing.
 const RGBA8_FORMAT = Uint8Array.of(8, 6, 0, 0, 0);
 
@@ -21,39 +22,47 @@ export function encodePng(bitmap: Bitmap): Uint8Array {
     for (let y = 0; y < bitmap.height; y++) {
         scanlines.set(rgbaBytes.subarray(y * rowByteCount, (y + 1) * rowByteCount), y * (rowByteCount + 1) + 1);
     }
-    return concatBytes([
-        PNG_SIGNATURE,
-        encodeChunk('IHDR', concatBytes([encodeUint32(bitmap.width), encodeUint32(bitmap.height), RGBA8_FORMAT])),
-        encodeChunk('IDAT', zlibSync(scanlines, { level: 1 })),
-        encodeChunk('IEND', new Uint8Array()),
+    return writePngChunks([
+        { type: 'IHDR', data: concatBytes([encodeUint32(bitmap.width), encodeUint32(bitmap.height), RGBA8_FORMAT]) },
+        { type: 'IDAT', data: zlibSync(scanlines, { level: 1 }) },
+        { type: 'IEND', data: new Uint8Array() },
     ]);
 }
 
+/**
+ * Decodes every colour type, bit depth and interlace method, and throws if `bytes` is damaged. upng-js converts
+ * only the samples: its own reader scrambles interlaced 1-bit images and never returns from a truncated text chunk.
+ */
 export function decodePng(bytes: Uint8Array): Bitmap {
-    const image = UPNG.decode(new Uint8Array(bytes).buffer);
-    const [firstFrame] = UPNG.toRGBA8(image);
-    return { width: image.width, height: image.height, pixels: new Uint32Array(firstFrame) };
+    const header = readPngHeader(bytes);
+    const chunks = readPngChunks(bytes);
+    const compressedData = concatBytes(chunks.filter(({ type }) => type === 'IDAT').map(({ data }) => data));
+    const format = { depth: header.bitDepth, ctype: header.colorType, tabs: readColorTables(chunks, header.colorType) };
+
+    const bitmap = createBitmap(header.width, header.height);
+    for (const { samples, pixelCount, y, startX, stepX } of readScanlines(header, compressedData)) {
+        // One row per call, because upng-js ignores the padding at the end of a greyscale row.
+        const [rgbaBuffer] = UPNG.toRGBA8({ ...format, width: pixelCount, height: 1, frames: [], data: samples });
+        const colors = new Uint32Array(rgbaBuffer);
+        for (let index = 0; index < pixelCount; index++) {
+            bitmap.pixels[y * header.width + startX + index * stepX] = colors[index];
+        }
+    }
+    return bitmap;
 }
 
 export function createPngDataUri(png: Uint8Array): string {
     return `data:image/png;base64,${btoa(strFromU8(png, true))}`;
 }
 
-function encodeChunk(type: string, data: Uint8Array): Uint8Array {
-    const body = concatBytes([strToU8(type), data]);
-    return concatBytes([encodeUint32(data.length), body, encodeUint32(calculateCrc32(body))]);
-}
-
-function encodeUint32(value: number): Uint8Array {
-    return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
-}
-
-function concatBytes(arrays: Uint8Array[]): Uint8Array {
-    const result = new Uint8Array(sumBy(arrays, (array) => array.length));
-    let offset = 0;
-    for (const array of arrays) {
-        result.set(array, offset);
-        offset += array.length;
+/** tRNS holds one alpha byte per palette entry, or else the 16-bit samples of the one transparent colour. */
+function readColorTables(chunks: PngChunk[], colorType: number): UPNG.ImageTabs {
+    const palette = chunks.find(({ type }) => type === 'PLTE')?.data;
+    const transparency = chunks.find(({ type }) => type === 'tRNS')?.data;
+    if (colorType === INDEXED_COLOR_TYPE) {
+        if (!palette) throw new Error('an indexed PNG must have a PLTE chunk');
+        return { PLTE: [...palette], tRNS: transparency && [...transparency] };
     }
-    return result;
+    if (!transparency) return {};
+    return { tRNS: range(0, transparency.length, 2).map((offset) => createDataView(transparency).getUint16(offset)) };
 }
