@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
 import { ModIcon } from '@/components/common/ModIcon';
+import { getPaintRoute } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { colors, layout } from '@/components/ui/theme';
+import { colors, layout, radii } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenMod } from '@/context/OpenModContext';
 import { formatVersion } from '@/core/mod/version';
@@ -21,7 +24,12 @@ export function ModDetails({ onEdit }: { onEdit: () => void }) {
 
     return (
         <Row gap={16} style={styles.details}>
-            <ModIcon summary={summarizeMod(mod)} size={96} />
+            <Touchable label={translate('paint.modIcon')} onPress={() => router.navigate(getPaintRoute(mod.id))}>
+                <ModIcon summary={summarizeMod(mod)} size={96} />
+                <View style={styles.paintBadge}>
+                    <Icon source={Paintbrush} size={16} />
+                </View>
+            </Touchable>
             <View style={styles.texts}>
                 <Touchable
                     label={translate('mod.details.edit', { name: mod.name })}
@@ -51,6 +59,16 @@ export function ModDetails({ onEdit }: { onEdit: () => void }) {
 
 const styles = StyleSheet.create({
     details: { padding: 16 },
+    paintBadge: {
+        position: 'absolute',
+        right: -6,
+        bottom: -6,
+        padding: 5,
+        borderWidth: 3,
+        borderColor: colors.primaryTint,
+        borderRadius: radii.medium,
+        backgroundColor: colors.primary,
+    },
     texts: { flex: 1, gap: 8 },
     editArea: { minHeight: layout.minTouchSize, gap: 2 },
     status: { flexWrap: 'wrap' },

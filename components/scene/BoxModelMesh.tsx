@@ -2,10 +2,12 @@ import { useFrame } from '@react-three/fiber/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { DoubleSide, type Group, type Texture } from 'three';
 
+import { colors } from '@/components/ui/theme';
 import { calculateInflations } from '@/core/model/inflation';
 import type { Model } from '@/core/model/modelSchema';
 import { calculatePartMatrices, REST_POSE, type Pose } from '@/core/model/partMatrices';
 import { listPartQuads } from '@/core/model/quads';
+import { hasMirroredUv, reflectPartMatrix } from '@/core/model/sharedUv';
 
 import { createQuadGeometry } from './createQuadGeometry';
 
@@ -16,6 +18,8 @@ type BoxModelMeshProps = {
     hiddenPartIds?: readonly string[];
     /** Blends partial alpha, as the game does for blocks. Otherwise a texel is opaque or a hole. */
     isTranslucent?: boolean;
+    /** Draws transparent texels faintly, so that they can be found and painted. */
+    showsTransparentTexels?: boolean;
 };
 
 /** One mesh per part, in the order of `model.parts`. */
@@ -25,15 +29,20 @@ export function BoxModelMesh({
     getPose,
     hiddenPartIds = [],
     isTranslucent = false,
+    showsTransparentTexels = false,
 }: BoxModelMeshProps) {
     const groupRef = useRef<Group>(null);
     const geometries = useMemo(() => createPartGeometries(model), [model]);
+    const mirrorFlags = useMemo(() => model.parts.map((part) => hasMirroredUv(part, model.parts)), [model]);
 
     useEffect(() => () => geometries.forEach((geometry) => geometry.dispose()), [geometries]);
 
     useFrame(({ clock }) => {
         const matrices = calculatePartMatrices(model.parts, getPose?.(clock.elapsedTime) ?? REST_POSE);
-        groupRef.current?.children.forEach((mesh, index) => mesh.matrix.fromArray(matrices[index]));
+        groupRef.current?.children.forEach((mesh, index) => {
+            if (mirrorFlags[index]) reflectPartMatrix(matrices[index], model.parts[index]);
+            mesh.matrix.fromArray(matrices[index]);
+        });
     });
 
     return (
@@ -51,6 +60,20 @@ export function BoxModelMesh({
                         transparent={isTranslucent}
                         alphaTest={isTranslucent ? 0.01 : 0.5}
                     />
+                    {showsTransparentTexels && (
+                        <mesh geometry={geometries[index]}>
+                            {/* The polygon offset puts this surface behind every opaque texel. */}
+                            <meshLambertMaterial
+                                color={colors.link}
+                                transparent
+                                opacity={0.16}
+                                depthWrite={false}
+                                polygonOffset
+                                polygonOffsetFactor={1}
+                                polygonOffsetUnits={2}
+                            />
+                        </mesh>
+                    )}
                 </mesh>
             ))}
         </group>

@@ -3,45 +3,27 @@ import { MathUtils, PerspectiveCamera, Raycaster, Vector2, Vector3, type Ray } f
 
 import { THREE_QUARTER_VIEW, type ViewAngles } from '@/core/model/presentation';
 import type { Bounds } from '@/core/model/quads';
+import type { Point } from '@/core/paint/bitmap';
+
+import { MAX_ZOOM, MIN_ZOOM, ViewportCamera } from './ViewportCamera';
 
 const FIELD_OF_VIEW_DEGREES = 24;
 const HALF_FIELD_TANGENT = Math.tan(MathUtils.degToRad(FIELD_OF_VIEW_DEGREES / 2));
 const FRAME_MARGIN = 1.04;
 const ORBIT_DEGREES_PER_POINT = 0.6;
 const MAX_PITCH_DEGREES = 85;
-const MIN_ZOOM = 1;
-const MAX_ZOOM = 16;
 
-/**
- * A camera that circles a model. It lives outside the canvas, because Android destroys the GL context whenever
- * the view detaches. Scene space is model space with x negated.
- */
-export class OrbitCamera {
+/** A camera that circles a model. Scene space is model space with x negated. */
+export class OrbitCamera extends ViewportCamera {
     readonly camera = new PerspectiveCamera(FIELD_OF_VIEW_DEGREES);
 
-    private readonly listeners = new Set<() => void>();
-    private readonly viewportSize = new Vector2(1, 1);
     private readonly panOffset = new Vector3();
     private bounds: Bounds = { min: [-8, 0, -8], max: [8, 16, 8] };
     private view: ViewAngles;
 
     constructor(private readonly initialView = THREE_QUARTER_VIEW) {
+        super();
         this.view = initialView;
-    }
-
-    /** Calls `listener` whenever the scene needs a new frame. Returns a function that unsubscribes. */
-    subscribeToChanges(listener: () => void): () => void {
-        this.listeners.add(listener);
-        return () => this.listeners.delete(listener);
-    }
-
-    requestRender(): void {
-        this.listeners.forEach((listener) => listener());
-    }
-
-    setViewportSize(width: number, height: number): void {
-        this.viewportSize.set(Math.max(width, 1), Math.max(height, 1));
-        this.updateCamera();
     }
 
     /** Makes `bounds`, in model space, fill the viewport at zoom 1. */
@@ -62,7 +44,7 @@ export class OrbitCamera {
 
     /** Moves the model with a drag of (`deltaX`, `deltaY`) points, at most as far as its own radius. */
     panBy(deltaX: number, deltaY: number): void {
-        const unitsPerPoint = (2 * this.getHalfViewHeight()) / this.camera.zoom / this.viewportSize.y;
+        const unitsPerPoint = 1 / this.getPointsPerUnit();
         const movement = new Vector3(-deltaX, deltaY, 0).applyQuaternion(this.camera.quaternion);
         this.panOffset.addScaledVector(movement, unitsPerPoint).clampLength(0, this.getHalfSize().length());
         this.updateCamera();
@@ -71,6 +53,19 @@ export class OrbitCamera {
     zoomBy(factor: number): void {
         this.camera.zoom = clamp(this.camera.zoom * factor, MIN_ZOOM, MAX_ZOOM);
         this.updateCamera();
+    }
+
+    /** Zooms while keeping the model under the viewport point `focus` in place. */
+    zoomAt(factor: number, focus: Point): void {
+        const previousZoom = this.camera.zoom;
+        this.zoomBy(factor);
+        const ratio = 1 - this.camera.zoom / previousZoom;
+        this.panBy((focus.x - this.viewportSize.x / 2) * ratio, (focus.y - this.viewportSize.y / 2) * ratio);
+    }
+
+    /** Returns the size on screen of one model unit at the camera's target. */
+    getPointsPerUnit(): number {
+        return (this.viewportSize.y * this.camera.zoom) / (2 * this.getHalfViewHeight());
     }
 
     resetView(): void {
@@ -107,7 +102,7 @@ export class OrbitCamera {
         return FRAME_MARGIN * Math.max(halfHeight, (horizontalRadius * this.viewportSize.y) / this.viewportSize.x);
     }
 
-    private updateCamera(): void {
+    protected updateCamera(): void {
         const { camera, view } = this;
         const { min, max } = this.bounds;
         const target = new Vector3(-(min[0] + max[0]), min[1] + max[1], min[2] + max[2])

@@ -5,12 +5,12 @@ import { getRgbaBytes, type Bitmap } from '@/core/paint/bitmap';
 
 /** Wraps `bitmap`, without copying it, in a texture with nearest-neighbour sampling. */
 export function useBitmapTexture(bitmap: Bitmap): DataTexture {
-    const texture = useMemo(() => createTexture(bitmap), [bitmap]);
+    const texture = useMemo(() => createBitmapTexture(bitmap), [bitmap]);
     useEffect(() => () => texture.dispose(), [texture]);
     return texture;
 }
 
-function createTexture(bitmap: Bitmap): DataTexture {
+export function createBitmapTexture(bitmap: Bitmap): DataTexture {
     const texture = new DataTexture(getRgbaBytes(bitmap), bitmap.width, bitmap.height);
     texture.needsUpdate = true;
     return texture;

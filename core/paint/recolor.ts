@@ -16,6 +16,8 @@ const RECOLOR_RAMPS = {
     forest: ['#1C130B', '#54391D', '#47772C', '#86B847', '#E9F2B8'],
     galaxy: ['#0A0826', '#2C1C85', '#7236D9', '#DB66E8', '#BDF6FF'],
     ruby: ['#24040F', '#730C28', '#C71A3E', '#F75C72', '#FFE0E3'],
+    sunset: ['#241245', '#8A2B7D', '#EB5470', '#FF9E5E', '#FFEDB3'],
+    cookie: ['#1F0F0A', '#4D2716', '#824A27', '#C48A52', '#FFF0D6'],
     steel: ['#15181F', '#434B5C', '#7F8A9E', '#BFC8D6', '#FAFCFF'],
     ghost: ['#2C3557', '#8C9BC7', '#C3D0EE', '#E4ECFC', '#FFFFFF'],
 };

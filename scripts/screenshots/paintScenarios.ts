@@ -1,3 +1,80 @@
-import type { Scenario } from './scenario';
+import { zombieBase } from '@/core/catalog/mobs/bases/zombie';
+import { paintBaseSkin } from '@/core/catalog/mobs/paintBaseSkin';
+import { createBitmap } from '@/core/paint/bitmap';
+import { encodePng } from '@/core/paint/png';
+import { recolorBitmap } from '@/core/paint/recolor';
 
-export const PAINT_SCENARIOS: Scenario[] = [];
+import type { Scenario } from './scenario';
+import type { PreviewDriver } from '../preview/PreviewDriver';
+
+async function importPicture(driver: PreviewDriver, png: Uint8Array): Promise<void> {
+    const [fileChooser] = await Promise.all([
+        driver.page.waitForEvent('filechooser'),
+        driver.tapButton('paint.import.label'),
+    ]);
+    await fileChooser.setFiles({ name: 'picture.png', mimeType: 'image/png', buffer: Buffer.from(png) });
+}
+
+export const PAINT_SCENARIOS: Scenario[] = [
+    {
+        name: 'paint-skin',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.createMob('zombie');
+            await driver.tapButton('common.paint');
+            await driver.tapButton('paint.presets.title');
+            await captureState('looks');
+            await driver.tapButton('paint.preset.ice');
+            await driver.getControl('switch', 'paint.mirror').tap();
+            const canvas = driver.getControl('img', 'paint.canvas.model');
+            await driver.dragFingers([
+                await driver.getPoint(canvas, 0.42, 0.65),
+                await driver.getPoint(canvas, 0.42, 0.8),
+            ]);
+            await captureState('model');
+            await driver.getControl('radio', 'paint.view.flat').tap();
+            await driver.getControl('radio', 'paint.tool.shade').tap();
+            await captureState('flat');
+            await driver.getControl('radio', 'paint.view.model').tap();
+            await driver.getControl('radio', 'paint.tool.stamp').tap();
+            await captureState('stamps');
+            await driver.tapButton('paint.stamp.sunglasses');
+            await driver.tapButton('paint.parts.title');
+            await captureState('parts');
+            await driver.tapButton('paint.parts.isolate.label', { name: driver.translate('paint.part.head') });
+            await captureState('isolated');
+        },
+    },
+    {
+        name: 'paint-import',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.createMob('zombie');
+            await driver.tapButton('common.paint');
+            await importPicture(driver, encodePng(createBitmap(100, 80)));
+            await driver.getControl('heading', 'paint.import.refused.title').waitFor();
+            await captureState('refused');
+            await driver.tapButton('common.close');
+            await importPicture(driver, encodePng(recolorBitmap(paintBaseSkin(zombieBase), 'fire')));
+            await driver.getControl('heading', 'paint.import.layout.title').waitFor();
+            await captureState('layout');
+        },
+    },
+    {
+        name: 'paint-icon',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.createMob('dragon');
+            await driver.tapButton('common.done');
+            await driver.getControl('button', 'paint.modIcon').waitFor();
+            await captureState('badge');
+            await driver.tapButton('paint.modIcon');
+            await driver.getControl('img', 'paint.canvas.flat').waitFor();
+            await captureState('canvas');
+            await driver.tapButton('paint.colors.open');
+            await captureState('colors');
+            await driver.tapButton('paint.colors.custom');
+            await captureState('color-picker');
+        },
+    },
+];

@@ -1,0 +1,106 @@
+import Box from 'lucide-react-native/icons/box';
+import Check from 'lucide-react-native/icons/check';
+import Grid from 'lucide-react-native/icons/grid-3x3';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ViewportControls } from '@/components/scene/ViewportControls';
+import { AppHeader } from '@/components/shell/AppHeader';
+import { navigateBack } from '@/components/shell/navigation';
+import { Screen } from '@/components/shell/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { layout } from '@/components/ui/theme';
+import { UndoRedoButtons } from '@/components/ui/UndoRedoButtons';
+import type { PaintTarget } from '@/core/mod/paintTarget';
+import type { Bitmap } from '@/core/paint/bitmap';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { ActualSizePreview } from './canvas/ActualSizePreview';
+import { FlatCamera } from './canvas/FlatCamera';
+import { FlatCanvas } from './canvas/FlatCanvas';
+import { ModelCanvas, useModelView } from './canvas/ModelCanvas';
+import { ZoomButton } from './canvas/ZoomButton';
+import { PaintDock } from './dock/PaintDock';
+import { ImportButton } from './ImportButton';
+import { usePaintAutosave } from './usePaintAutosave';
+import { usePaintState, type PaintDocumentProps } from './usePaintState';
+
+type PaintScreenProps = PaintDocumentProps & { target: PaintTarget; defaultBitmap: Bitmap };
+
+export function PaintScreen({ paintDocument, target, defaultBitmap }: PaintScreenProps) {
+    const translate = useTranslate();
+    const { model, liveBitmap } = paintDocument;
+    const history = usePaintState(paintDocument, 'history');
+    const saveTexture = usePaintAutosave(paintDocument, target);
+    const [viewMode, setViewMode] = useState<'model' | 'flat'>(model ? 'model' : 'flat');
+    const [flatCamera] = useState(() => new FlatCamera(liveBitmap.width, liveBitmap.height));
+    const modelView = useModelView(model);
+
+    function handleDone(): void {
+        if (target.texture === null) saveTexture();
+        navigateBack();
+    }
+
+    const flatControls = (
+        <Row>
+            <ZoomButton flatCamera={flatCamera} />
+            <ActualSizePreview paintDocument={paintDocument} />
+        </Row>
+    );
+
+    return (
+        <Screen
+            header={
+                <AppHeader
+                    title={translate('common.paint')}
+                    action={<IconButton label={translate('common.done')} icon={Check} onPress={handleDone} />}
+                />
+            }
+        >
+            <Row gap={0} style={styles.toolbar}>
+                <Row>
+                    <UndoRedoButtons
+                        canUndo={history.past.length > 0}
+                        canRedo={history.future.length > 0}
+                        onUndo={() => paintDocument.undoStep()}
+                        onRedo={() => paintDocument.redoStep()}
+                    />
+                    <ImportButton paintDocument={paintDocument} allowsPartialAlpha={target.allowsPartialAlpha} />
+                </Row>
+                {model ? (
+                    <SegmentedControl
+                        label={translate('paint.view.label')}
+                        options={[
+                            { value: 'model', label: translate('paint.view.model'), icon: Box },
+                            { value: 'flat', label: translate('paint.view.flat'), icon: Grid },
+                        ]}
+                        value={viewMode}
+                        onChange={setViewMode}
+                    />
+                ) : (
+                    flatControls
+                )}
+            </Row>
+            <View style={styles.canvas}>
+                {model && viewMode === 'model' ? (
+                    <ModelCanvas paintDocument={paintDocument} model={model} {...modelView} />
+                ) : (
+                    <FlatCanvas paintDocument={paintDocument} flatCamera={flatCamera} />
+                )}
+                {model && viewMode === 'flat' && <ViewportControls side="right">{flatControls}</ViewportControls>}
+            </View>
+            <PaintDock
+                paintDocument={paintDocument}
+                defaultBitmap={defaultBitmap}
+                allowsPartialAlpha={target.allowsPartialAlpha}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    toolbar: { padding: layout.screenInset, flexWrap: 'wrap', justifyContent: 'space-between' },
+    canvas: { flex: 1, overflow: 'hidden' },
+});

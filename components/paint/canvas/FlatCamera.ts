@@ -1,0 +1,79 @@
+import { clamp } from 'es-toolkit';
+import { OrthographicCamera, Vector2 } from 'three';
+
+import { MAX_ZOOM, MIN_ZOOM, ViewportCamera } from '@/components/scene/ViewportCamera';
+import type { Point } from '@/core/paint/bitmap';
+
+const MARGIN_POINTS = 8;
+/** How far a zoomed texture can be pulled past its edge, which clears the buttons that float over it. */
+const OVERSCROLL_POINTS = 64;
+
+/** Looks straight at a texture. One scene unit is one texel, and y increases downwards. */
+export class FlatCamera extends ViewportCamera {
+    // `manual` stops react-three-fiber from overwriting the frustum.
+    readonly camera = Object.assign(new OrthographicCamera(0, 1, 0, 1, -1, 1), { manual: true });
+
+    /** The viewport position of the texture's top left corner. */
+    readonly origin = new Vector2();
+    private zoom = MIN_ZOOM;
+
+    constructor(
+        private readonly textureWidth: number,
+        private readonly textureHeight: number,
+    ) {
+        super();
+    }
+
+    getZoom(): number {
+        return this.zoom;
+    }
+
+    getPointsPerTexel(): number {
+        const width = Math.max(this.viewportSize.x - 2 * MARGIN_POINTS, 1);
+        const height = Math.max(this.viewportSize.y - 2 * MARGIN_POINTS, 1);
+        return this.zoom * Math.min(width / this.textureWidth, height / this.textureHeight);
+    }
+
+    /** Returns the texel under a viewport position. It can lie outside the texture. */
+    getTexel({ x, y }: Point): Point {
+        const scale = this.getPointsPerTexel();
+        return { x: Math.floor((x - this.origin.x) / scale), y: Math.floor((y - this.origin.y) / scale) };
+    }
+
+    panBy(deltaX: number, deltaY: number): void {
+        this.origin.add({ x: deltaX, y: deltaY });
+        this.updateCamera();
+    }
+
+    /** Zooms while keeping the texel under `focus`, by default the viewport's centre, in place. */
+    zoomAt(factor: number, focus: Point = this.viewportSize.clone().divideScalar(2)): void {
+        const zoom = clamp(this.zoom * factor, MIN_ZOOM, MAX_ZOOM);
+        this.origin
+            .sub(focus)
+            .multiplyScalar(zoom / this.zoom)
+            .add(focus);
+        this.zoom = zoom;
+        this.updateCamera();
+    }
+
+    protected updateCamera(): void {
+        const { camera, origin, viewportSize } = this;
+        const scale = this.getPointsPerTexel();
+        const overscroll = OVERSCROLL_POINTS * Math.min(this.zoom - MIN_ZOOM, 1);
+        origin.x = constrainOrigin(origin.x, viewportSize.x - this.textureWidth * scale, overscroll);
+        origin.y = constrainOrigin(origin.y, viewportSize.y - this.textureHeight * scale, overscroll);
+
+        camera.left = -origin.x / scale;
+        camera.right = (viewportSize.x - origin.x) / scale;
+        camera.top = -origin.y / scale;
+        camera.bottom = (viewportSize.y - origin.y) / scale;
+        camera.updateProjectionMatrix();
+        this.requestRender();
+    }
+}
+
+/** Centres a texture that is shorter than the viewport (`freeLength` > 0), and keeps a longer one covering it. */
+function constrainOrigin(origin: number, freeLength: number, overscroll: number): number {
+    const maxOffset = Math.max(-freeLength / 2, 0) + overscroll;
+    return clamp(origin, freeLength / 2 - maxOffset, freeLength / 2 + maxOffset);
+}

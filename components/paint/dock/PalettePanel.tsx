@@ -1,0 +1,63 @@
+import { chunk } from 'es-toolkit';
+import Palette from 'lucide-react-native/icons/palette';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { colors, layout, radii } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatHexColor } from '@/core/paint/color';
+import { PALETTE } from '@/core/paint/editor/palette';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { ColorSwatch, getContrastColor } from '../ColorSwatch';
+import { usePaintState, type PaintDocumentProps } from '../usePaintState';
+
+type PalettePanelProps = PaintDocumentProps & { rowCount: number; onOpenSheet: () => void };
+
+export function PalettePanel({ paintDocument, rowCount, onOpenSheet }: PalettePanelProps) {
+    const translate = useTranslate();
+    const { color: selectedColor } = usePaintState(paintDocument, 'settings');
+
+    return (
+        <View style={styles.panel}>
+            <Touchable
+                label={translate('paint.colors.open')}
+                onPress={onOpenSheet}
+                style={[styles.selectedColor, { backgroundColor: formatHexColor(selectedColor) }]}
+            >
+                <Icon source={Palette} color={getContrastColor(selectedColor)} />
+            </Touchable>
+            <ScrollView
+                horizontal
+                role="radiogroup"
+                aria-label={translate('paint.colors.palette')}
+                showsHorizontalScrollIndicator={false}
+            >
+                {chunk(PALETTE, rowCount).map((column) => (
+                    <View key={column[0].name}>
+                        {column.map(({ color }) => (
+                            <ColorSwatch
+                                key={color}
+                                color={color}
+                                isSelected={color === selectedColor}
+                                onPress={() => paintDocument.selectColor(color)}
+                            />
+                        ))}
+                    </View>
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { flex: 1, flexDirection: 'row', gap: 6 },
+    selectedColor: {
+        width: layout.minTouchSize,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: 1,
+        borderColor: colors.border,
+        borderRadius: radii.small,
+    },
+});

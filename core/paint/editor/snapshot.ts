@@ -1,0 +1,75 @@
+import { range, sumBy, uniq } from 'es-toolkit';
+
+import { recordStep, type UndoHistory } from '@/core/history/undoHistory';
+import type { Bitmap } from '@/core/paint/bitmap';
+
+/** Consecutive pixels, as `indices` into `colors`. Above 256 colours `indices` is null and `colors` has every pixel. */
+type Segment = { colors: Uint32Array; indices: Uint8Array | null };
+
+/** The pixels of one undo step. A segment that a step leaves unchanged is shared with the step before it. */
+export type Snapshot = Segment[];
+
+const SEGMENT_PIXEL_COUNT = 16_384;
+const MAX_PALETTE_SIZE = 256;
+const MAX_HISTORY_BYTE_COUNT = 29_000_000;
+
+export function createSnapshot({ pixels }: Bitmap): Snapshot {
+    const segmentCount = Math.ceil(pixels.length / SEGMENT_PIXEL_COUNT);
+    return range(segmentCount).map((index) => encodeSegment(getSegmentPixels(pixels, index)));
+}
+
+/** Returns the snapshot of `bitmap`, given the `snapshot` of `previousBitmap`, or null if no pixel differs. */
+export function updateSnapshot(snapshot: Snapshot, previousBitmap: Bitmap, bitmap: Bitmap): Snapshot | null {
+    const segments = snapshot.map((segment, index) => {
+        const pixels = getSegmentPixels(bitmap.pixels, index);
+        return arePixelsEqual(pixels, getSegmentPixels(previousBitmap.pixels, index)) ? segment : encodeSegment(pixels);
+    });
+    return segments.every((segment, index) => segment === snapshot[index]) ? null : segments;
+}
+
+export function restoreSnapshot(snapshot: Snapshot, target: Bitmap): void {
+    snapshot.forEach(({ colors, indices }, segmentIndex) => {
+        const pixels = getSegmentPixels(target.pixels, segmentIndex);
+        if (!indices) return pixels.set(colors);
+        for (let index = 0; index < indices.length; index++) pixels[index] = colors[indices[index]];
+    });
+}
+
+/** Records `snapshot`. If the history then exceeds its memory limit, the oldest steps are dropped. */
+export function recordSnapshot(history: UndoHistory<Snapshot>, snapshot: Snapshot): UndoHistory<Snapshot> {
+    let result = recordStep(history, snapshot);
+    while (countBytes([...result.past, snapshot]) > MAX_HISTORY_BYTE_COUNT && result.past.length > 1) {
+        result = { ...result, past: result.past.slice(1) };
+    }
+    return result;
+}
+
+function countBytes(snapshots: Snapshot[]): number {
+    return sumBy(uniq(snapshots.flat()), ({ colors, indices }) => colors.byteLength + (indices?.byteLength ?? 0));
+}
+
+function getSegmentPixels(pixels: Uint32Array, segmentIndex: number): Uint32Array {
+    return pixels.subarray(segmentIndex * SEGMENT_PIXEL_COUNT, (segmentIndex + 1) * SEGMENT_PIXEL_COUNT);
+}
+
+function arePixelsEqual(first: Uint32Array, second: Uint32Array): boolean {
+    for (let index = 0; index < first.length; index++) {
+        if (first[index] !== second[index]) return false;
+    }
+    return true;
+}
+
+function encodeSegment(pixels: Uint32Array): Segment {
+    const paletteIndices = new Map<number, number>();
+    const indices = new Uint8Array(pixels.length);
+    for (let index = 0; index < pixels.length; index++) {
+        let paletteIndex = paletteIndices.get(pixels[index]);
+        if (paletteIndex === undefined) {
+            paletteIndex = paletteIndices.size;
+            if (paletteIndex === MAX_PALETTE_SIZE) return { colors: pixels.slice(), indices: null };
+            paletteIndices.set(pixels[index], paletteIndex);
+        }
+        indices[index] = paletteIndex;
+    }
+    return { colors: Uint32Array.from(paletteIndices.keys()), indices };
+}
