@@ -10,8 +10,13 @@ import type { ModSummary } from '@/storage/modIndex';
 type ModIconProps = { summary: ModSummary; size: number };
 
 export function ModIcon({ summary, size }: ModIconProps) {
-    const uri = useModIconUri(summary);
+    return <ModIconFrame uri={useModIconUri(summary)} size={size} />;
+}
 
+type ModIconFrameProps = { uri: string | undefined; size: number };
+
+/** Shows a placeholder while `uri` is undefined. */
+export function ModIconFrame({ uri, size }: ModIconFrameProps) {
     return (
         <View style={[styles.frame, { width: size, height: size }]}>
             {uri ? (
