@@ -1,10 +1,20 @@
-import type { Structure } from '@/core/mod/structure/structureSchema';
-import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
+import type { StructurePlan } from '@/core/mod/structure/structureSchema';
+import type { FaceName } from '@/core/model/faces';
+import type { ViewAngles } from '@/core/model/presentation';
+import { renderQuads } from '@/core/model/renderModel';
+import type { Bitmap } from '@/core/paint/bitmap';
+import { buildBlockVolume } from '@/core/structure/blocks/buildBlockVolume';
+import { getBlockAtlas } from '@/core/structure/mesh/blockAtlas';
+import { listVolumeQuads } from '@/core/structure/mesh/listVolumeQuads';
 
-export function renderStructureThumbnail(structure: Structure, sizePx: number): Bitmap {
-    return createBitmap(sizePx, sizePx);
+const VIEW: ViewAngles = { yawDegrees: 35, pitchDegrees: 20 };
+const FACES_IN_VIEW: FaceName[] = ['front', 'right', 'top'];
+
+export function renderStructureThumbnail(plan: StructurePlan, sizePx: number): Bitmap {
+    const quads = listVolumeQuads(buildBlockVolume(plan)).filter(({ face }) => FACES_IN_VIEW.includes(face.name));
+    return renderQuads(quads, getBlockAtlas(plan.theme), sizePx, VIEW);
 }
 
-export function listStructureAppearanceFields(structure: Structure): unknown[] {
-    return [];
+export function listStructureAppearanceFields({ theme, roofStyle, floors }: StructurePlan): unknown[] {
+    return [theme, roofStyle, floors.map(({ tiles, traps, keyDoors }) => [tiles, traps, keyDoors])];
 }

@@ -1,0 +1,91 @@
+import type { RoofStyle } from '@/core/mod/structure/structureSchema';
+
+import { getBlockIndex, setColumn, type BlockVolume, type StructureBlock } from './blockVolume';
+import { DIRECTIONS, offsetPosition, reverseDirection, type Direction, type Position } from '../direction';
+import { calculateCellBounds, getCellPosition, getCentralCell } from '../grid';
+import { isOutdoorSide } from '../orientation';
+import { NO_ROOM, type FloorLayout } from '../rooms';
+import { isBarrier, TILES } from '../tiles';
+
+const MAX_SLOPE_HEIGHT = 7;
+const EAVE_OFFSETS = [-1, 0, 1];
+
+const WALL: StructureBlock = { type: 'wall' };
+const SLAB: StructureBlock = { type: 'slab' };
+const FLAGPOLE: StructureBlock = { type: 'flagpole' };
+const FLAGPOLE_COLUMN = [FLAGPOLE, FLAGPOLE, FLAGPOLE, FLAGPOLE, FLAGPOLE, FLAGPOLE];
+const FLAG_COLUMN: StructureBlock[] = [{ type: 'flag' }, { type: 'flag' }];
+const CHIMNEY_COLUMN: StructureBlock[] = [{ type: 'chimney' }, { type: 'chimney' }, { type: 'chimney' }];
+
+/** The most layers that any roof adds above its ceiling. */
+export const MAX_ROOF_HEIGHT = MAX_SLOPE_HEIGHT + CHIMNEY_COLUMN.length - 1;
+
+/** Connected cells of one floor that no other floor covers. */
+export type RoofArea = { layout: FloorLayout; cellIndices: number[]; ceilingY: number };
+
+export function isSlopedRoof(style: RoofStyle): boolean {
+    return style === 'gable' || style === 'pyramid';
+}
+
+/** Places stairs that rise from eaves one block outside the area. The space under them is solid, so nothing spawns. */
+export function placeSlopedRoof(volume: BlockVolume, { cellIndices, ceilingY }: RoofArea, style: RoofStyle): void {
+    const { minX, maxX, minZ, maxZ } = calculateCellBounds(cellIndices);
+    const gableSides: Direction[] = maxX - minX >= maxZ - minZ ? ['north', 'south'] : ['east', 'west'];
+    const eaveSides = style === 'gable' ? gableSides : DIRECTIONS;
+    const getKey = (position: Position) => `${position.x},${position.z}`;
+    const positions = cellIndices.map(getCellPosition);
+    const areaKeys = new Set(positions.map(getKey));
+    const roofPositions = new Map(
+        positions.flatMap(listSurroundingPositions).map((position) => [getKey(position), position]),
+    );
+    const chimneyKey = style === 'gable' ? getKey({ x: maxX - 2, z: maxZ - 2 }) : undefined;
+
+    function measureEaveDistance(position: Position, side: Direction): number {
+        let distance = 0;
+        while (distance < MAX_SLOPE_HEIGHT && roofPositions.has(getKey(offsetPosition(position, side, distance + 1))))
+            distance++;
+        return distance;
+    }
+
+    for (const [key, position] of roofPositions) {
+        const distances = eaveSides.map((side) => measureEaveDistance(position, side));
+        const height = Math.min(...distances);
+        const nearestSides = eaveSides.filter((_, index) => distances[index] === height);
+        // Ridges and hips are slabs, because the state that bends stairs around a corner depends on the game's version.
+        const cover: StructureBlock =
+            nearestSides.length > 1 ? SLAB : { type: 'stairs', direction: reverseDirection(nearestSides[0]) };
+        if (areaKeys.has(key)) {
+            const filling = new Array<StructureBlock>(height - 1).fill(WALL);
+            setColumn(volume, position, ceilingY + 1, [...filling, ...(key === chimneyKey ? CHIMNEY_COLUMN : [cover])]);
+        } else if (volume.blocks[getBlockIndex(volume, position, ceilingY + height)] === null) {
+            setColumn(volume, position, ceilingY + height, [cover]);
+        }
+    }
+}
+
+/** Lines the outer walls of a flat roof with slabs or battlements, except where something already stands. */
+export function placeParapet(volume: BlockVolume, { layout, cellIndices, ceilingY }: RoofArea, style: RoofStyle): void {
+    for (const cellIndex of cellIndices.filter((index) => isBarrier(layout.tiles[index]))) {
+        const position = getCellPosition(cellIndex);
+        const isOuterWall = DIRECTIONS.some((direction) => isOutdoorSide(layout, cellIndex, direction));
+        if (!isOuterWall || volume.blocks[getBlockIndex(volume, position, ceilingY + 1)] !== null) continue;
+        const battlement = (position.x + position.z) % 2 === 0 ? [WALL, WALL] : [WALL];
+        setColumn(volume, position, ceilingY + 1, style === 'battlements' ? battlement : [SLAB]);
+    }
+}
+
+export function placeFlag(volume: BlockVolume, { layout, cellIndices, ceilingY }: RoofArea): void {
+    const roomCells = cellIndices.filter(
+        (index) => layout.roomIndices[index] !== NO_ROOM && layout.tiles[index] !== TILES.ladder,
+    );
+    if (roomCells.length === 0) return;
+    const position = getCellPosition(getCentralCell(roomCells));
+    const flagY = ceilingY + 1 + FLAGPOLE_COLUMN.length - FLAG_COLUMN.length;
+    setColumn(volume, position, ceilingY + 1, FLAGPOLE_COLUMN);
+    setColumn(volume, offsetPosition(position, 'east', 1), flagY, FLAG_COLUMN);
+    setColumn(volume, offsetPosition(position, 'east', 2), flagY, FLAG_COLUMN);
+}
+
+function listSurroundingPositions({ x, z }: Position): Position[] {
+    return EAVE_OFFSETS.flatMap((offsetX) => EAVE_OFFSETS.map((offsetZ) => ({ x: x + offsetX, z: z + offsetZ })));
+}
