@@ -35,6 +35,26 @@ export const accentColors = {
     purple: '#C08BFF',
 } as const;
 
+/** The floor plan of a structure. */
+export const planColors = {
+    backdrop: '#0B0C0E',
+    ground: '#1A1C20',
+    gridLine: '#FFFFFF14',
+    rooms: ['#24452F', '#4A2238', '#2A3254', '#4A3B1C', '#1C4449', '#3B2858'],
+    wall: '#8E93A0',
+    wallHighlight: '#A9AEBB',
+    wallShadow: '#6B707E',
+    window: '#9FE3FF',
+    door: '#A9672F',
+    ladder: '#E5B67F',
+    trap: '#FF7F50',
+    chest: '#FFC53D',
+    lowerWall: '#FFFFFF21',
+    lowerLadder: '#FFFFFF66',
+    drawPreview: '#93C0FFB3',
+    erasePreview: '#FF4D5E99',
+} as const;
+
 export const radii = { small: 8, medium: 12, large: 16, sheet: 24, pill: 999 } as const;
 
 export const layout = {

@@ -13,17 +13,23 @@ export function buildLootTable(drops: Drop[], context: CompileContext): LootTabl
     return { pools: drops.filter(({ maxCount }) => maxCount > 0).map((drop) => buildLootPool(drop, context)) };
 }
 
-function buildLootPool({ item, minCount, maxCount, chancePercent }: Drop, context: CompileContext): object {
+function buildLootPool({ chancePercent, ...quantity }: Drop, context: CompileContext): object {
     return {
         rolls: 1,
         ...(chancePercent < 100 && { conditions: [{ condition: 'random_chance', chance: chancePercent / 100 }] }),
-        entries: [
-            {
-                type: 'item',
-                name: context.resolveReference(item),
-                weight: 1,
-                functions: [{ function: 'set_count', count: { min: minCount, max: maxCount } }],
-            },
-        ],
+        entries: [buildLootEntry(quantity, 1, context)],
+    };
+}
+
+export function buildLootEntry(
+    { item, minCount, maxCount }: Omit<Drop, 'chancePercent'>,
+    weight: number,
+    context: CompileContext,
+): object {
+    return {
+        type: 'item',
+        name: context.resolveReference(item),
+        weight,
+        functions: [{ function: 'set_count', count: { min: minCount, max: maxCount } }],
     };
 }
