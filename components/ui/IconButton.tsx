@@ -9,6 +9,8 @@ type IconButtonProps = {
     label: string;
     icon: IconSource;
     onPress: () => void;
+    onLongPress?: () => void;
+    onPressOut?: () => void;
     variant?: ButtonVariant;
     /** Matches the height of a regular `Button`. */
     isLarge?: boolean;
@@ -21,6 +23,8 @@ export function IconButton({
     label,
     icon,
     onPress,
+    onLongPress,
+    onPressOut,
     variant = 'plain',
     isLarge,
     isActive,
@@ -34,6 +38,8 @@ export function IconButton({
             role={isActive === undefined ? 'button' : 'switch'}
             aria-checked={isActive}
             onPress={onPress}
+            onLongPress={onLongPress}
+            onPressOut={onPressOut}
             disabled={isDisabled}
             style={[styles.button, isLarge && styles.large, { backgroundColor }]}
         >
