@@ -24,6 +24,8 @@ export const colors = {
     warning: '#FFC53D',
     warningTint: '#3A2F12',
     cardGlow: '#31343C',
+    mechanicTint: '#3A1020',
+    mechanicGlow: '#8A2742',
 } as const;
 
 /** The colours that tell neighbouring sliders and icons apart. */
