@@ -55,7 +55,7 @@ export function isHarmfulEffect(effectId: EffectId): boolean {
     return HARMFUL_EFFECT_IDS.some((harmfulId) => harmfulId === effectId);
 }
 
-/** An instant effect applies on every tick of its duration, so it must be given for one tick only. */
+/** An instant effect changes health once, so it is given for one tick whatever its `durationSeconds`. */
 export function isInstantEffect(effectId: EffectId): boolean {
     return effectId === 'instant_health' || effectId === 'instant_damage';
 }

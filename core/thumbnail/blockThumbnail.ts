@@ -1,15 +1,11 @@
 import type { Block, BlockFace } from '@/core/mod/block/blockSchema';
-import { createDefaultFaceBitmap, getFaceTexture } from '@/core/mod/block/blockTextures';
+import { loadFaceBitmap } from '@/core/mod/block/blockTextures';
 import type { TextureLoader } from '@/core/mod/textureSchema';
 import { renderCube } from '@/core/model/cubeModel';
 import type { Bitmap } from '@/core/paint/bitmap';
 
 export async function renderBlockThumbnail(block: Block, loadTexture: TextureLoader, sizePx: number): Promise<Bitmap> {
-    async function loadFace(face: BlockFace): Promise<Bitmap> {
-        const texture = getFaceTexture(block, face);
-        return texture ? await loadTexture(texture) : createDefaultFaceBitmap(block, face);
-    }
-
+    const loadFace = (face: BlockFace) => loadFaceBitmap(block, face, loadTexture);
     const [top, side, bottom] = await Promise.all([loadFace('top'), loadFace('side'), loadFace('bottom')]);
     return renderCube({ top, side, bottom }, sizePx);
 }

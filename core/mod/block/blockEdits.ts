@@ -6,7 +6,7 @@ import {
 import { renderSprite } from '@/core/catalog/sprites/sprite';
 import type { EditContext } from '@/core/mod/modEdit';
 
-import { BLOCK_FACES, type Block, type BlockSettings } from './blockSchema';
+import type { Block, BlockSettings } from './blockSchema';
 
 const DEFAULT_SETTINGS: Record<BlockSpriteId, BlockSettings> = {
     ore: { hardness: 3, preferredTool: 'pickaxe', lightLevel: 0, sound: 'stone' },
@@ -42,14 +42,12 @@ export function createBlock(spriteId: BlockSpriteId, { generateId, translate }: 
     };
 }
 
-/** Gives each face that is missing or empty its default texture, and keeps the painted ones. */
-export function applyDefaultBlockTextures(block: Block, { addTexture }: EditContext): void {
-    const sprites = getBlockSprites(block.spriteId);
-    for (const face of BLOCK_FACES) {
-        const texture = block.textures[face];
-        if (texture && texture.opacity !== 'transparent') continue;
-        block.textures[face] = sprites[face] ? addTexture(renderSprite(sprites[face])) : null;
-    }
+/** Replaces the side texture with the default one. A top or bottom texture that the block already has is kept. */
+export function applyDefaultBlockTextures({ spriteId, textures }: Block, { addTexture }: EditContext): void {
+    const { top, side, bottom } = getBlockSprites(spriteId);
+    textures.side = addTexture(renderSprite(side));
+    if (top) textures.top ??= addTexture(renderSprite(top));
+    if (bottom) textures.bottom ??= addTexture(renderSprite(bottom));
 }
 
 /** Creates a block with its default textures, which is ready for export. */

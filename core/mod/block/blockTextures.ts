@@ -1,9 +1,11 @@
+import { compact } from 'es-toolkit';
+
 import { getBlockSprites } from '@/core/catalog/defaultTextures/defaultBlockSprites';
 import { renderSprite } from '@/core/catalog/sprites/sprite';
-import type { Texture } from '@/core/mod/textureSchema';
+import type { Texture, TextureLoader } from '@/core/mod/textureSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
 
-import type { Block, BlockFace } from './blockSchema';
+import { BLOCK_FACES, type Block, type BlockFace } from './blockSchema';
 
 export function listBlockTextures({ textures }: Block): (Texture | null)[] {
     return Object.values(textures);
@@ -20,4 +22,24 @@ export function createDefaultFaceBitmap(
 ): Bitmap {
     const sprites = getBlockSprites(spriteId);
     return renderSprite(hasSeparateFaces ? (sprites[face] ?? sprites.side) : sprites.side);
+}
+
+/** Returns the field path by which Paint and Check name the texture of `face`. */
+export function getFaceField(face: BlockFace): string {
+    return `textures.${face}`;
+}
+
+/** Returns the pixels that `face` shows, which are the default ones while the block has no texture. */
+export async function loadFaceBitmap(block: Block, face: BlockFace, loadTexture: TextureLoader): Promise<Bitmap> {
+    const texture = getFaceTexture(block, face);
+    return texture ? await loadTexture(texture) : createDefaultFaceBitmap(block, face);
+}
+
+export function isTranslucent(block: Block): boolean {
+    return compact(BLOCK_FACES.map((face) => getFaceTexture(block, face))).some(({ opacity }) => opacity !== 'opaque');
+}
+
+/** Lists the faces that can have a texture of their own. */
+export function listDistinctFaces({ hasSeparateFaces }: Block): readonly BlockFace[] {
+    return hasSeparateFaces ? BLOCK_FACES : ['side'];
 }

@@ -16,6 +16,7 @@ export const MAX_FOOD_EFFECT_COUNT = 5;
 export const TOOL_TYPES = ['axe', 'pickaxe', 'shovel'] as const;
 export const ARMOR_TYPES = ['helmet', 'chestplate', 'leggings', 'boots'] as const;
 export const QUEST_ITEM_TYPES = ['shard', 'staff', 'token'] as const;
+export const ITEM_TYPES = ['sword', ...TOOL_TYPES, 'shield', ...ARMOR_TYPES, ...QUEST_ITEM_TYPES, 'food'] as const;
 export const RARITIES = ['common', 'uncommon', 'rare', 'epic'] as const;
 export const USE_ANIMATIONS = ['eat', 'drink'] as const;
 
@@ -75,3 +76,4 @@ export type WeaponOrTool = Extract<Item, { kind: 'weapon' | 'tool' }>;
 export type Armor = Extract<Item, { kind: 'armor' }>;
 export type ArmorType = Armor['itemType'];
 export type Food = Extract<Item, { kind: 'food' }>;
+export type QuestItem = Extract<Item, { kind: 'questItem' }>;

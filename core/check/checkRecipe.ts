@@ -1,0 +1,81 @@
+import { takeWhile } from 'es-toolkit';
+
+import { VANILLA_RECIPES } from '@/core/catalog/items/vanillaRecipes';
+import { createElementEdit } from '@/core/mod/elementEdits';
+import type { Mod } from '@/core/mod/modSchema';
+import { getMaxStackSize, isCraftable, type Craftable } from '@/core/mod/recipe/craftable';
+import { haveSameInput } from '@/core/mod/recipe/haveSameInput';
+import { listIngredients } from '@/core/mod/recipe/ingredients';
+import type { Recipe } from '@/core/mod/recipe/recipeSchema';
+import type { MessageId } from '@/core/text/message';
+
+import type { ElementProblem } from './problem';
+
+export function checkRecipe(element: Craftable, mod: Mod): ElementProblem[] {
+    const { recipe } = element;
+    if (recipe === null) return [];
+    if (listIngredients(recipe).length > 0) {
+        return [
+            ...checkResultCount(element, recipe),
+            ...checkDuplicate(element, recipe, mod),
+            ...checkVanillaConflict(recipe),
+        ];
+    }
+    return [
+        {
+            severity: 'error',
+            field: 'recipe',
+            titleId: 'problem.emptyRecipe.title',
+            detailId: 'problem.emptyRecipe.detail',
+            fix: createFix(element, 'recipe.remove', null),
+        },
+    ];
+}
+
+function createFix({ id }: Craftable, labelId: MessageId, recipe: Recipe | null): ElementProblem['fix'] {
+    return { labelId, edit: createElementEdit(id, isCraftable, (draft) => (draft.recipe = recipe)) };
+}
+
+function checkResultCount(element: Craftable, recipe: Recipe): ElementProblem[] {
+    const maxStackSize = getMaxStackSize(element);
+    if (recipe.resultCount <= maxStackSize) return [];
+    return [
+        {
+            severity: 'error',
+            field: 'recipe',
+            titleId: 'problem.resultCount.title',
+            detailId: 'problem.resultCount.detail',
+            values: { count: recipe.resultCount, max: maxStackSize },
+            fix: createFix(element, 'problem.resultCount.fix', { ...recipe, resultCount: maxStackSize }),
+        },
+    ];
+}
+
+/** Reports a pair of equal recipes once, on the later element. */
+function checkDuplicate(element: Craftable, recipe: Recipe, mod: Mod): ElementProblem[] {
+    const duplicate = takeWhile(mod.elements, ({ id }) => id !== element.id).find(
+        (other) => isCraftable(other) && other.recipe && haveSameInput(recipe, other.recipe),
+    );
+    if (!duplicate) return [];
+    return [
+        {
+            severity: 'error',
+            field: 'recipe',
+            titleId: 'problem.duplicateRecipe.title',
+            detailId: 'problem.duplicateRecipe.detail',
+            values: { otherName: duplicate.displayName },
+        },
+    ];
+}
+
+function checkVanillaConflict(recipe: Recipe): ElementProblem[] {
+    if (!VANILLA_RECIPES.some((vanillaRecipe) => haveSameInput(recipe, vanillaRecipe))) return [];
+    return [
+        {
+            severity: 'warning',
+            field: 'recipe',
+            titleId: 'problem.vanillaRecipe.title',
+            detailId: 'problem.vanillaRecipe.detail',
+        },
+    ];
+}

@@ -1,0 +1,152 @@
+import { PNG } from 'pngjs';
+
+import { ITEM_TYPES } from '@/core/mod/item/itemSchema';
+import { modSchema } from '@/core/mod/modSchema';
+import { createShapedRecipe } from '@/core/mod/recipe/createRecipe';
+import { createVanillaReference } from '@/core/mod/reference';
+import { createBitmap } from '@/core/paint/bitmap';
+import { packColor } from '@/core/paint/color';
+import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
+import { buildSampleAddon, createTestSample } from '@/test/support/buildTestAddon';
+import { buildItemAddon, createTestItem } from '@/test/support/itemFixtures';
+import { readAddon } from '@/test/support/readAddon';
+import { validateAddon } from '@/test/support/validateAddon';
+
+async function compileComponents(itemType, overrides = {}) {
+    const { behaviorPack } = readAddon(await buildItemAddon(itemType, overrides));
+    return behaviorPack.readJson(`items/test_000000_${itemType}.json`)['minecraft:item'].components;
+}
+
+function createRedBitmap(width, height) {
+    const bitmap = createBitmap(width, height);
+    bitmap.pixels.fill(packColor(255, 0, 0));
+    return bitmap;
+}
+
+async function compileWornHelmet(createOverrides) {
+    const sample = createTestSample((context) => [createTestItem('helmet', context, createOverrides(context))]);
+    const { resourcePack } = readAddon(await buildSampleAddon(sample));
+    return PNG.sync.read(Buffer.from(resourcePack.readBytes('textures/test_000000/armor/helmet.png')));
+}
+
+function readPixel({ data, width }, x, y) {
+    const offset = 4 * (y * width + x);
+    return [...data.subarray(offset, offset + 4)];
+}
+
+describe('the all-items sample', () => {
+    it('exports without findings', async () => {
+        expect(validateAddon(await buildSampleAddon(SAMPLE_FACTORIES['all-items']()))).toEqual([]);
+    });
+
+    it('passes through the schema unchanged', () => {
+        const { mod } = SAMPLE_FACTORIES['all-items']();
+
+        expect(modSchema.parse(mod)).toEqual(mod);
+    });
+});
+
+it.each([
+    ['minimum', { durability: 1, attackDamage: 0, miningSpeed: 1, armorPoints: 0, nutrition: 1 }],
+    ['maximum', { durability: 5000, attackDamage: 100, miningSpeed: 50, armorPoints: 20, nutrition: 20 }],
+])('exports every type without findings with each slider at its %s', async (_limit, overrides) => {
+    const sample = createTestSample((context) =>
+        ITEM_TYPES.map((itemType) => createTestItem(itemType, context, overrides)),
+    );
+
+    expect(validateAddon(await buildSampleAddon(sample))).toEqual([]);
+});
+
+it.each(['helmet', 'shard', 'staff', 'food'])('ships no script for a plain %s', async (itemType) => {
+    const { behaviorPack } = readAddon(await buildItemAddon(itemType));
+
+    expect(behaviorPack.paths).not.toContain('scripts/main.js');
+});
+
+it('writes the damage unchanged', async () => {
+    const components = await compileComponents('sword', { attackDamage: 12 });
+
+    expect(components['minecraft:damage']).toEqual({ value: 12 });
+});
+
+it('writes the glint', async () => {
+    const components = await compileComponents('token', { hasGlint: true });
+
+    expect(components['minecraft:glint']).toBe(true);
+});
+
+it('makes a shovel mine shovel blocks at the chosen speed', async () => {
+    const components = await compileComponents('shovel', { miningSpeed: 20 });
+
+    expect(components['minecraft:digger'].destroy_speeds).toEqual([
+        { block: { tags: "q.any_tag('minecraft:is_shovel_item_destructible')" }, speed: 20 },
+    ]);
+});
+
+it('repairs with the main ingredient even when sticks outnumber it', async () => {
+    const recipe = createShapedRecipe(['E', 'S', 'S'], {
+        E: createVanillaReference('emerald'),
+        S: createVanillaReference('stick'),
+    });
+
+    const components = await compileComponents('shovel', { recipe });
+
+    expect(components['minecraft:repairable'].repair_items.at(-1).items).toEqual(['minecraft:emerald']);
+});
+
+it('gives a drink the drinking animation', async () => {
+    const components = await compileComponents('food', { useAnimation: 'drink' });
+
+    expect(components['minecraft:use_animation']).toBe('drink');
+});
+
+it('binds the plate of a shield to the hand that holds it', async () => {
+    const { resourcePack } = readAddon(await buildItemAddon('shield'));
+
+    expect(resourcePack.readJson('models/entity/test_000000_shield.json')['minecraft:geometry'][0].bones).toMatchObject(
+        [{ name: 'shield', binding: 'q.item_slot_to_bone_name(c.item_slot)' }],
+    );
+});
+
+describe('armour', () => {
+    it.each([
+        ['helmet', 'slot.armor.head'],
+        ['chestplate', 'slot.armor.chest'],
+        ['leggings', 'slot.armor.legs'],
+        ['boots', 'slot.armor.feet'],
+    ])('%s protects in %s', async (itemType, slot) => {
+        const components = await compileComponents(itemType, { armorPoints: 5 });
+
+        expect(components['minecraft:wearable']).toEqual({ slot, protection: 5 });
+    });
+
+    it('shows on its wearer through an attachable', async () => {
+        const { resourcePack } = readAddon(await buildItemAddon('boots'));
+
+        expect(
+            resourcePack.readJson('attachables/test_000000_boots.json')['minecraft:attachable'].description,
+        ).toMatchObject({
+            identifier: 'test_000000:boots',
+            geometry: { default: 'geometry.humanoid.armor.boots' },
+            textures: { default: 'textures/test_000000/armor/boots' },
+        });
+    });
+
+    it('takes the colour of its worn texture from its icon', async () => {
+        const png = await compileWornHelmet(({ addTexture }) => ({ texture: addTexture(createRedBitmap(16, 16)) }));
+
+        expect(readPixel(png, 9, 9)).toEqual([255, 0, 0, 255]);
+    });
+
+    it('leaves the face open in a derived helmet', async () => {
+        const png = await compileWornHelmet(() => ({}));
+
+        expect(readPixel(png, 12, 13)).toEqual([0, 0, 0, 0]);
+    });
+
+    it('exports a painted worn texture instead of the derived one', async () => {
+        const png = await compileWornHelmet(({ addTexture }) => ({ wornTexture: addTexture(createRedBitmap(64, 32)) }));
+
+        expect(readPixel(png, 12, 13)).toEqual([255, 0, 0, 255]);
+    });
+});
