@@ -4,16 +4,19 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
 
 import { showToast, showUndoToast } from '@/components/ui/toasts';
 import { useOpenMod } from '@/context/OpenModContext';
 import { duplicateElement, moveElement, removeElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';
 import { getNamespace, listElementNames } from '@/core/mod/identifiers';
+import { listReferrers } from '@/core/mod/listReferrers';
 import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
 import { useEditMod } from '@/hooks/mutations/useEditMod';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { ElementInUseSheet } from './ElementInUseSheet';
 import { MenuSheet, type MenuItem } from './MenuSheet';
 
 type ElementMenuSheetProps = {
@@ -31,6 +34,13 @@ export function ElementMenuSheet({ element, canReorder, onDelete, onClose }: Ele
     const editMod = useEditMod(mod.id);
     const index = mod.elements.findIndex(({ id }) => id === element.id);
     const name = element.displayName;
+    const referrers = listReferrers(mod, element.id);
+    const [step, setStep] = useState<'menu' | 'confirmation' | 'closed'>('menu');
+
+    // The menu closes before its action runs, and the action may still open the confirmation.
+    useEffect(() => {
+        if (step === 'closed') onClose();
+    }, [step, onClose]);
 
     function handleDuplicate(): void {
         editMod((draft, { generateId }) => duplicateElement(draft, element.id, generateId()));
@@ -70,8 +80,16 @@ export function ElementMenuSheet({ element, canReorder, onDelete, onClose }: Ele
         },
         ...(canReorder ? reorderItems : []),
         { label: translate('element.copyIdentifier'), icon: ClipboardCopy, onSelect: () => void copyIdentifier() },
-        { label: translate('common.delete'), icon: Trash, isDestructive: true, onSelect: handleDelete },
+        {
+            label: translate('common.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onSelect: referrers.length > 0 ? () => setStep('confirmation') : handleDelete,
+        },
     ];
 
-    return <MenuSheet title={name} items={items} onClose={onClose} />;
+    if (step === 'confirmation') {
+        return <ElementInUseSheet name={name} referrers={referrers} onDelete={handleDelete} onClose={onClose} />;
+    }
+    return <MenuSheet title={name} items={items} onClose={() => setStep('closed')} />;
 }

@@ -47,7 +47,7 @@ type CatalogBrowserProps<Value> = {
 };
 
 const ALL_CATEGORIES = 'all';
-const RECENT_CATEGORY = 'recent';
+export const RECENT_CATEGORY = 'recent';
 
 /** A searchable grid of pictures with category chips. A search covers every category. */
 export function CatalogBrowser<Value>({
@@ -76,17 +76,19 @@ export function CatalogBrowser<Value>({
                     onChange={(query) => changeFilter(query, ALL_CATEGORIES)}
                 />
             </View>
-            <FilterChips
-                options={[
-                    { value: ALL_CATEGORIES, label: translate('common.all') },
-                    ...(catalog.recentEntries?.length
-                        ? [{ value: RECENT_CATEGORY, label: translate('catalog.recent') }]
-                        : []),
-                    ...catalog.categories,
-                ]}
-                value={filter.category}
-                onChange={(category) => changeFilter('', category)}
-            />
+            {catalog.categories.length > 0 && (
+                <FilterChips
+                    options={[
+                        { value: ALL_CATEGORIES, label: translate('common.all') },
+                        ...(catalog.recentEntries?.length
+                            ? [{ value: RECENT_CATEGORY, label: translate('catalog.recent') }]
+                            : []),
+                        ...catalog.categories,
+                    ]}
+                    value={filter.category}
+                    onChange={(category) => changeFilter('', category)}
+                />
+            )}
             <PictureGrid
                 listRef={gridRef}
                 items={filterEntries(catalog, filter.query, filter.category)}

@@ -1,0 +1,28 @@
+import { DropFields } from '@/components/editor/DropFields';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { useEditBlock, type BlockProps } from './useEditBlock';
+
+export function BlockDropFields({ block }: BlockProps) {
+    const translate = useTranslate();
+    const { setFields } = useEditBlock(block);
+
+    return (
+        <>
+            <SwitchRow
+                label={translate('blockEditor.dropsItself')}
+                description={translate('blockEditor.dropsItself.description')}
+                value={block.dropsItself}
+                onChange={(dropsItself) => setFields({ dropsItself })}
+            />
+            {!block.dropsItself && (
+                <DropFields
+                    drops={block.drops}
+                    emptyText={translate('blockEditor.noDrops')}
+                    onChange={(drops) => setFields({ drops })}
+                />
+            )}
+        </>
+    );
+}

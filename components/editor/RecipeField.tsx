@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { RecipeDiagram } from '@/components/common/RecipeDiagram';
+import { getRecipeRoute } from '@/components/shell/navigation';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { useOpenMod } from '@/context/OpenModContext';
+import type { Craftable } from '@/core/mod/recipe/craftable';
+import { createEmptyRecipe } from '@/core/mod/recipe/createRecipe';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { FormField } from './EditorForm';
+
+type RecipeFieldProps = { element: Craftable };
+
+/** Shows the recipe of an item or a block, and opens the Recipe screen. */
+export function RecipeField({ element }: RecipeFieldProps) {
+    const translate = useTranslate();
+    const route = getRecipeRoute(useOpenMod().id, element.id);
+    const hasRecipe = element.recipe !== null;
+    const recipe = element.recipe ?? createEmptyRecipe();
+
+    return (
+        <FormField name="recipe">
+            <Card>
+                <Button
+                    label={translate(hasRecipe ? 'recipe.edit' : 'recipe.add')}
+                    icon={hasRecipe ? Pencil : Plus}
+                    variant="primary"
+                    size="small"
+                    onPress={() => router.navigate(route)}
+                />
+                <RecipeDiagram
+                    recipe={recipe}
+                    result={element}
+                    slotSize={48}
+                    resultCaption={
+                        <AppText variant="label">
+                            {translate('recipe.resultCount.value', { count: recipe.resultCount })}
+                        </AppText>
+                    }
+                />
+            </Card>
+            {!hasRecipe && <Notice tone="info" text={translate('recipe.none')} />}
+        </FormField>
+    );
+}

@@ -1,0 +1,46 @@
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+
+import { FormField } from '@/components/editor/EditorForm';
+import { PaintRow } from '@/components/editor/PaintRow';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { showUndoToast } from '@/components/ui/toasts';
+import type { Armor } from '@/core/mod/item/itemSchema';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { useEditItem, type ItemProps } from './useEditItem';
+import { useWornBitmap } from './useWornBitmap';
+
+export function WornTextureField({ item }: ItemProps<Armor>) {
+    const translate = useTranslate();
+    const { setFields } = useEditItem(item);
+    const bitmap = useWornBitmap(item);
+    const { wornTexture } = item;
+
+    function resetWornTexture(): void {
+        setFields({ wornTexture: null });
+        showUndoToast(translate('wornTexture.resetDone'), () => setFields({ wornTexture }));
+    }
+
+    return (
+        <FormField name="wornTexture">
+            <RowGroup>
+                <PaintRow
+                    elementId={item.id}
+                    field="wornTexture"
+                    title={translate('wornTexture.label')}
+                    subtitle={translate(wornTexture ? 'wornTexture.painted' : 'wornTexture.derived')}
+                    bitmap={bitmap}
+                />
+            </RowGroup>
+            {wornTexture && (
+                <Button
+                    label={translate('wornTexture.reset')}
+                    icon={WandSparkles}
+                    size="small"
+                    onPress={resetWornTexture}
+                />
+            )}
+        </FormField>
+    );
+}
