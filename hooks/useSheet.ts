@@ -1,5 +1,6 @@
 import type { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useRef, type RefObject } from 'react';
+import { attemptAsync } from 'es-toolkit';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 
 export type SheetController = {
@@ -18,16 +19,11 @@ export function useSheet(onClose: () => void): SheetController {
     const presentationRef = useRef<Promise<void>>(undefined);
     const isClosingRef = useRef(false);
 
-    useEffect(() => {
-        Keyboard.dismiss();
-        presentationRef.current ??= sheetRef.current?.present();
-    }, []);
-
     async function dismissAndRun(action?: () => void): Promise<void> {
         if (isClosingRef.current) return;
         isClosingRef.current = true;
         await presentationRef.current;
-        await sheetRef.current?.dismiss();
+        await dismissNativeSheet(sheetRef);
         onClose();
         action?.();
     }
@@ -38,5 +34,30 @@ export function useSheet(onClose: () => void): SheetController {
         onClose();
     }
 
+    // Without `onClose`, the owner would count the sheet as open and could never present it again.
+    const handlePresentationError = useEffectEvent((error: unknown) => {
+        console.error('sheet presentation failed', error);
+        handleDidDismiss();
+    });
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        presentationRef.current ??= sheetRef.current?.present().catch((error) => handlePresentationError(error));
+    }, []);
+
+    // A link or a render error can unmount an open sheet, which on iOS would stay visible and block all touches.
+    // Only a layout effect's cleanup runs while `sheetRef` is still attached.
+    useLayoutEffect(
+        () => () => {
+            if (!isClosingRef.current) void dismissNativeSheet(sheetRef);
+        },
+        [],
+    );
+
     return { sheetRef, dismissSheet: (action) => void dismissAndRun(action), handleDidDismiss };
+}
+
+/** Never rejects: `dismiss` fails if the native view no longer exists, and then nothing is left to dismiss. */
+async function dismissNativeSheet(sheetRef: SheetController['sheetRef']): Promise<void> {
+    await attemptAsync(async () => sheetRef.current?.dismiss());
 }
