@@ -24,7 +24,7 @@ export type PlayState = { target: PlayTarget } & (
 export type PlayFlow = {
     /** Null while no flow is running. */
     state: PlayState | null;
-    /** Runs the steps up to `built`. A call while they are running is ignored. */
+    /** Runs the steps up to `built`. A call during those steps or the hand-over is ignored. */
     startFlow: (target: PlayTarget) => void;
     /** Continues from `built`, or repeats the hand-over. The caller dismisses its sheet first. */
     handOverFile: (target: PlayTarget, filePath: StorePath) => void;
@@ -37,6 +37,8 @@ export function usePlayFlow(modId: string): PlayFlow {
     const { mutateAsync: exportMod } = useExportMod(modId);
     const [state, setState] = useState<PlayState | null>(null);
     const activeRunRef = useRef<AbortController>(null);
+    // No sheet covers the Play button during the hand-over.
+    const isHandingOverRef = useRef(false);
 
     useEffect(() => () => activeRunRef.current?.abort(), []);
 
@@ -56,11 +58,12 @@ export function usePlayFlow(modId: string): PlayFlow {
         setState({ target, step: 'building' });
         // Compiling is synchronous, so the progress has to render first.
         await delay(0);
+        if (signal.aborted) return null;
         return { target, step: 'built', filePath: await exportMod() };
     }
 
     async function runFlow(target: PlayTarget): Promise<void> {
-        if (activeRunRef.current) return;
+        if (activeRunRef.current || isHandingOverRef.current) return;
         const run = new AbortController();
         activeRunRef.current = run;
 
@@ -75,13 +78,19 @@ export function usePlayFlow(modId: string): PlayFlow {
     }
 
     function handOverFile(target: PlayTarget, filePath: StorePath): void {
+        isHandingOverRef.current = true;
         setState({ target, step: 'handingOver' });
         const handOver =
             target === 'game' ? services.gameLauncher.openFile(filePath) : services.fileSharer.shareFile(filePath);
         handOver.then(
-            () => setState(target === 'game' ? { target, step: 'sent', filePath } : null),
-            () => setState({ target, step: 'failed', failure: 'handOverFailed' }),
+            () => finishHandOver(target === 'game' ? { target, step: 'sent', filePath } : null),
+            () => finishHandOver({ target, step: 'failed', failure: 'handOverFailed' }),
         );
+    }
+
+    function finishHandOver(finalState: PlayState | null): void {
+        isHandingOverRef.current = false;
+        setState(finalState);
     }
 
     function closeFlow(): void {
