@@ -1,10 +1,12 @@
 import { MAX_NAME_LENGTH } from './elementBaseSchema';
 
-/** Returns `name` if it is free, and otherwise the first free one of "`name` 2", "`name` 3" and so on. */
+const NUMBERED_NAME_PATTERN = /^(.+) ([1-9]\d{0,5})$/;
+
+/** Returns `name` if it is free. Otherwise it counts up: "Wolf" becomes "Wolf 2", and "Area 51" becomes "Area 52". */
 export function createUniqueName(name: string, existingNames: string[]): string {
-    const stem = name.replace(/ \d+$/, '');
+    const [, stem = name, numberText = '1'] = NUMBERED_NAME_PATTERN.exec(name) ?? [];
     let candidate = truncateName(name, MAX_NAME_LENGTH);
-    for (let number = 2; existingNames.includes(candidate); number++) {
+    for (let number = Number(numberText) + 1; existingNames.includes(candidate); number++) {
         const suffix = ` ${number}`;
         candidate = truncateName(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
     }
@@ -13,5 +15,8 @@ export function createUniqueName(name: string, existingNames: string[]): string 
 
 /** Cuts to `maxLength` UTF-16 code units without splitting a surrogate pair. */
 function truncateName(name: string, maxLength: number): string {
-    return name.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+    return name
+        .slice(0, maxLength)
+        .replace(/[\uD800-\uDBFF]$/, '')
+        .trimEnd();
 }

@@ -1,13 +1,20 @@
 import { deburr } from 'es-toolkit';
 
-/** True if every word of `query` occurs in `text`, ignoring case, accents and punctuation. */
+const PUNCTUATION_PATTERN = /[-_'’.]/g;
+
+/**
+ * True if every word of `query` occurs in `text`, or if `query` is the start of `text` typed without spaces.
+ * Case, accents and punctuation are ignored.
+ */
 export function matchesSearch(text: string, query: string): boolean {
-    const normalizedText = normalizeText(text);
-    return normalizeText(query)
-        .split(/\s+/)
-        .every((word) => normalizedText.includes(word));
+    const normalizedText = normalizeText(text).replace(PUNCTUATION_PATTERN, '');
+    const queryWords = normalizeText(query).replace(PUNCTUATION_PATTERN, ' ').split(/\s+/);
+    return (
+        queryWords.every((word) => normalizedText.includes(word)) ||
+        normalizedText.replaceAll(' ', '').startsWith(queryWords.join(''))
+    );
 }
 
 function normalizeText(text: string): string {
-    return deburr(text.normalize('NFKD').toLowerCase()).replace(/[-_'’.]/g, '');
+    return deburr(text.normalize('NFKD').toLowerCase());
 }
