@@ -5,7 +5,7 @@ import { ExpoRoot } from 'expo-router';
 import { ServicesContext } from '@/context/ServicesContext';
 import type { Services } from '@/services/Services';
 
-const routeContext = require.context('./app', true, /\.tsx$/);
+import { routeContext } from './routeContext';
 
 type AppRootProps = { services: Services };
 
