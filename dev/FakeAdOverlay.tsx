@@ -2,7 +2,7 @@ import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/components/ui/theme';
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { delay } from 'es-toolkit';
-import { createRef, useImperativeHandle, useState } from 'react';
+import { createRef, Fragment, useImperativeHandle, useState, type ComponentType, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const AD_DURATION_MS = 1200;
@@ -15,18 +15,25 @@ export async function showFakeAd(): Promise<void> {
     overlayRef.current?.setIsVisible(false);
 }
 
+type FakeAdOverlayProps = {
+    /** Wraps the ad, whose overlay otherwise fills the whole window. */
+    frame?: ComponentType<PropsWithChildren>;
+};
+
 /** Covers the screen, open sheets included, while `showFakeAd` runs. */
-export function FakeAdOverlay() {
+export function FakeAdOverlay({ frame: Frame = Fragment }: FakeAdOverlayProps) {
     const [isVisible, setIsVisible] = useState(false);
     useImperativeHandle(overlayRef, () => ({ setIsVisible }));
     if (!isVisible) return null;
 
     return (
         <TrueSheetOverlay>
-            <View style={styles.ad}>
-                <AppText variant="title">Test ad</AppText>
-                <AppText color={colors.textMuted}>A video ad plays here.</AppText>
-            </View>
+            <Frame>
+                <View style={styles.ad}>
+                    <AppText variant="title">Test ad</AppText>
+                    <AppText color={colors.textMuted}>A video ad plays here.</AppText>
+                </View>
+            </Frame>
         </TrueSheetOverlay>
     );
 }
