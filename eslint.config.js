@@ -120,7 +120,16 @@ module.exports = defineConfig(
         rules: {
             'formatjs/no-literal-string-in-jsx': [
                 'error',
-                { props: { include: [['*', '{label,title,subtitle,description,hint,placeholder,aria-label}']] } },
+                {
+                    props: {
+                        include: [
+                            [
+                                '*',
+                                '{label,*Label,title,*Title,subtitle,text,description,hint,*Hint,placeholder,aria-label}',
+                            ],
+                        ],
+                    },
+                },
             ],
             'no-restricted-globals': [
                 'error',

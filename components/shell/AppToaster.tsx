@@ -12,6 +12,8 @@ export function AppToaster() {
             position="bottom-center"
             offset={insets.bottom + BOTTOM_OFFSET}
             visibleToasts={2}
+            // On iOS the overlay hides the rest of the app from VoiceOver, and covers the buttons of an open sheet.
+            fullWindowOverlay={false}
             swipeToDismissDirection="left"
         />
     );

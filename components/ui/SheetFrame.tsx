@@ -1,15 +1,23 @@
 import { TrueSheet, type TrueSheetProps } from '@lodev09/react-native-true-sheet';
+import { useState } from 'react';
 
 import type { SheetController } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { SheetOpeningContext } from './SheetOpeningContext';
 import { colors, radii } from './theme';
 
 type SheetFrameProps = TrueSheetProps & { controller: SheetController; title: string };
 
 /** The app's styling of TrueSheet. Use `Sheet` unless the content brings its own list. */
-export function SheetFrame({ controller: { sheetRef, handleDidDismiss }, title, ...sheetProps }: SheetFrameProps) {
+export function SheetFrame({
+    controller: { sheetRef, handleDidDismiss },
+    title,
+    children,
+    ...sheetProps
+}: SheetFrameProps) {
     const translate = useTranslate();
+    const [isOpening, setIsOpening] = useState(true);
 
     return (
         <TrueSheet
@@ -20,8 +28,11 @@ export function SheetFrame({ controller: { sheetRef, handleDidDismiss }, title, 
             dimOpacity={0.7}
             grabberOptions={{ color: colors.controlSelected, adaptive: false, width: 36, height: 5, topMargin: 12 }}
             accessibilityOptions={{ paneTitle: title, grabberLabel: translate('sheet.grabber') }}
+            onDidPresent={() => setIsOpening(false)}
             onDidDismiss={handleDidDismiss}
             {...sheetProps}
-        />
+        >
+            <SheetOpeningContext value={isOpening}>{children}</SheetOpeningContext>
+        </TrueSheet>
     );
 }

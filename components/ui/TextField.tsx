@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { Row } from './Row';
+import { SheetOpeningContext } from './SheetOpeningContext';
 import { colors, layout, MAX_FONT_SCALE, radii } from './theme';
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
@@ -13,13 +14,30 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
     style?: StyleProp<ViewStyle>;
 };
 
-export function TextField({ label, leading, trailing, isInvalid, style, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+    label,
+    leading,
+    trailing,
+    isInvalid,
+    style,
+    autoFocus,
+    onBlur,
+    ...inputProps
+}: TextFieldProps) {
     const [isFocused, setIsFocused] = useState(false);
+    const inputRef = useRef<TextInput>(null);
+    const isSheetOpening = use(SheetOpeningContext);
+
+    // TrueSheet's keyboard guide: a keyboard that appears during the presentation breaks the sheet's layout.
+    useEffect(() => {
+        if (autoFocus && !isSheetOpening) inputRef.current?.focus();
+    }, [autoFocus, isSheetOpening]);
 
     return (
         <Row style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
             {leading}
             <TextInput
+                ref={inputRef}
                 aria-label={label}
                 keyboardAppearance="dark"
                 placeholderTextColor={colors.textMuted}

@@ -16,7 +16,7 @@ export default function BrowserApp() {
     return (
         <PhoneFrame>
             {error ? <Notice tone="error" text={error.message} /> : <AppRoot services={services} />}
-            <FakeAdOverlay />
+            <FakeAdOverlay frame={PhoneFrame} />
         </PhoneFrame>
     );
 }

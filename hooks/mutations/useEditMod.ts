@@ -6,11 +6,15 @@ import { useEditContext } from '@/hooks/useEditContext';
 
 import { useModDrafts } from './useModDrafts';
 
+/** An edit of a deleted mod does nothing, because an Undo toast can outlive its mod. */
 export function useEditMod(modId: string): (edit: Edit<Mod>) => void {
-    const { getDraft, setDraft } = useModDrafts();
+    const { findDraft, setDraft } = useModDrafts();
     const context = useEditContext();
     return useCallback(
-        (edit) => setDraft(applyEdit(getDraft(modId), edit, context, new Date())),
-        [modId, getDraft, setDraft, context],
+        (edit) => {
+            const draft = findDraft(modId);
+            if (draft) setDraft(applyEdit(draft, edit, context, new Date()));
+        },
+        [modId, findDraft, setDraft, context],
     );
 }

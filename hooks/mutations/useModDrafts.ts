@@ -12,14 +12,18 @@ export function useModDrafts() {
     const { autosaver } = useStorage();
 
     return useMemo(() => {
+        function findDraft(modId: string): Mod | null {
+            return queryClient.getQueryData<Mod | null>(queryKeys.getModKey(modId)) ?? null;
+        }
+
         function getDraft(modId: string): Mod {
-            const mod = queryClient.getQueryData<Mod | null>(queryKeys.getModKey(modId));
+            const mod = findDraft(modId);
             if (!mod) throw new Error(`modId must name a loaded mod, got ${modId}`);
             return mod;
         }
 
         function setDraft(mod: Mod): void {
-            if (queryClient.getQueryData(queryKeys.getModKey(mod.id)) === mod) return;
+            if (findDraft(mod.id) === mod) return;
 
             queryClient.setQueryData(queryKeys.getModKey(mod.id), mod);
             queryClient.setQueryData<ModList>(
@@ -29,6 +33,6 @@ export function useModDrafts() {
             autosaver.scheduleSave(mod);
         }
 
-        return { getDraft, setDraft };
+        return { findDraft, getDraft, setDraft };
     }, [queryClient, autosaver]);
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { toast } from 'sonner-native';
 
 import { ServicesContext } from '@/context/ServicesContext';
 import { installSample } from '@/dev/samples/installSample';
@@ -12,6 +13,8 @@ const SETTLE_ROUND_MS = 5;
 /** Renders the real routes on fake timers, with `samples` stored beforehand. Returns the services. */
 export async function renderApp({ initialUrl = '/', samples = [], services = createTestServices() } = {}) {
     await Promise.all(samples.map((sample) => installSample(services, sample)));
+    // The toast store is a module singleton, so it still holds the previous test's toasts.
+    toast.dismiss();
     renderRouter('./app', {
         initialUrl,
         wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
