@@ -1,6 +1,7 @@
 /** A file's `format_version` selects the game's parser, so a version changes only together with the forms written. */
 export const FORMAT_VERSIONS = {
     behaviorEntity: '1.21.90',
+    worldGeneration: '1.21.100',
     spawnRules: '1.8.0',
     item: '1.21.90',
     block: '1.21.90',

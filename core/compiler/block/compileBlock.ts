@@ -6,44 +6,31 @@ import { getFaceTexture, isTranslucent, listDistinctFaces } from '@/core/mod/blo
 import { buildLootTable, getLootTablePath } from '../buildLootTable';
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
-import { FORMAT_VERSIONS } from '../formatVersions';
 import { compileAtlasTexture } from '../item/compileAtlasTexture';
 import { getElementNames } from '../item/getElementNames';
 import type { PackContent } from '../packContent';
 import { compileRecipe } from '../recipe/compileRecipe';
+import { compileBlockDefinition } from './compileBlockDefinition';
 
 const JOIN_BLOCK_COUNT = 64;
 const EXPLOSION_RESISTANCE_PER_HARDNESS = 5;
 const MATERIAL_INSTANCE_NAMES: Record<BlockFace, string> = { top: 'up', side: '*', bottom: 'down' };
 
 export function compileBlock(block: Block, context: CompileContext): PackContent {
-    const { name, identifier, fileName } = getElementNames(block, context);
-    const lootTablePath = getLootTablePath(context.namespace, name);
-    const blockFile = {
-        format_version: FORMAT_VERSIONS.block,
-        'minecraft:block': {
-            description: { identifier, menu_category: { category: 'construction' } },
-            components: {
-                ...buildAppearanceComponents(block, identifier),
-                ...buildDestructionComponents(block),
-                ...(!block.dropsItself && { 'minecraft:loot': lootTablePath }),
-            },
-        },
+    const { namespace, getDisplayName, getTexturePng } = context;
+    const { name, identifier } = getElementNames(block, context);
+    const lootTablePath = getLootTablePath(namespace, name);
+    const components = {
+        ...buildAppearanceComponents(block, identifier),
+        ...buildDestructionComponents(block),
+        ...(!block.dropsItself && { 'minecraft:loot': lootTablePath }),
     };
     return combinePackContents([
-        {
-            behaviorFiles: {
-                [`blocks/${fileName}`]: blockFile,
-                ...(!block.dropsItself && { [lootTablePath]: buildLootTable(block.drops, context) }),
-            },
-            resourceFileFragments: {
-                'blocks.json': { format_version: FORMAT_VERSIONS.blockSounds, [identifier]: { sound: block.sound } },
-            },
-            langEntries: { [`tile.${identifier}.name`]: context.getDisplayName(block) },
-            joinStacks: [{ itemId: identifier, count: JOIN_BLOCK_COUNT }],
-        },
+        compileBlockDefinition({ name, displayName: getDisplayName(block), sound: block.sound, components }, namespace),
+        block.dropsItself ? {} : { behaviorFiles: { [lootTablePath]: buildLootTable(block.drops, context) } },
+        { joinStacks: [{ itemId: identifier, count: JOIN_BLOCK_COUNT }] },
         ...listDistinctFaces(block).map((face) =>
-            compileAtlasTexture('blocks', `${name}_${face}`, getFaceTexture(block, face), context),
+            compileAtlasTexture('blocks', `${name}_${face}`, getTexturePng(getFaceTexture(block, face)), namespace),
         ),
         compileRecipe(block, context),
     ]);
@@ -53,7 +40,6 @@ function buildAppearanceComponents(block: Block, identifier: string): object {
     // `alpha_test` would suit plain holes, but the game hides such blocks beyond half the render distance.
     const renderMethod = isTranslucent(block) ? 'blend' : 'opaque';
     return {
-        'minecraft:geometry': 'minecraft:geometry.full_block',
         'minecraft:material_instances': Object.fromEntries(
             listDistinctFaces(block).map((face) => [
                 MATERIAL_INSTANCE_NAMES[face],

@@ -1,6 +1,3 @@
-import type { Texture } from '@/core/mod/textureSchema';
-
-import type { CompileContext } from '../compileContext';
 import type { PackContent } from '../packContent';
 
 const ATLASES = {
@@ -15,17 +12,17 @@ export function getAtlasTexturePath(atlasName: AtlasName, name: string, namespac
     return `textures/${namespace}/${atlasName}/${name}`;
 }
 
-/** Writes `texture` and lists it in an atlas under the key `<namespace>:<name>`. */
+/** Writes `texturePng` and lists it in an atlas under the key `<namespace>:<name>`. */
 export function compileAtlasTexture(
     atlasName: AtlasName,
     name: string,
-    texture: Texture | null,
-    { namespace, getTexturePng }: CompileContext,
+    texturePng: Uint8Array,
+    namespace: string,
 ): PackContent {
     const { filePath, textureName } = ATLASES[atlasName];
     const texturePath = getAtlasTexturePath(atlasName, name, namespace);
     return {
-        resourceFiles: { [`${texturePath}.png`]: getTexturePng(texture) },
+        resourceFiles: { [`${texturePath}.png`]: texturePng },
         resourceFileFragments: {
             [filePath]: {
                 resource_pack_name: namespace,
