@@ -43,6 +43,8 @@ const config: ExpoConfig = {
         // An iPad app that supports multitasking cannot be locked to portrait.
         requireFullScreen: true,
     },
+    // The recipient of "Suggest an idea". Without it, the user fills in the address.
+    extra: { ideaEmail: process.env.IDEA_EMAIL },
     plugins: [
         'expo-router',
         ['expo-dev-client', { addGeneratedScheme: isDevelopmentVariant }],

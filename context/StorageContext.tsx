@@ -1,20 +1,15 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useState, type PropsWithChildren } from 'react';
 
-import type { Services } from '@/services/Services';
-import { createAutosaver, type Autosaver } from '@/storage/createAutosaver';
-import { createTextureStore, type TextureStore } from '@/storage/createTextureStore';
-import { saveMod } from '@/storage/saveMod';
+import { createStorage, type Storage } from '@/storage/createStorage';
 
 import { useServices } from './ServicesContext';
-
-type Storage = { autosaver: Autosaver; textureStore: TextureStore };
 
 const StorageContext = createContext<Storage | null>(null);
 
 export function StorageProvider({ children }: PropsWithChildren) {
     const services = useServices();
-    const [storage] = useState(() => createStorage(services));
+    const [storage] = useState(() => createStorage(services, services.generateId));
     const [queryClient] = useState(createQueryClient);
 
     return (
@@ -28,14 +23,6 @@ export function useStorage(): Storage {
     const storage = use(StorageContext);
     if (!storage) throw new Error('useStorage must be called inside StorageProvider');
     return storage;
-}
-
-function createStorage(services: Services): Storage {
-    const textureStore = createTextureStore(services.fileStore, services.generateId);
-    const autosaver = createAutosaver((mod) =>
-        saveMod(services, mod, (texture) => textureStore.loadPng(mod.id, texture)),
-    );
-    return { autosaver, textureStore };
 }
 
 /** All data is local and only this app changes it, so a query needs no network, no retry and no refetch. */

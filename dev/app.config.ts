@@ -11,6 +11,7 @@ const config: ExpoConfig = {
     platforms: ['android', 'ios', 'web'],
     userInterfaceStyle: 'dark',
     backgroundColor: '#121212',
+    extra: { ideaEmail: process.env.IDEA_EMAIL },
     web: { output: 'single', favicon: '../assets/generated/app/icon.png' },
 };
 

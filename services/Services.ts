@@ -5,6 +5,7 @@ import type { FileDialog } from './FileDialog';
 import type { FileSharer } from './FileSharer';
 import type { FileStore } from './FileStore';
 import type { GameLauncher } from './GameLauncher';
+import type { MailComposer } from './MailComposer';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { SettingsStore } from './SettingsStore';
 
@@ -15,8 +16,11 @@ export type Services = {
     gameLauncher: GameLauncher;
     fileSharer: FileSharer;
     fileDialog: FileDialog;
+    mailComposer: MailComposer;
     adProvider: AdProvider;
     networkMonitor: NetworkMonitor;
+    /** Returns the BCP 47 tags of the phone's languages, most preferred first. */
+    listPreferredLanguageTags: () => string[];
     /** Returns a random version 4 UUID. */
     generateId: IdGenerator;
 };

@@ -1,6 +1,7 @@
 import type { FileStore } from '@/services/FileStore';
 
 import { deleteExpiredExports } from './exportedFiles';
+import { STAGING_DIRECTORY } from './paths';
 import { trimThumbnailCache } from './thumbnailCache';
 import { emptyTrash } from './trash';
 
@@ -8,6 +9,7 @@ import { emptyTrash } from './trash';
 export async function cleanUpStorage(fileStore: FileStore, now: Date): Promise<void> {
     await Promise.allSettled([
         emptyTrash(fileStore),
+        fileStore.deleteDirectory(STAGING_DIRECTORY),
         deleteExpiredExports(fileStore, now),
         trimThumbnailCache(fileStore),
     ]);

@@ -15,6 +15,12 @@ export type Autosaver = {
     flushMod: (modId: string) => Promise<void>;
     /** Saves every waiting draft now. Failures are reported through `getFailure`. */
     flushAll: () => Promise<void>;
+    /** Runs `operation` while no save is in progress. It must not wait for a flush, which would deadlock. */
+    runExclusive: <Result>(operation: () => Promise<Result>) => Promise<Result>;
+    /** Holds back scheduled saves, which would stall a stroke. Explicit flushes still run. */
+    pauseSaving: () => void;
+    /** Runs any save that became due during the pause. */
+    resumeSaving: () => void;
     /** Lists the drafts that are not on disk yet. */
     listDrafts: () => Mod[];
     /** Forgets a draft that could not be saved. */
@@ -29,6 +35,7 @@ export function createAutosaver(writeMod: (mod: Mod) => Promise<void>): Autosave
     const listeners = new Set<() => void>();
     const writeMutex = new Mutex();
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let isPaused = false;
 
     function setFailure(modId: string, failure: SaveFailure | null): void {
         if (failure) failures.set(modId, failure);
@@ -37,14 +44,25 @@ export function createAutosaver(writeMod: (mod: Mod) => Promise<void>): Autosave
     }
 
     function scheduleFlush(delayMs: number): void {
-        timer ??= setTimeout(() => void flushAll(), delayMs);
+        timer ??= setTimeout(() => {
+            timer = undefined;
+            if (!isPaused) void flushAll();
+        }, delayMs);
     }
 
-    async function flushMod(modId: string): Promise<void> {
+    async function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
         await writeMutex.acquire();
         try {
-            const draft = drafts.get(modId);
-            if (!draft) return;
+            return await operation();
+        } finally {
+            writeMutex.release();
+        }
+    }
+
+    async function saveDraft(modId: string): Promise<void> {
+        const draft = drafts.get(modId);
+        if (!draft) return;
+        try {
             await writeMod(draft);
             if (drafts.get(modId) === draft) drafts.delete(modId);
             setFailure(modId, null);
@@ -52,9 +70,11 @@ export function createAutosaver(writeMod: (mod: Mod) => Promise<void>): Autosave
             setFailure(modId, error instanceof StorageFullError ? 'storageFull' : 'unknown');
             scheduleFlush(RETRY_DELAY_MS);
             throw error;
-        } finally {
-            writeMutex.release();
         }
+    }
+
+    function flushMod(modId: string): Promise<void> {
+        return runExclusive(() => saveDraft(modId));
     }
 
     async function flushAll(): Promise<void> {
@@ -66,9 +86,17 @@ export function createAutosaver(writeMod: (mod: Mod) => Promise<void>): Autosave
     return {
         flushMod,
         flushAll,
+        runExclusive,
         scheduleSave(mod) {
             drafts.set(mod.id, mod);
             scheduleFlush(SAVE_DELAY_MS);
+        },
+        pauseSaving() {
+            isPaused = true;
+        },
+        resumeSaving() {
+            isPaused = false;
+            if (drafts.size > 0) scheduleFlush(0);
         },
         listDrafts: () => [...drafts.values()],
         discardDraft(modId) {

@@ -1,7 +1,8 @@
 import type { Mod } from '@/core/mod/modSchema';
 
-import { loadMod } from './loadMod';
-import { readModSummary, summarizeMod, writeModSummary, type ModSummary } from './modIndex';
+import type { Storage } from './createStorage';
+import { loadAndIndexMod } from './loadAndIndexMod';
+import { readModSummary, summarizeMod, type ModSummary } from './modIndex';
 import { MODS_DIRECTORY } from './paths';
 import type { Stores } from './stores';
 
@@ -17,17 +18,23 @@ export async function listMods(stores: Stores): Promise<ModList> {
     };
 }
 
+/** Lists the mods as the user sees them, with the changes that are not saved yet. */
+export async function listModsWithDrafts(storage: Storage): Promise<ModList> {
+    return storage.autosaver.runExclusive(async () => {
+        const modList = await listMods(storage);
+        return storage.autosaver.listDrafts().reduce(applyDraftToList, modList);
+    });
+}
+
 /** Returns `modList` with the summary of `draft` added or replaced. */
 export function applyDraftToList(modList: ModList, draft: Mod): ModList {
     return { ...modList, summaries: [summarizeMod(draft), ...modList.summaries.filter(({ id }) => id !== draft.id)] };
 }
 
-async function getModSummary({ fileStore, settingsStore }: Stores, modId: string): Promise<ModSummary | null> {
-    const indexedSummary = await readModSummary(settingsStore, modId);
+async function getModSummary(stores: Stores, modId: string): Promise<ModSummary | null> {
+    const indexedSummary = await readModSummary(stores.settingsStore, modId);
     if (indexedSummary) return indexedSummary;
 
-    const mod = await loadMod(fileStore, modId);
-    if (!mod) return null;
-    await writeModSummary(settingsStore, mod);
-    return summarizeMod(mod);
+    const mod = await loadAndIndexMod(stores, modId);
+    return mod && summarizeMod(mod);
 }

@@ -1,7 +1,7 @@
 import { modSchema, type Mod } from '@/core/mod/modSchema';
 import type { FileStore } from '@/services/FileStore';
 
-import { listRevisions, readRevision } from './revisions';
+import { hasModFiles, listRevisions, readRevision } from './revisions';
 
 /** Loads the newest valid revision. Resolves null if the mod does not exist, and rejects if it is unreadable. */
 export async function loadMod(fileStore: FileStore, modId: string): Promise<Mod | null> {
@@ -9,11 +9,11 @@ export async function loadMod(fileStore: FileStore, modId: string): Promise<Mod 
     if (!modSchema.shape.id.safeParse(modId).success) return null;
 
     const revisions = await listRevisions(fileStore, modId);
-    if (revisions.length === 0) return null;
+    if (revisions.length === 0 && !(await hasModFiles(fileStore, modId))) return null;
 
     for (const revision of revisions) {
         const mod = await readRevision(fileStore, modId, revision);
         if (mod) return mod;
     }
-    throw new Error(`mod ${modId} has no valid revision among ${revisions.join(', ')}`);
+    throw new Error(`mod ${modId} has no valid revision among [${revisions.join(', ')}]`);
 }

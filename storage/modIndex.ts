@@ -5,6 +5,8 @@ import { modSchema, type Mod } from '@/core/mod/modSchema';
 import { hashModIcon } from '@/core/thumbnail/modIcon';
 import type { SettingsStore } from '@/services/SettingsStore';
 
+import { readSetting, writeSetting, type Setting } from './settings';
+
 // The index is a cache that `listMods` rebuilds from the documents, so none of its operations rejects.
 
 const modSummarySchema = modSchema
@@ -19,22 +21,18 @@ export function summarizeMod(mod: Mod): ModSummary {
 }
 
 /** Resolves null if the entry is missing or corrupt. */
-export async function readModSummary(settingsStore: SettingsStore, modId: string): Promise<ModSummary | null> {
-    const [, summary] = await attemptAsync(async () => {
-        const json = await settingsStore.getItem(getSummaryKey(modId));
-        return json === null ? null : modSummarySchema.parse(JSON.parse(json));
-    });
-    return summary;
+export function readModSummary(settingsStore: SettingsStore, modId: string): Promise<ModSummary | null> {
+    return readSetting(settingsStore, getSummarySetting(modId));
 }
 
 export async function writeModSummary(settingsStore: SettingsStore, mod: Mod): Promise<void> {
-    await attemptAsync(() => settingsStore.setItem(getSummaryKey(mod.id), JSON.stringify(summarizeMod(mod))));
+    await attemptAsync(() => writeSetting(settingsStore, getSummarySetting(mod.id), summarizeMod(mod)));
 }
 
 export async function removeModSummary(settingsStore: SettingsStore, modId: string): Promise<void> {
-    await attemptAsync(() => settingsStore.removeItem(getSummaryKey(modId)));
+    await attemptAsync(() => settingsStore.removeItem(getSummarySetting(modId).key));
 }
 
-function getSummaryKey(modId: string): string {
-    return `modSummary:${modId}`;
+function getSummarySetting(modId: string): Setting<ModSummary> {
+    return { key: `modSummary:${modId}`, schema: modSummarySchema };
 }

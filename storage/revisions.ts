@@ -6,6 +6,11 @@ import type { FileStore } from '@/services/FileStore';
 
 import { getModDirectory, getRevisionPath } from './paths';
 
+export async function hasModFiles(fileStore: FileStore, modId: string): Promise<boolean> {
+    const entryNames = await fileStore.listDirectory(getModDirectory(modId));
+    return entryNames.length > 0;
+}
+
 /** Lists the numbers of a mod's `mod.<revision>.json` files, newest first. */
 export async function listRevisions(fileStore: FileStore, modId: string): Promise<number[]> {
     const fileNames = await fileStore.listDirectory(getModDirectory(modId));

@@ -1,3 +1,4 @@
+import { deviceMailComposer } from '@/services/device/deviceMailComposer';
 import { StorageFullError, type FileStore } from '@/services/FileStore';
 import type { Services } from '@/services/Services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -29,8 +30,10 @@ export async function createBrowserServices(queryString: string): Promise<Servic
         },
         fileSharer: { shareFile: (path) => downloadFile(fileStore, path) },
         fileDialog: createBrowserFileDialog(fileStore),
+        mailComposer: deviceMailComposer,
         adProvider: createFakeAdProvider(options.ad, showFakeAd),
         networkMonitor: { isOffline: () => Promise.resolve(options.network === 'offline') },
+        listPreferredLanguageTags: () => [...navigator.languages],
         generateId: () => crypto.randomUUID(),
     };
 }

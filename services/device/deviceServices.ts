@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import type { Services } from '@/services/Services';
@@ -8,6 +9,7 @@ import { deviceAdProvider } from './deviceAdProvider';
 import { deviceFileDialog } from './deviceFileDialog';
 import { deviceFileSharer } from './deviceFileSharer';
 import { deviceFileStore } from './deviceFileStore';
+import { deviceMailComposer } from './deviceMailComposer';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
 import { deviceSettingsStore } from './deviceSettingsStore';
 import { iosGameLauncher } from './iosGameLauncher';
@@ -18,7 +20,9 @@ export const deviceServices: Services = {
     gameLauncher: Platform.OS === 'android' ? androidGameLauncher : iosGameLauncher,
     fileSharer: deviceFileSharer,
     fileDialog: deviceFileDialog,
+    mailComposer: deviceMailComposer,
     adProvider: deviceAdProvider,
     networkMonitor: deviceNetworkMonitor,
+    listPreferredLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
     generateId: randomUUID,
 };

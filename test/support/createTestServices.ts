@@ -19,8 +19,10 @@ export function createTestServices() {
         },
         fileSharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
         fileDialog: { pickFile: jest.fn().mockResolvedValue(null), saveZipFile: jest.fn().mockResolvedValue('saved') },
+        mailComposer: { composeMail: jest.fn().mockResolvedValue(undefined) },
         adProvider: { loadRewardedVideo: jest.fn().mockResolvedValue(null) },
         networkMonitor: { isOffline: jest.fn().mockResolvedValue(false) },
+        listPreferredLanguageTags: jest.fn().mockReturnValue(['en-GB']),
         generateId: randomUUID,
     };
 }

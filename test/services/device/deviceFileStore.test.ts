@@ -34,6 +34,18 @@ afterEach(() => {
     [...Paths.document.list(), ...Paths.cache.list()].forEach((entry) => entry.delete());
 });
 
+describe('hasFile', () => {
+    it('finds a written file', async () => {
+        await deviceFileStore.writeFile(PATH, BYTES);
+
+        expect(await deviceFileStore.hasFile(PATH)).toBe(true);
+    });
+
+    it('does not find a missing file', async () => {
+        expect(await deviceFileStore.hasFile(PATH)).toBe(false);
+    });
+});
+
 describe('writeFile', () => {
     it.each([
         ['documents/mods/a/mod.1.json', 'file:///mock/document/mods/a/mod.1.json'],

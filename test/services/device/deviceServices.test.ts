@@ -8,6 +8,7 @@ import { iosGameLauncher } from '@/services/device/iosGameLauncher';
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('expo-intent-launcher', () => ({}));
 
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'es-MX' }, { languageTag: 'en-US' }] }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => '3b241101-e2bb-4255-8caf-4136c566a962' }));
 
 it('uses the game launcher of the platform', () => {
@@ -24,4 +25,8 @@ it('generates ids with expo-crypto', () => {
 
 it('loads no ad', async () => {
     expect(await deviceServices.adProvider.loadRewardedVideo()).toBeNull();
+});
+
+it('lists the languages of the phone in order', () => {
+    expect(deviceServices.listPreferredLanguageTags()).toEqual(['es-MX', 'en-US']);
 });

@@ -19,3 +19,11 @@ it('reads a value from AsyncStorage', async () => {
 it('returns null for a missing key', async () => {
     expect(await deviceSettingsStore.getItem('locale')).toBeNull();
 });
+
+it('removes a value from AsyncStorage', async () => {
+    await AsyncStorage.setItem('locale', 'ja');
+
+    await deviceSettingsStore.removeItem('locale');
+
+    expect(await AsyncStorage.getItem('locale')).toBeNull();
+});

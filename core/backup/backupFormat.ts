@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { modSchema, type Mod } from '@/core/mod/modSchema';
+import type { Texture } from '@/core/mod/textureSchema';
+
+export const BACKUP_FORMAT_VERSION = 1;
+export const INDEX_FILE_NAME = 'mobsmith-backup.json';
+
+/** The name identifies a mod to the user when its document is unreadable. */
+const indexEntrySchema = modSchema.pick({ id: true, name: true });
+
+export const backupIndexSchema = z.object({
+    formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+    createdAt: z.iso.datetime(),
+    mods: z.array(indexEntrySchema),
+});
+
+export type BackupIndex = z.infer<typeof backupIndexSchema>;
+export type IndexEntry = z.infer<typeof indexEntrySchema>;
+
+/** A mod with the PNG of each of its textures, by texture id. */
+export type ModBundle = { mod: Mod; texturePngs: Map<string, Uint8Array> };
+
+export function getBundlePng({ texturePngs }: ModBundle, texture: Texture): Uint8Array {
+    const png = texturePngs.get(texture.id);
+    if (!png) throw new Error(`texturePngs has no PNG for texture ${texture.id}`);
+    return png;
+}
+
+export function getModEntryPrefix(modId: string): string {
+    return `mods/${modId}/`;
+}
+
+export function getDocumentEntryPath(modId: string): string {
+    return `${getModEntryPrefix(modId)}mod.json`;
+}
+
+export function getTextureEntryPath(modId: string, textureId: string): string {
+    return `${getModEntryPrefix(modId)}textures/${textureId}.png`;
+}

@@ -1,0 +1,85 @@
+import { buf as calculateCrc32 } from 'crc-32';
+import { attempt, sumBy } from 'es-toolkit';
+import { strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
+
+import { BackupError } from './BackupError';
+import { assertContentSize, assertEntryCount, assertFileSize } from './backupLimits';
+
+const ZIP_SIGNATURE = 'PK';
+const CENTRAL_HEADER = { signature: 0x02014b50, checksumOffset: 16, minByteCount: 46 };
+const ABSOLUTE_PATH_PATTERN = /^(\/|[a-z]:)/i;
+
+export type ZipEntry = {
+    /** The name as the archive stores it. */
+    name: string;
+    /** The `/`-separated path under which `extractZipEntries` returns the content. */
+    path: string;
+    checksum: number;
+};
+
+export type ExtractedFiles = Map<string, Uint8Array>;
+
+/** Lists the entries without inflating any. Throws `BackupError` if the archive is invalid, unsafe or past a limit. */
+export function listZipEntries(zipBytes: Uint8Array): ZipEntry[] {
+    assertFileSize(zipBytes.length);
+    if (strFromU8(zipBytes.subarray(0, ZIP_SIGNATURE.length)) !== ZIP_SIGNATURE) {
+        throw new BackupError('notZip', `zipBytes must start with ${ZIP_SIGNATURE}`);
+    }
+
+    const headers = readCentralDirectory(zipBytes);
+    assertContentSize(sumBy(headers, ({ size, originalSize }) => Math.max(size, originalSize)));
+
+    const checksums = readChecksums(zipBytes, headers.length);
+    return headers.map(({ name }, index) => ({ name, path: normalizeEntryName(name), checksum: checksums[index] }));
+}
+
+/** Omits each file whose checksum is wrong. Returns null if any of `entries` cannot be inflated. */
+export function extractZipEntries(zipBytes: Uint8Array, entries: ZipEntry[]): ExtractedFiles | null {
+    if (entries.length === 0) return new Map();
+
+    const names = new Set(entries.map(({ name }) => name));
+    const [, files] = attempt(() => unzipSync(zipBytes, { filter: ({ name }) => names.has(name) }));
+    if (!files) return null;
+
+    const intactEntries = entries.filter(({ name, checksum }) => calculateCrc32(files[name]) === checksum);
+    return new Map(intactEntries.map(({ name, path }) => [path, files[name]]));
+}
+
+function readCentralDirectory(zipBytes: Uint8Array): UnzipFileInfo[] {
+    const headers: UnzipFileInfo[] = [];
+    try {
+        unzipSync(zipBytes, {
+            filter(header) {
+                headers.push(header);
+                assertEntryCount(headers.length);
+                return false;
+            },
+        });
+    } catch (error) {
+        if (error instanceof BackupError) throw error;
+        throw new BackupError('truncated', 'zipBytes has no valid central directory', { cause: error });
+    }
+    return headers;
+}
+
+/** fflate neither verifies nor exposes an entry's CRC-32, so it is read from the central headers that end the file. */
+function readChecksums(zipBytes: Uint8Array, entryCount: number): number[] {
+    const view = new DataView(zipBytes.buffer, zipBytes.byteOffset, zipBytes.byteLength);
+    const checksums: number[] = [];
+    const lastOffset = zipBytes.length - CENTRAL_HEADER.minByteCount;
+    for (let offset = lastOffset; offset >= 0 && checksums.length < entryCount; offset--) {
+        if (view.getUint32(offset, true) === CENTRAL_HEADER.signature) {
+            checksums.push(view.getInt32(offset + CENTRAL_HEADER.checksumOffset, true));
+        }
+    }
+    return checksums.reverse();
+}
+
+function normalizeEntryName(name: string): string {
+    // Some Windows tools separate directories with backslashes.
+    const path = name.replaceAll('\\', '/');
+    if (ABSOLUTE_PATH_PATTERN.test(path) || path.split('/').includes('..')) {
+        throw new BackupError('unsafePath', `entry name must be a path inside the archive, got ${name}`);
+    }
+    return path;
+}
