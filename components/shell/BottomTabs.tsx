@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
+import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +14,8 @@ import { useTranslate } from '@/hooks/useTranslate';
 const TABS = [
     { routeName: 'index', labelId: 'tab.create', icon: Plus },
     { routeName: 'mods', labelId: 'tab.mods', icon: Package },
+    { routeName: 'guides', labelId: 'tab.guides', icon: BookOpen },
+    { routeName: 'profile', labelId: 'tab.profile', icon: User },
 ] as const;
 
 export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {

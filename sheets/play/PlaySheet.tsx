@@ -57,7 +57,7 @@ function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
                 return (
                     <SentStep
                         onSendAgain={() => dismissSheet(() => flow.handOverFile(state.target, state.filePath))}
-                        onDone={dismissSheet}
+                        dismissSheet={dismissSheet}
                     />
                 );
             case 'failed':

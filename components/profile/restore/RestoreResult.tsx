@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import FileX from 'lucide-react-native/icons/file-x';
+import Package from 'lucide-react-native/icons/package';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { ActionBar } from '@/components/shell/ActionBar';
+import { ScrollingBody } from '@/components/shell/ScrollingBody';
+import { Button } from '@/components/ui/Button';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { MessageBlock } from '@/components/ui/MessageBlock';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { RestoreReport } from '@/storage/restoreMods';
+
+import { DetailRow } from '../DetailRow';
+import { BackupIllustration } from './BackupIllustration';
+
+type RestoreResultProps = { report: RestoreReport };
+
+export function RestoreResult({ report }: RestoreResultProps) {
+    const translate = useTranslate();
+    const { restoredModIds, skippedCount, unreadableCount, failedCount, isStorageFull } = report;
+    const restoredCount = restoredModIds.length;
+    const title = translate('restore.result.title', { count: restoredCount });
+    const rows = [
+        { messageId: 'restore.result.restored', count: restoredCount, icon: Check, tone: 'success' },
+        { messageId: 'restore.result.skipped', count: skippedCount, icon: SkipForward, tone: 'info' },
+        { messageId: 'restore.result.unreadable', count: unreadableCount, icon: FileX, tone: 'error' },
+    ] as const;
+
+    useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
+
+    return (
+        <>
+            <ScrollingBody>
+                <MessageBlock
+                    illustration={<BackupIllustration tone={restoredCount > 0 ? 'success' : 'neutral'} />}
+                    title={title}
+                />
+                {failedCount > 0 && (
+                    <Notice
+                        tone="error"
+                        text={translate(isStorageFull ? 'restore.result.storageFull' : 'restore.result.failed', {
+                            count: failedCount,
+                        })}
+                    />
+                )}
+                <RowGroup>
+                    {rows.map(({ messageId, count, icon, tone }) => (
+                        <DetailRow
+                            key={messageId}
+                            leading={<IconBadge icon={icon} tone={count > 0 ? tone : 'neutral'} size={36} />}
+                            title={translate(messageId, { count })}
+                        />
+                    ))}
+                </RowGroup>
+            </ScrollingBody>
+            <ActionBar>
+                <Button
+                    isFlexible
+                    label={translate('notFound.action')}
+                    icon={Package}
+                    variant="primary"
+                    onPress={() => router.dismissTo('/mods')}
+                />
+            </ActionBar>
+        </>
+    );
+}

@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { colors } from '@/components/ui/theme';
+import { showToast } from '@/components/ui/toasts';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLocale, useSelectLocale } from '@/context/LocaleContext';
+import { useSheet } from '@/hooks/useSheet';
+import { useTranslate } from '@/hooks/useTranslate';
+import { LOCALES, type Locale } from '@/i18n/locales';
+
+type LanguageSheetProps = { onClose: () => void };
+
+export function LanguageSheet({ onClose }: LanguageSheetProps) {
+    const translate = useTranslate();
+    const sheet = useSheet(onClose);
+    const currentLocale = useLocale();
+    const selectLocale = useSelectLocale();
+
+    function handleSelect(locale: Locale): void {
+        selectLocale(locale).catch(() => showToast(translate('language.saveFailed'), 'error'));
+        sheet.dismissSheet();
+    }
+
+    return (
+        <Sheet controller={sheet} title={translate('language.title')}>
+            <View role="radiogroup" aria-label={translate('language.title')}>
+                <RowGroup>
+                    {LOCALES.map((locale) => {
+                        const isSelected = locale.tag === currentLocale.tag;
+                        return (
+                            <Touchable
+                                key={locale.tag}
+                                role="radio"
+                                label={locale.nativeName}
+                                accessibilityLanguage={locale.tag}
+                                aria-checked={isSelected}
+                                onPress={() => handleSelect(locale)}
+                                style={[styles.row, isSelected && styles.selectedRow]}
+                            >
+                                <AppText variant="rowTitle">{locale.nativeName}</AppText>
+                                {isSelected && <Icon source={Check} color={colors.link} />}
+                            </Touchable>
+                        );
+                    })}
+                </RowGroup>
+            </View>
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: 52,
+        paddingHorizontal: 16,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        backgroundColor: colors.surface,
+    },
+    selectedRow: { backgroundColor: colors.primaryTint },
+});
