@@ -18,6 +18,7 @@ export function useExportMod(modId: string) {
         async mutationFn() {
             const draft = getDraft(modId);
             const mod = { ...freezeIdentifiers(draft), version: incrementVersion(draft.version) };
+            setDraft(mod);
             return exportMod(storage, mod, translate);
         },
     });
