@@ -1,9 +1,12 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useState, type PropsWithChildren } from 'react';
 
 import { createStorage, type Storage } from '@/storage/createStorage';
 
 import { useServices } from './ServicesContext';
+
+// By default an edit reaches the screen one task later, and until then a released slider shows its old value.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 const StorageContext = createContext<Storage | null>(null);
 
