@@ -5,3 +5,13 @@ export const WORLD_SCORE_HOLDER = '.world';
 
 /** The scores of the clock objective. `peaceful` applies at any time of day. */
 export const CLOCK_STATES = { day: 1, night: 2, peaceful: 3 };
+
+/** Returns the tag that the victim of a hit has while the triggered functions run. */
+export function getVictimTag(namespace: string): string {
+    return `${namespace}.victim`;
+}
+
+/** Returns the `scriptevent` identifier of an action that no command can perform. */
+export function getScriptEventId(namespace: string, action: 'ignite' | 'launch_projectile'): string {
+    return `${namespace}:${action}`;
+}

@@ -8,8 +8,8 @@ import { compileJoinItems } from './functions/compileJoinItems';
 import { compileScheduler } from './functions/compileScheduler';
 import { compileItem } from './item/compileItem';
 import { compileMechanic } from './mechanic/compileMechanic';
+import { compileMobWithMechanics } from './mechanic/compileMobWithMechanics';
 import { mergePackContents, type CompiledPacks } from './mergePackContents';
-import { compileMob } from './mob/compileMob';
 import type { PackContent } from './packContent';
 import { compileScript } from './script/compileScript';
 import { compileStructure } from './structure/compileStructure';
@@ -33,7 +33,7 @@ function compileElement(element: ModElement, context: CompileContext): PackConte
     switch (element.kind) {
         case 'mob':
         case 'creature':
-            return compileMob(element, context);
+            return compileMobWithMechanics(element, context);
         case 'weapon':
         case 'tool':
         case 'shield':

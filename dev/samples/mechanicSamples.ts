@@ -1,1 +1,13 @@
-export const MECHANIC_SAMPLES = {};
+import { createMechanicElements } from '@/core/mod/mechanic/createMechanic';
+import { MECHANIC_TEMPLATES } from '@/core/mod/mechanic/mechanicSchema';
+
+import { createSampleMod, type SampleMod } from './sampleMod';
+
+export const MECHANIC_SAMPLES = { 'all-mechanics': createAllMechanicsSample };
+
+export function createAllMechanicsSample(): SampleMod {
+    return createSampleMod('All Mechanics', (mod, context) => {
+        mod.description = 'One mechanic of every template.';
+        mod.elements = MECHANIC_TEMPLATES.flatMap((template) => createMechanicElements(template, context));
+    });
+}

@@ -9,6 +9,7 @@ export type VanillaMob = {
     summonId: string;
     /** The identifier that selectors and the script see on the living mob. */
     typeId: string;
+    spawnEggId: string;
 };
 
 /** Our own designs, and mobs too new to rely on in the oldest supported version of the game. */
@@ -41,9 +42,16 @@ const TYPE_NAMES: Partial<Record<MobBaseId, string>> = {
     zombieVillager: 'zombie_villager_v2',
 };
 
+const SPAWN_EGG_PREFIXES: Partial<Record<MobBaseId, string>> = { zombifiedPiglin: 'zombie_pigman' };
+
 export const VANILLA_MOBS: VanillaMob[] = difference(MOB_BASE_IDS, UNSUMMONABLE_BASE_IDS).map((baseId) => {
     const summonName = SUMMON_NAMES[baseId] ?? snakeCase(baseId);
-    return { baseId, summonId: `minecraft:${summonName}`, typeId: `minecraft:${TYPE_NAMES[baseId] ?? summonName}` };
+    return {
+        baseId,
+        summonId: `minecraft:${summonName}`,
+        typeId: `minecraft:${TYPE_NAMES[baseId] ?? summonName}`,
+        spawnEggId: `minecraft:${SPAWN_EGG_PREFIXES[baseId] ?? snakeCase(baseId)}_spawn_egg`,
+    };
 });
 
 export function findVanillaMob(summonId: string): VanillaMob | undefined {

@@ -3,11 +3,9 @@ import { MAX_VERSION_COMPONENT } from '@/core/mod/modSchema';
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
 import type { JoinStack, PackContent } from '../packContent';
+import { buildJoinDelayCommands } from './buildJoinDelayCommands';
 import { createFunctionScope } from './functionScope';
 import { formatRawText } from './rawText';
-
-/** A player can still be on the loading screen during their first seconds in the world. */
-export const JOIN_DELAY_SECONDS = 5;
 
 // Leaves 9 of the 36 inventory slots free.
 const MAX_JOIN_STACK_COUNT = 27;
@@ -56,18 +54,16 @@ function compileWelcome(commands: string[], { mod, namespace, translate }: Compi
     const delayObjective = scope.getStateName('join_delay');
     const [, minor, patch] = mod.version;
     const versionScore = minor * (MAX_VERSION_COMPONENT + 1) + patch + 1;
+    const outdatedFilter = `scores={${versionObjective}=..${versionScore - 1}}`;
     return {
         objectives: [versionObjective, delayObjective],
-        // Unlike `@a`, `@e[type=player]` leaves out dead players, who would lose the items.
         secondCommands: [
             `scoreboard players add @a ${versionObjective} 0`,
-            `scoreboard players add @e[type=player,scores={${versionObjective}=..${versionScore - 1}}] ${delayObjective} 1`,
-            `execute as @e[type=player,scores={${delayObjective}=${JOIN_DELAY_SECONDS}..}] at @s run function ${scope.getFunctionPath('welcome_player')}`,
+            ...buildJoinDelayCommands(outdatedFilter, delayObjective, scope.getFunctionPath('welcome_player')),
         ],
         behaviorFiles: scope.createFunctionFiles({
             welcome_player: [
                 `scoreboard players set @s ${versionObjective} ${versionScore}`,
-                `scoreboard players set @s ${delayObjective} 0`,
                 `tellraw @s ${formatRawText(translate('game.welcome', { modName: mod.name }))}`,
                 ...commands,
             ],

@@ -3,7 +3,7 @@ import { WORLD_SCORE_HOLDER } from '@/pack-script/protocol';
 import type { PackContent } from '../packContent';
 import { createFunctionScope } from './functionScope';
 
-const TICKS_PER_SECOND = 20;
+export const TICKS_PER_SECOND = 20;
 
 /** Compiles `tick.json` and the functions that create the objectives and run the repeating commands of `content`. */
 export function compileScheduler(content: PackContent, namespace: string): PackContent {

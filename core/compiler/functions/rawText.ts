@@ -5,9 +5,9 @@ export function formatRawText(text: string): string {
     return JSON.stringify({ rawtext: [{ text: sanitizeText(text) }] });
 }
 
-/** Formats a message such as "Hunt 7 / 10", where 7 is the reader's own score in `objective`. */
-export function formatRawCounter(label: string, objective: string, total: number): string {
+/** Formats a message such as "Hunt 7 / 10", where 7 is the score of `holder`, by default the reader. */
+export function formatRawCounter(label: string, objective: string, total: number, holder = '*'): string {
     return JSON.stringify({
-        rawtext: [{ text: `${sanitizeText(label)} ` }, { score: { name: '*', objective } }, { text: ` / ${total}` }],
+        rawtext: [{ text: `${sanitizeText(label)} ` }, { score: { name: holder, objective } }, { text: ` / ${total}` }],
     });
 }

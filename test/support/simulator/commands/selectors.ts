@@ -1,3 +1,5 @@
+import { VANILLA_MOBS } from '@/core/catalog/mobs/vanillaMobs';
+
 import { calculateDistance, normalizeYaw } from '../coordinates';
 import { isAlive } from '../entities';
 import { countItems, getEquipment, listStacks } from '../inventory';
@@ -54,6 +56,8 @@ function testFilter(state, context, entity, { key, value }) {
     switch (key) {
         case 'type':
             return entity.typeId === value;
+        case 'family':
+            return hasFamily(entity, value);
         case 'tag':
             return entity.tags.has(value);
         case 'r':
@@ -79,6 +83,12 @@ function testFilter(state, context, entity, { key, value }) {
         default:
             return throwUnsupported(`the selector argument ${key}`);
     }
+}
+
+function hasFamily({ typeId, components }, family) {
+    if (!typeId.startsWith('minecraft:')) return components['minecraft:type_family']?.family.includes(family) ?? false;
+    if (family !== 'mob') throwUnsupported(`the family ${family} of a vanilla entity`);
+    return VANILLA_MOBS.some((mob) => mob.typeId === typeId);
 }
 
 function testScore(state, entity, { key, isNegated, value }) {
