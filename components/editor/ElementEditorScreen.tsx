@@ -42,9 +42,19 @@ type ElementEditorScreenProps = {
     tabs: [EditorTab, ...EditorTab[]];
     /** A flexible `Button` before Done. */
     secondaryAction?: ReactNode;
+    /** The background of the preview, and the glow at its centre. */
+    bandColor?: string;
+    glowColor?: string;
 };
 
-export function ElementEditorScreen({ element, preview, tabs, secondaryAction }: ElementEditorScreenProps) {
+export function ElementEditorScreen({
+    element,
+    preview,
+    tabs,
+    secondaryAction,
+    bandColor,
+    glowColor = colors.primaryGlow,
+}: ElementEditorScreenProps) {
     const translate = useTranslate();
     const mod = useOpenMod();
     const playFlow = usePlayFlow(mod.id);
@@ -70,9 +80,10 @@ export function ElementEditorScreen({ element, preview, tabs, secondaryAction }:
                     }
                 />
             }
+            bandColor={bandColor}
             band={
                 <>
-                    <PreviewArea>{preview}</PreviewArea>
+                    <PreviewArea glowColor={glowColor}>{preview}</PreviewArea>
                     {tabs.length > 1 && (
                         <UnderlineTabs
                             options={tabs.map(({ labelId }) => ({ value: labelId, label: translate(labelId) }))}
@@ -113,14 +124,14 @@ export function ElementEditorScreen({ element, preview, tabs, secondaryAction }:
 }
 
 /** Collapses while the keyboard is open, which would otherwise leave no room for the form. */
-function PreviewArea({ children }: { children: ReactNode }) {
+function PreviewArea({ glowColor, children }: { glowColor: string; children: ReactNode }) {
     const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
     const height = clamp(useWindowDimensions().height * 0.42 - 104, 128, 380);
 
     return (
         <View style={[styles.previewClip, { height: isKeyboardVisible ? 8 : height }]}>
             <View style={[styles.preview, { height }]}>
-                <RadialGlow color={colors.primaryGlow} />
+                <RadialGlow color={glowColor} />
                 {children}
             </View>
         </View>

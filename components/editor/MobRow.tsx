@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { CategoryGradient } from '@/components/common/CategoryGradient';
 import { MobImage } from '@/components/common/MobImage';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -31,7 +33,11 @@ export function MobRow({ mob, subtitle, isModOnly, trailing, onChange }: MobRowP
                 <ListRow
                     title={mobName}
                     subtitle={subtitle}
-                    leading={<MobImage mob={mob} size={48} />}
+                    leading={
+                        <CategoryGradient category="mob" style={styles.tile}>
+                            <MobImage mob={mob} size={42} />
+                        </CategoryGradient>
+                    }
                     trailing={trailing}
                     onPress={() => setIsPickerOpen(true)}
                 />
@@ -48,3 +54,7 @@ export function MobRow({ mob, subtitle, isModOnly, trailing, onChange }: MobRowP
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    tile: { width: 48, height: 48 },
+});

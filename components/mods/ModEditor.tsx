@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Gift from 'lucide-react-native/icons/gift';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share-2';
@@ -11,7 +12,10 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { accentColors } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
+import { useEditMod } from '@/hooks/mutations/useEditMod';
 import { usePlayFlow } from '@/hooks/usePlayFlow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { PlaySheet } from '@/sheets/play/PlaySheet';
@@ -25,6 +29,7 @@ type ModEditorProps = { highlightedField?: string };
 export function ModEditor({ highlightedField }: ModEditorProps) {
     const translate = useTranslate();
     const mod = useOpenMod();
+    const editMod = useEditMod(mod.id);
     const playFlow = usePlayFlow(mod.id);
     const { openModSheet, modSheet } = useModActions(() => router.dismissTo('/mods'));
 
@@ -47,20 +52,30 @@ export function ModEditor({ highlightedField }: ModEditorProps) {
             <ElementList
                 isHighlighted={highlightedField === 'elements'}
                 footer={
-                    <Row>
-                        <Button
-                            isFlexible
-                            label={translate('check.title')}
-                            icon={ListChecks}
-                            onPress={() => router.navigate(getCheckRoute(mod.id))}
+                    <>
+                        <Row>
+                            <Button
+                                isFlexible
+                                label={translate('check.title')}
+                                icon={ListChecks}
+                                onPress={() => router.navigate(getCheckRoute(mod.id))}
+                            />
+                            <Button
+                                isFlexible
+                                label={translate('play.share')}
+                                icon={Share}
+                                onPress={() => playFlow.startFlow('share')}
+                            />
+                        </Row>
+                        <SwitchRow
+                            label={translate('mod.givesItemsOnJoin')}
+                            description={translate('mod.givesItemsOnJoin.description')}
+                            icon={Gift}
+                            iconColor={accentColors.orange}
+                            value={mod.givesItemsOnJoin}
+                            onChange={(isEnabled) => editMod((draft) => (draft.givesItemsOnJoin = isEnabled))}
                         />
-                        <Button
-                            isFlexible
-                            label={translate('play.share')}
-                            icon={Share}
-                            onPress={() => playFlow.startFlow('share')}
-                        />
-                    </Row>
+                    </>
                 }
             />
             <ActionBar>

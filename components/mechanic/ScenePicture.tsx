@@ -1,0 +1,60 @@
+import { StyleSheet, View, type ImageSourcePropType } from 'react-native';
+
+import { EffectIcon } from '@/components/common/EffectIcon';
+import { ItemImage } from '@/components/common/ItemImage';
+import { MobImage } from '@/components/common/MobImage';
+import { AppText } from '@/components/ui/AppText';
+import { IconTile, type ColoredIcon } from '@/components/ui/IconTile';
+import { SquareImage } from '@/components/ui/SquareImage';
+import { colors, radii } from '@/components/ui/theme';
+import type { EffectId } from '@/core/mod/effectSchema';
+import type { Reference } from '@/core/mod/reference';
+import { useTranslate } from '@/hooks/useTranslate';
+
+type Subject =
+    { mob: Reference } | { item: Reference } | { effectId: EffectId } | { image: ImageSourcePropType } | ColoredIcon;
+
+/** A `count` above 1 is shown as a badge. */
+export type Picture = Subject & { count?: number };
+
+type ScenePictureProps = { picture: Picture; size: number };
+
+// A mob leaves much of its square empty, so everything else is drawn smaller to weigh the same.
+const ICON_SIZE_RATIO = 0.72;
+
+export function ScenePicture({ picture, size }: ScenePictureProps) {
+    const translate = useTranslate();
+    const { count = 1 } = picture;
+
+    return (
+        <View style={[styles.frame, { width: size, height: size }]}>
+            <SubjectImage picture={picture} size={'mob' in picture ? size : Math.round(size * ICON_SIZE_RATIO)} />
+            {count > 1 && (
+                <View style={styles.badge}>
+                    <AppText variant="smallLabel">{translate('mechanic.times', { count })}</AppText>
+                </View>
+            )}
+        </View>
+    );
+}
+
+function SubjectImage({ picture, size }: ScenePictureProps) {
+    if ('mob' in picture) return <MobImage mob={picture.mob} size={size} />;
+    if ('item' in picture) return <ItemImage item={picture.item} size={size} />;
+    if ('effectId' in picture) return <EffectIcon effectId={picture.effectId} size={size} />;
+    if ('image' in picture) return <SquareImage source={picture.image} size={size} />;
+    return <IconTile icon={picture.icon} color={picture.color} size={size} />;
+}
+
+const styles = StyleSheet.create({
+    frame: { alignItems: 'center', justifyContent: 'center' },
+    badge: {
+        position: 'absolute',
+        right: '6%',
+        bottom: 0,
+        paddingHorizontal: 7,
+        paddingVertical: 2,
+        borderRadius: radii.pill,
+        backgroundColor: colors.overlay,
+    },
+});

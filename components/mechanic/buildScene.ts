@@ -1,0 +1,87 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+
+import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
+import { ITEM_IMAGES } from '@/assets/generated/itemImages';
+import { MECHANIC_IMAGES } from '@/assets/generated/mechanicImages';
+import { colors } from '@/components/ui/theme';
+import type { Mechanic } from '@/core/mod/mechanic/mechanicSchema';
+import type { Action, Trigger } from '@/core/mod/mechanic/ruleSchema';
+
+import { ACTION_ICONS, TRIGGER_ICONS } from './rule/ruleIcons';
+import type { Picture } from './ScenePicture';
+
+/** One large picture with smaller ones on either side. */
+type Scene = { left: Picture[]; center: Picture; right: Picture[] };
+
+const MISSING_TARGET: Picture = { icon: Crosshair, color: colors.danger };
+
+export function buildScene(mechanic: Mechanic): Scene {
+    switch (mechanic.template) {
+        case 'necromancer': {
+            const minions = mechanic.minionsPerPhase > 0 ? [{ mob: mechanic.minion }] : [];
+            return createSymmetricScene({ mob: mechanic.mob }, minions);
+        }
+        case 'shards':
+            return {
+                left: mechanic.sourceMob ? [{ mob: mechanic.sourceMob }] : [],
+                center: { item: mechanic.shard, count: mechanic.shardCount },
+                right: [mechanic.reward],
+            };
+        case 'nightWaves':
+            return {
+                left: [{ image: MECHANIC_IMAGES.moon }],
+                center: { mob: mechanic.mob, count: mechanic.mobsPerWave },
+                right: [mechanic.reward],
+            };
+        case 'hunt':
+            return {
+                left: [{ image: ITEM_IMAGES.bow }],
+                center: mechanic.target ? { mob: mechanic.target, count: mechanic.killCount } : MISSING_TARGET,
+                right: [mechanic.reward],
+            };
+        case 'fireSword':
+            return createSymmetricScene({ item: mechanic.item }, [{ image: MECHANIC_IMAGES.flame }]);
+        case 'cursedBlade':
+            return {
+                left: [{ effectId: mechanic.victimEffectId }],
+                center: { item: mechanic.item },
+                right: [{ effectId: mechanic.wielderEffectId }],
+            };
+        case 'healingTotem':
+            return createSymmetricScene({ item: mechanic.item }, [{ image: INTERFACE_IMAGES.heart }]);
+        case 'trader': {
+            const trade = mechanic.trades.at(0);
+            return { left: trade?.costs ?? [], center: { mob: mechanic.mob }, right: trade ? [trade.result] : [] };
+        }
+        case 'starterKit': {
+            const pictures = mechanic.stacks.map(({ item }) => ({ item }));
+            const leftCount = Math.ceil(pictures.length / 2);
+            return {
+                left: pictures.slice(0, leftCount),
+                center: { image: ITEM_IMAGES.chest },
+                right: pictures.slice(leftCount),
+            };
+        }
+        case 'rule':
+            return {
+                left: [],
+                center: getTriggerPicture(mechanic.trigger),
+                right: mechanic.actions.map(getActionPicture),
+            };
+    }
+}
+
+function createSymmetricScene(center: Picture, sidePictures: Picture[]): Scene {
+    return { left: sidePictures, center, right: sidePictures };
+}
+
+function getTriggerPicture(trigger: Trigger): Picture {
+    if (trigger.event === 'playerJoined') return TRIGGER_ICONS.playerJoined;
+    return trigger.event === 'mobDefeated' ? { mob: trigger.subject } : { item: trigger.subject };
+}
+
+function getActionPicture(action: Action): Picture {
+    if (action.type === 'effect') return { effectId: action.effect.effectId };
+    if (action.type === 'summon') return { mob: action.mob };
+    return action.type === 'give' ? { item: action.stack.item } : ACTION_ICONS[action.type];
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { getElementRoute } from '@/components/shell/navigation';
+import { IconButton } from '@/components/ui/IconButton';
+import { useOpenMod } from '@/context/OpenModContext';
+import { findElement } from '@/core/mod/elementEdits';
+import type { Reference } from '@/core/mod/reference';
+import { useTranslate } from '@/hooks/useTranslate';
+
+type EditElementButtonProps = { reference: Reference };
+
+/** Opens the editor of the element that `reference` names. Renders nothing for a vanilla or deleted one. */
+export function EditElementButton({ reference }: EditElementButtonProps) {
+    const translate = useTranslate();
+    const mod = useOpenMod();
+    const element = findElement(mod, reference.id);
+    if (!element) return null;
+
+    return (
+        <IconButton
+            label={translate('mechanic.editElement', { name: element.displayName })}
+            icon={Pencil}
+            variant="muted"
+            // With a field in its route, that editor's Done button returns here.
+            onPress={() => router.push(getElementRoute(mod.id, element.id, 'displayName'))}
+        />
+    );
+}

@@ -1,0 +1,41 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import { FormField } from '@/components/editor/EditorForm';
+import { Button } from '@/components/ui/Button';
+import { useOpenMod } from '@/context/OpenModContext';
+import { addRoleMob } from '@/core/mod/mechanic/roleMob';
+import { isMob } from '@/core/mod/mob/isMob';
+import { useEditMod } from '@/hooks/mutations/useEditMod';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
+import { MobField } from './MobField';
+
+/** Picks the boss or the trader among the mod's mobs, or adds one if the mod has none left. */
+export function RoleMobField({ mechanic }: MechanicProps<'necromancer' | 'trader'>) {
+    const translate = useTranslate();
+    const mod = useOpenMod();
+    const editMod = useEditMod(mod.id);
+    const { setFields } = useEditMechanic(mechanic);
+
+    if (!mod.elements.some(isMob)) {
+        return (
+            <FormField name="mob">
+                <Button
+                    label={translate(`mechanic.${mechanic.template}.addMob`)}
+                    icon={Plus}
+                    onPress={() => editMod((draft, context) => addRoleMob(draft, mechanic.id, context))}
+                />
+            </FormField>
+        );
+    }
+    return (
+        <MobField
+            isModOnly
+            name="mob"
+            subtitleId={`mechanic.${mechanic.template}.mob`}
+            mob={mechanic.mob}
+            onChange={(mob) => setFields({ mob })}
+        />
+    );
+}

@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { FormField } from '@/components/editor/EditorForm';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { createAction } from '@/core/mod/mechanic/ruleEdits';
+import { ACTION_TYPES, MAX_ACTION_COUNT, type Action, type Trigger } from '@/core/mod/mechanic/ruleSchema';
+import { useTranslate } from '@/hooks/useTranslate';
+import { IconOptionSheet } from '@/sheets/IconOptionSheet';
+
+import { RemovableCard } from '../fields/RemovableCard';
+import { ActionFields } from './ActionFields';
+import { ACTION_ICONS } from './ruleIcons';
+import { TargetField } from './TargetField';
+
+type ActionListProps = { actions: Action[]; trigger: Trigger; onChange: (actions: Action[]) => void };
+type ActionCardProps = { action: Action; trigger: Trigger; onChange: (action: Action) => void; onRemove: () => void };
+
+export function ActionList({ actions, trigger, onChange }: ActionListProps) {
+    const translate = useTranslate();
+    const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+    return (
+        <>
+            {actions.map((action, index) => (
+                <FormField key={index} name={`actions.${index}`}>
+                    <ActionCard
+                        action={action}
+                        trigger={trigger}
+                        onChange={(changedAction) => onChange(actions.with(index, changedAction))}
+                        onRemove={() => onChange(actions.toSpliced(index, 1))}
+                    />
+                </FormField>
+            ))}
+            <FormField name="actions">
+                {actions.length < MAX_ACTION_COUNT ? (
+                    <Button label={translate('rule.addAction')} icon={Plus} onPress={() => setIsPickerOpen(true)} />
+                ) : (
+                    <Notice tone="info" text={translate('rule.actionLimit', { max: MAX_ACTION_COUNT })} />
+                )}
+            </FormField>
+            {isPickerOpen && (
+                <IconOptionSheet
+                    title={translate('rule.pickAction')}
+                    options={ACTION_TYPES.map((value) => ({
+                        ...ACTION_ICONS[value],
+                        value,
+                        label: translate(`action.${value}`),
+                        description: translate(`action.${value}.description`),
+                    }))}
+                    onSelect={(type) => onChange([...actions, createAction(type, translate)])}
+                    onClose={() => setIsPickerOpen(false)}
+                />
+            )}
+        </>
+    );
+}
+
+function ActionCard({ action, trigger, onChange, onRemove }: ActionCardProps) {
+    const translate = useTranslate();
+
+    return (
+        <RemovableCard
+            {...ACTION_ICONS[action.type]}
+            title={translate(`action.${action.type}`)}
+            subtitle={translate(`action.${action.type}.description`)}
+            onRemove={onRemove}
+        >
+            <ActionFields action={action} onChange={onChange} />
+            {'target' in action && <TargetField action={action} trigger={trigger} onChange={onChange} />}
+        </RemovableCard>
+    );
+}

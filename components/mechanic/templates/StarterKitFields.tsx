@@ -1,0 +1,48 @@
+import { FormField } from '@/components/editor/EditorForm';
+import { Notice } from '@/components/ui/Notice';
+import { TextCard } from '@/components/ui/TextCard';
+import { MAX_KIT_STACK_COUNT } from '@/core/mod/mechanic/mechanicSchema';
+import { MAX_MESSAGE_LENGTH } from '@/core/mod/mechanic/ruleSchema';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { AddItemButton } from '../fields/AddItemButton';
+import { StackField } from '../fields/StackField';
+import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
+
+export function StarterKitFields({ mechanic }: MechanicProps<'starterKit'>) {
+    const translate = useTranslate();
+    const { setFields } = useEditMechanic(mechanic);
+    const { stacks } = mechanic;
+
+    return (
+        <>
+            {stacks.map((stack, index) => (
+                <FormField key={index} name={`stacks.${index}`}>
+                    <StackField
+                        subtitleId="common.tapToChange"
+                        stack={stack}
+                        onChange={(changedStack) => setFields({ stacks: stacks.with(index, changedStack) })}
+                        onRemove={() => setFields({ stacks: stacks.toSpliced(index, 1) })}
+                    />
+                </FormField>
+            ))}
+            <FormField name="stacks">
+                {stacks.length < MAX_KIT_STACK_COUNT ? (
+                    <AddItemButton
+                        labelId="mechanic.starterKit.addStack"
+                        onSelect={(item) => setFields({ stacks: [...stacks, { item, count: 1 }] })}
+                    />
+                ) : (
+                    <Notice tone="info" text={translate('mechanic.starterKit.limit', { max: MAX_KIT_STACK_COUNT })} />
+                )}
+            </FormField>
+            <TextCard
+                isMultiline
+                label={translate('mechanic.starterKit.greeting')}
+                value={mechanic.greeting}
+                maxLength={MAX_MESSAGE_LENGTH}
+                onChange={(greeting) => setFields({ greeting })}
+            />
+        </>
+    );
+}

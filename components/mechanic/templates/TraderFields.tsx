@@ -1,0 +1,43 @@
+import { FormField } from '@/components/editor/EditorForm';
+import { Notice } from '@/components/ui/Notice';
+import { createTrade } from '@/core/mod/mechanic/createMechanic';
+import { MAX_TRADE_COUNT } from '@/core/mod/mechanic/mechanicSchema';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { AddItemButton } from '../fields/AddItemButton';
+import { RoleMobField } from '../fields/RoleMobField';
+import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
+import { TradeCard } from './TradeCard';
+
+export function TraderFields({ mechanic }: MechanicProps<'trader'>) {
+    const translate = useTranslate();
+    const { setFields } = useEditMechanic(mechanic);
+    const { trades } = mechanic;
+
+    return (
+        <>
+            <RoleMobField mechanic={mechanic} />
+            {trades.map((trade, index) => (
+                <FormField key={index} name={`trades.${index}`}>
+                    <TradeCard
+                        title={translate('mechanic.trader.trade', { number: index + 1 })}
+                        trade={trade}
+                        onChange={(changedTrade) => setFields({ trades: trades.with(index, changedTrade) })}
+                        onRemove={() => setFields({ trades: trades.toSpliced(index, 1) })}
+                    />
+                </FormField>
+            ))}
+            <FormField name="trades">
+                {trades.length < MAX_TRADE_COUNT ? (
+                    <AddItemButton
+                        labelId="mechanic.trader.addTrade"
+                        onSelect={(item) => setFields({ trades: [...trades, createTrade(item)] })}
+                    />
+                ) : (
+                    <Notice tone="info" text={translate('mechanic.trader.limit', { max: MAX_TRADE_COUNT })} />
+                )}
+            </FormField>
+            <Notice tone="info" text={translate('mechanic.trader.respawnNotice')} />
+        </>
+    );
+}
