@@ -1,8 +1,76 @@
+import { createElementEdit } from '@/core/mod/elementEdits';
+import type { Edit } from '@/core/mod/modEdit';
+
+import { formatCellField } from '@/core/mod/structure/cellField';
+import { isStructure } from '@/core/mod/structure/isStructure';
+import { assignReachableKeyHolder } from '@/core/mod/structure/keyEdits';
 import type { Structure } from '@/core/mod/structure/structureSchema';
-import type { Mod } from '@/core/mod/modSchema';
+import { addLadderSupport } from '@/core/mod/structure/tileEdits';
+import { findPlanDefects, type PlanDefect } from '@/core/structure/findPlanDefects';
 
 import type { ElementProblem } from './problem';
 
-export function checkStructure(structure: Structure, mod: Mod): ElementProblem[] {
-    return [];
+const WARNING_KINDS: PlanDefect['kind'][] = [
+    'unreachableFloor',
+    'unreachableRoom',
+    'blockedLadder',
+    'emptyChest',
+    'outdoorResident',
+];
+
+const NO_BIOMES_PROBLEM: ElementProblem = {
+    severity: 'warning',
+    field: 'generationBiomes',
+    titleId: 'problem.structure.noBiomes.title',
+    detailId: 'problem.structure.noBiomes.detail',
+};
+
+export function checkStructure(structure: Structure): ElementProblem[] {
+    const problems = findPlanDefects(structure.floors).map((defect) => describeDefect(defect, structure.id));
+    const lacksBiomes = structure.generatesNaturally && structure.generationBiomes.length === 0;
+    return lacksBiomes ? [...problems, NO_BIOMES_PROBLEM] : problems;
+}
+
+function describeDefect(defect: PlanDefect, structureId: string): ElementProblem {
+    return {
+        severity: WARNING_KINDS.includes(defect.kind) ? 'warning' : 'error',
+        field: formatCellField(defect, defect.kind === 'invertedLoot' ? defect.entryIndex : undefined),
+        titleId: `problem.structure.${defect.kind}.title`,
+        detailId: `problem.structure.${defect.kind}.detail`,
+        values: { floorNumber: defect.floorIndex + 1, ...(defect.kind === 'invertedLoot' && defect.counts) },
+        fix: createFix(defect, structureId),
+    };
+}
+
+function createFix(defect: PlanDefect, structureId: string): ElementProblem['fix'] {
+    const { floorIndex, cellIndex } = defect;
+    const createEdit = (edit: Edit<Structure>) => createElementEdit(structureId, isStructure, edit);
+
+    if (defect.kind === 'invertedLoot') {
+        const { entryIndex, counts } = defect;
+        return {
+            labelId: 'problem.invertedDrop.fix',
+            edit: createEdit(({ floors }) => {
+                const entry = floors[floorIndex].chests
+                    .find((chest) => chest.cellIndex === cellIndex)
+                    ?.lootEntries.at(entryIndex);
+                if (entry) Object.assign(entry, { minCount: counts.maxCount, maxCount: counts.minCount });
+            }),
+        };
+    }
+    if (defect.kind === 'unsupportedLadder' && defect.isFixable) {
+        return {
+            labelId: 'problem.structure.unsupportedLadder.fix',
+            edit: createEdit(({ floors }, { generateId }) =>
+                addLadderSupport(floors, floorIndex, cellIndex, generateId),
+            ),
+        };
+    }
+    if ('color' in defect && defect.isFixable) {
+        return {
+            labelId: 'problem.structure.missingKey.fix',
+            edit: createEdit(({ floors }) => assignReachableKeyHolder(floors, defect.color)),
+        };
+    }
+    return undefined;
 }

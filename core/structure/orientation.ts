@@ -34,6 +34,12 @@ export function findLadderSupport(tiles: string, cellIndex: number): Direction |
     return DIRECTIONS.find((direction) => getNeighborTile(tiles, cellIndex, direction) === TILES.wall);
 }
 
+/** Returns the neighbouring cell that can become a wall behind the ladder at `ladderIndex`. */
+export function findPillarCell(tiles: string, ladderIndex: number): number | undefined {
+    const findNeighbor = (tile: string) => NEIGHBOR_INDICES[ladderIndex].find((cellIndex) => tiles[cellIndex] === tile);
+    return findNeighbor(TILES.window) ?? findNeighbor(TILES.empty);
+}
+
 /** Faces each chest away from a wall. Neighbours face different ways, so that the game does not join them. */
 export function getChestDirections(tiles: string): Map<number, Direction> {
     const directionsByCell = new Map<number, Direction>();

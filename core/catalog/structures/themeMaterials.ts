@@ -43,7 +43,7 @@ export const THEME_MATERIALS: Record<Theme, ThemeMaterials> = {
         door: { name: 'spruce_door', color: '#7D5632' },
     },
     dungeon: {
-        wall: createMaterial('deepslate_bricks', LARGE_BRICKS, ['#626578', '#404252']),
+        wall: createMaterial('deepslate_bricks', LARGE_BRICKS, ['#6F7387', '#4A4D5E']),
         corner: createMaterial('polished_deepslate', POLISHED, ['#4E5060']),
         floor: createMaterial('mossy_cobblestone', COBBLES, ['#728769']),
         roof: { prefix: 'deepslate_tile', color: '#484A5C' },

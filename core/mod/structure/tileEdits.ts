@@ -1,8 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import type { IdGenerator } from '@/core/mod/createMod';
-import { NEIGHBOR_INDICES } from '@/core/structure/grid';
-import { findLadderSupport } from '@/core/structure/orientation';
+import { findLadderSupport, findPillarCell } from '@/core/structure/orientation';
 import { replaceTiles, TILES, type TileKind } from '@/core/structure/tiles';
 
 import { assignReachableKeyHolder, clearDeletedKeyHolders, listUnusedLockColors } from './keyEdits';
@@ -44,12 +43,6 @@ export function drawTiles(floors: Floor[], stroke: TileStroke, generateId: IdGen
         if (kind === 'keyDoor') addKeyDoor(floors, floorIndex, cellIndex);
         if (kind === 'ladder') addLadderSupport(floors, floorIndex, cellIndex, generateId);
     }
-}
-
-/** Returns the neighbouring cell that can become a wall behind the ladder at `ladderIndex`. */
-export function findPillarCell(tiles: string, ladderIndex: number): number | undefined {
-    const findNeighbor = (tile: string) => NEIGHBOR_INDICES[ladderIndex].find((cellIndex) => tiles[cellIndex] === tile);
-    return findNeighbor(TILES.window) ?? findNeighbor(TILES.empty);
 }
 
 /** The game removes a ladder that has no solid block behind it. */

@@ -16,10 +16,11 @@ export type StructureBlock =
     /** `direction` is the front. */
     | { type: 'chest'; direction: Direction; chestId: string };
 
+/** In blocks from the volume's lowest north-west corner. */
 export type SpawnPoint = Position & { y: number; residentId: string };
 
 export type BlockVolume = {
-    /** The plan position of the north-west column. Spawn points are plan positions too. */
+    /** The plan position of the north-west column. */
     origin: Position;
     sizeX: number;
     sizeY: number;
@@ -36,6 +37,15 @@ export function getBlockIndex({ origin, sizeY, sizeZ }: BlockVolume, { x, z }: P
     return ((x - origin.x) * sizeY + y) * sizeZ + z - origin.z;
 }
 
+/** Returns the offset of `blockIndex` from the volume's lowest north-west corner. */
+export function getBlockCoordinates({ sizeY, sizeZ }: BlockVolume, blockIndex: number): Position & { y: number } {
+    return {
+        x: Math.floor(blockIndex / (sizeY * sizeZ)),
+        y: Math.floor(blockIndex / sizeZ) % sizeY,
+        z: blockIndex % sizeZ,
+    };
+}
+
 /** Stacks `blocks` upwards from `bottomY`. */
 export function setColumn(volume: BlockVolume, position: Position, bottomY: number, blocks: StructureBlock[]): void {
     const bottomIndex = getBlockIndex(volume, position, bottomY);
@@ -44,7 +54,7 @@ export function setColumn(volume: BlockVolume, position: Position, bottomY: numb
     }
 }
 
-/** Returns `volume` turned a quarter clockwise, with its origin at zero. */
+/** Returns `volume` turned a quarter clockwise. */
 export function rotateVolume({ origin, sizeX, sizeY, sizeZ, blocks, spawnPoints }: BlockVolume): BlockVolume {
     const rotatedBlocks: BlockVolume['blocks'] = [];
     for (let z = sizeZ - 1; z >= 0; z--) {
@@ -57,15 +67,15 @@ export function rotateVolume({ origin, sizeX, sizeY, sizeZ, blocks, spawnPoints 
         }
     }
     return {
-        origin: { x: 0, z: 0 },
+        origin,
         sizeX: sizeZ,
         sizeY,
         sizeZ: sizeX,
         blocks: rotatedBlocks,
         spawnPoints: spawnPoints.map((point) => ({
             ...point,
-            x: sizeZ - 1 - (point.z - origin.z),
-            z: point.x - origin.x,
+            x: sizeZ - 1 - point.z,
+            z: point.x,
         })),
     };
 }

@@ -55,7 +55,8 @@ export function placeFloor(volume: BlockVolume, floor: Floor, layout: FloorLayou
     }
     for (const { id, cellIndex } of floor.residents) {
         placeColumn(cellIndex, [FLOOR]);
-        volume.spawnPoints.push({ ...getCellPosition(cellIndex), y: floorY + 1, residentId: id });
+        const { x, z } = getCellPosition(cellIndex);
+        volume.spawnPoints.push({ x: x - volume.origin.x, y: floorY + 1, z: z - volume.origin.z, residentId: id });
     }
 }
 

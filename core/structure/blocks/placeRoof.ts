@@ -54,12 +54,9 @@ export function placeSlopedRoof(volume: BlockVolume, { cellIndices, ceilingY }: 
         // Ridges and hips are slabs, because the state that bends stairs around a corner depends on the game's version.
         const cover: StructureBlock =
             nearestSides.length > 1 ? SLAB : { type: 'stairs', direction: reverseDirection(nearestSides[0]) };
-        if (areaKeys.has(key)) {
-            const filling = new Array<StructureBlock>(height - 1).fill(WALL);
-            setColumn(volume, position, ceilingY + 1, [...filling, ...(key === chimneyKey ? CHIMNEY_COLUMN : [cover])]);
-        } else if (volume.blocks[getBlockIndex(volume, position, ceilingY + height)] === null) {
-            setColumn(volume, position, ceilingY + height, [cover]);
-        }
+        const filling = areaKeys.has(key) ? new Array<StructureBlock>(height - 1).fill(WALL) : [];
+        const top = key === chimneyKey && areaKeys.has(key) ? CHIMNEY_COLUMN : [cover];
+        fillColumn(volume, position, ceilingY + height - filling.length, [...filling, ...top]);
     }
 }
 
@@ -84,6 +81,13 @@ export function placeFlag(volume: BlockVolume, { layout, cellIndices, ceilingY }
     setColumn(volume, position, ceilingY + 1, FLAGPOLE_COLUMN);
     setColumn(volume, offsetPosition(position, 'east', 1), flagY, FLAG_COLUMN);
     setColumn(volume, offsetPosition(position, 'east', 2), flagY, FLAG_COLUMN);
+}
+
+/** Like `setColumn`, but keeps the blocks of floors that the roof touches. */
+function fillColumn(volume: BlockVolume, position: Position, bottomY: number, blocks: StructureBlock[]): void {
+    blocks.forEach((block, offset) => {
+        volume.blocks[getBlockIndex(volume, position, bottomY + offset)] ??= block;
+    });
 }
 
 function listSurroundingPositions({ x, z }: Position): Position[] {

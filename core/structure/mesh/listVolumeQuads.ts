@@ -6,7 +6,7 @@ import type { Quad } from '@/core/model/quads';
 
 import { BLOCK_SIZE_PX } from './blockAtlas';
 import { createBlockShape, GROUND_SHAPE, type BlockShape } from './blockShapes';
-import { FLOOR_HEIGHT, type BlockVolume, type StructureBlock } from '../blocks/blockVolume';
+import { FLOOR_HEIGHT, getBlockCoordinates, type BlockVolume, type StructureBlock } from '../blocks/blockVolume';
 
 /** A cut-away keeps the layers of doors and windows. */
 const CUT_WALL_HEIGHT = 2;
@@ -40,9 +40,7 @@ export function listVolumeQuads(volume: BlockVolume, cutFloorIndex = Infinity): 
 
     shapes.forEach((shape, index) => {
         if (!shape || shape.quads.length === 0) return;
-        const x = Math.floor(index / (sizeY * sizeZ));
-        const y = Math.floor(index / sizeZ) % sizeY;
-        const z = index % sizeZ;
+        const { x, y, z } = getBlockCoordinates(volume, index);
         const translateCorner = (corner: Vector3): Vector3 => [
             corner[0] + x * BLOCK_SIZE_PX,
             corner[1] + y * BLOCK_SIZE_PX,

@@ -2,7 +2,7 @@ import { createVanillaLootEntry } from '@/core/mod/structure/loot';
 
 import type { StructureTemplate } from '../structureTemplate';
 
-/** The guard on the second floor has the key to the ladder that leads to the boss. */
+/** The guard on the second floor has the key to the ladder that leads to the boss and the treasure above it. */
 export const towerTemplate: StructureTemplate = {
     theme: 'castle',
     roofStyle: 'battlements',
@@ -43,8 +43,21 @@ export const towerTemplate: StructureTemplate = {
         #.........#
         W..#...#..W
         #.........#
-        #L.......t#
+        #L........#
         ###W#W#W###
+        `,
+        `
+        ####WWW####
+        #....t....#
+        #.........#
+        #...a.a...#
+        W.........W
+        W....x....W
+        W.........W
+        #.........#
+        #.........#
+        #........L#
+        ####WWW####
         `,
     ],
     legend: {

@@ -1,0 +1,113 @@
+import { listHeldKeys } from '@/core/mod/structure/keyEdits';
+import type { Floor, LockColor } from '@/core/mod/structure/structureSchema';
+
+import { calculateCellBounds, CELL_INDICES, findNearestCell, getCentralCell } from './grid';
+import { findLadderSupport, findPillarCell } from './orientation';
+import { findReachableCells, listKeyHolders, type CellLocation } from './reachability';
+import { detectRooms, isCovered, type FloorLayout } from './rooms';
+import { EMPTY_TILES, isLadderExit, listTileCells, TILES } from './tiles';
+
+export type PlanDefect = CellLocation &
+    (
+        | { kind: 'empty' | 'noEntrance' | 'unreachableFloor' | 'unreachableRoom' }
+        | { kind: 'blockedLadder' | 'emptyChest' | 'outdoorResident' }
+        | { kind: 'unsupportedLadder'; isFixable: boolean }
+        | { kind: 'missingKey' | 'unreachableKey'; color: LockColor; isFixable: boolean }
+        | { kind: 'invertedLoot'; entryIndex: number; counts: { minCount: number; maxCount: number } }
+    );
+
+export function findPlanDefects(floors: Floor[]): PlanDefect[] {
+    if (floors.every(({ tiles }) => tiles === EMPTY_TILES)) {
+        return [{ kind: 'empty', floorIndex: 0, cellIndex: getCentralCell(CELL_INDICES) }];
+    }
+    const layouts = floors.map(({ tiles }) => detectRooms(tiles));
+    return [
+        ...findAccessDefects(floors, layouts),
+        ...findKeyDefects(floors, layouts),
+        ...floors.flatMap((floor, floorIndex) => [
+            ...findLadderDefects(floors, floorIndex),
+            ...findChestDefects(floors, floorIndex),
+            ...findOutdoorResidents(floor, layouts, floorIndex),
+        ]),
+    ];
+}
+
+/** Treats every key door as unlocked, so that a misplaced key is reported once and not for each room behind it. */
+function findAccessDefects(floors: Floor[], layouts: FloorLayout[]): PlanDefect[] {
+    const unlockedLayouts = layouts.map((layout) => ({
+        ...layout,
+        tiles: layout.tiles.replaceAll(TILES.keyDoor, TILES.door),
+    }));
+    const isReached = findReachableCells(floors, unlockedLayouts);
+    const defects: PlanDefect[] = [];
+    for (const [floorIndex, { tiles, rooms }] of layouts.entries()) {
+        const closedRooms = rooms.filter((room) => !room.some((cellIndex) => isReached[floorIndex][cellIndex]));
+        if (rooms.length > 0 && closedRooms.length === rooms.length) {
+            // The floors above are cut off for the same reason.
+            return floorIndex === 0
+                ? [{ kind: 'noEntrance', floorIndex, cellIndex: suggestEntranceCell(tiles, rooms.flat()) }]
+                : [...defects, { kind: 'unreachableFloor', floorIndex, cellIndex: getCentralCell(rooms[0]) }];
+        }
+        for (const room of closedRooms)
+            defects.push({ kind: 'unreachableRoom', floorIndex, cellIndex: getCentralCell(room) });
+    }
+    return defects;
+}
+
+/** Returns the wall nearest to the middle of the south side. */
+function suggestEntranceCell(tiles: string, roomCells: number[]): number {
+    const { minX, maxX, maxZ } = calculateCellBounds(roomCells);
+    return findNearestCell(listTileCells(tiles, 'wall'), { x: (minX + maxX) / 2, z: maxZ + 1 }) ?? roomCells[0];
+}
+
+function findKeyDefects(floors: Floor[], layouts: FloorLayout[]): PlanDefect[] {
+    if (floors.every(({ keyDoors }) => keyDoors.length === 0)) return [];
+    const isReached = findReachableCells(floors, layouts);
+    const reachableHolders = listKeyHolders(floors).filter(
+        ({ floorIndex, cellIndex }) => isReached[floorIndex][cellIndex],
+    );
+    return floors.flatMap(({ keyDoors }, floorIndex) =>
+        keyDoors
+            .filter(({ keyHolderId }) => !reachableHolders.some(({ id }) => id === keyHolderId))
+            .map(({ cellIndex, color, keyHolderId }) => ({
+                kind: keyHolderId === null ? 'missingKey' : 'unreachableKey',
+                floorIndex,
+                cellIndex,
+                color,
+                isFixable: reachableHolders.length > 0,
+            })),
+    );
+}
+
+function findLadderDefects(floors: Floor[], floorIndex: number): PlanDefect[] {
+    const { tiles } = floors[floorIndex];
+    const upperTiles = floors.at(floorIndex + 1)?.tiles ?? EMPTY_TILES;
+    return listTileCells(tiles, 'ladder').flatMap((cellIndex): PlanDefect[] => {
+        if (!findLadderSupport(tiles, cellIndex)) {
+            const isFixable = findPillarCell(tiles, cellIndex) !== undefined;
+            return [{ kind: 'unsupportedLadder', floorIndex, cellIndex, isFixable }];
+        }
+        return isLadderExit(upperTiles[cellIndex])
+            ? []
+            : [{ kind: 'blockedLadder', floorIndex: floorIndex + 1, cellIndex }];
+    });
+}
+
+function findChestDefects(floors: Floor[], floorIndex: number): PlanDefect[] {
+    return floors[floorIndex].chests.flatMap(({ id, cellIndex, lootEntries }): PlanDefect[] => {
+        if (lootEntries.length === 0 && listHeldKeys(floors, id).length === 0) {
+            return [{ kind: 'emptyChest', floorIndex, cellIndex }];
+        }
+        return lootEntries.flatMap(({ minCount, maxCount }, entryIndex) =>
+            minCount > maxCount
+                ? [{ kind: 'invertedLoot', floorIndex, cellIndex, entryIndex, counts: { minCount, maxCount } }]
+                : [],
+        );
+    });
+}
+
+function findOutdoorResidents({ residents }: Floor, layouts: FloorLayout[], floorIndex: number): PlanDefect[] {
+    return residents
+        .filter(({ cellIndex }) => !isCovered(layouts[floorIndex], cellIndex))
+        .map(({ cellIndex }) => ({ kind: 'outdoorResident', floorIndex, cellIndex }));
+}

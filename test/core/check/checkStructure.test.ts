@@ -1,0 +1,71 @@
+import { checkStructure } from '@/core/check/checkStructure';
+import { createVanillaLootEntry } from '@/core/mod/structure/loot';
+import { createSampleContext } from '@/dev/samples/sampleMod';
+
+import { createTestStructure, getPlanCell } from '../../support/createTestStructure';
+
+function createCheckedStructure(floorGrids) {
+    const legend = {
+        e: { type: 'chest', lootEntries: [] },
+        i: { type: 'chest', lootEntries: [createVanillaLootEntry('diamond', 5, 2)] },
+    };
+    return createTestStructure(floorGrids, { legend });
+}
+
+it('reports an empty structure as an error', () => {
+    expect(checkStructure(createTestStructure(['.']))).toMatchObject([
+        { severity: 'error', titleId: 'problem.structure.empty.title' },
+    ]);
+});
+
+it.each([
+    ['noEntrance', 'error', ['### #.# ###'], [0, 1, 2]],
+    ['unreachableRoom', 'warning', ['##### #.#.# #D###'], [0, 3, 1]],
+    ['unreachableFloor', 'warning', ['### #.# #D#', '### #.# ###'], [1, 1, 1]],
+    ['unreachableKey', 'error', ['##### #.1g# #D###'], [0, 2, 1]],
+    ['missingKey', 'error', ['##### #.1.# #D###'], [0, 2, 1]],
+    ['unsupportedLadder', 'error', ['#W# WLW #D#'], [0, 1, 1]],
+    ['blockedLadder', 'warning', ['### #L# #D#', '... .#. ...'], [1, 1, 1]],
+    ['emptyChest', 'warning', ['#### #.e# #D##'], [0, 2, 1]],
+    ['outdoorResident', 'warning', ['### #z. ###'], [0, 1, 1]],
+])('reports %s with severity %s at its cell', (kind, severity, floorGrids, [floorIndex, x, z]) => {
+    const structure = createCheckedStructure(floorGrids);
+
+    expect(checkStructure(structure)).toMatchObject([
+        {
+            severity,
+            titleId: `problem.structure.${kind}.title`,
+            field: `floors.${floorIndex}.${getPlanCell(structure, x, z)}`,
+        },
+    ]);
+});
+
+it('reports loot with min 5 and max 2 at its entry', () => {
+    const structure = createCheckedStructure(['#### #.i# #D##']);
+
+    expect(checkStructure(structure)).toMatchObject([{ severity: 'error', field: 'floors.0.496.0' }]);
+});
+
+it('reports both of two keys that are locked behind each other', () => {
+    expect(checkStructure(createTestStructure(['####### #r1.2g# ###D###']))).toHaveLength(2);
+});
+
+it('accepts a key behind another key door that can be opened', () => {
+    expect(checkStructure(createTestStructure(['####### #g#r#.# #.1.2.# #D#####']))).toEqual([]);
+});
+
+it('accepts a room that is entered from the floor above', () => {
+    expect(checkStructure(createTestStructure(['##### #L#L# #D###', '##### #...# #####']))).toEqual([]);
+});
+
+it.each([
+    ['inverted loot', '#### #.i# #D##'],
+    ['a key behind its own door', '###### #c.1g# ##D###'],
+    ['a ladder without a wall', '#W# WLW #D#'],
+])('fixes %s', (_, grid) => {
+    const structure = createCheckedStructure([grid]);
+
+    checkStructure(structure)[0].fix.edit({ elements: [structure] }, createSampleContext('fix'));
+
+    expect(checkStructure(structure)).toEqual([]);
+});

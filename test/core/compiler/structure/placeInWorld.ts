@@ -1,0 +1,12 @@
+import { buildSampleAddon, createTestSample } from '../../../support/buildTestAddon';
+import { createWorld } from '../../../support/simulator/createWorld';
+
+/** Exports the elements, joins a world and taps the ground at the origin with the placer of `structureName`. */
+export async function placeInWorld(createElements, structureName, { yaw = 0, difficulty = 'Normal' } = {}) {
+    const world = createWorld([await buildSampleAddon(createTestSample(createElements, { givesItemsOnJoin: false }))]);
+    world.setDifficulty(difficulty);
+    const player = world.join('Alex', { yaw });
+    world.hold(player, `test_000000:${structureName}_placer`);
+    world.useItemOnBlock(player, [0, 63, 0]);
+    return { world, player };
+}

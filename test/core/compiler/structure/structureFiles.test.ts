@@ -1,0 +1,123 @@
+import { parseUncompressed, simplify } from 'prismarine-nbt';
+
+import { checkMod } from '@/core/check/checkMod';
+import { modSchema } from '@/core/mod/modSchema';
+import { THEMES } from '@/core/mod/structure/structureSchema';
+import { createStructuresSample } from '@/dev/samples/structureSamples';
+
+import { buildSampleAddon, createTestSample } from '../../../support/buildTestAddon';
+import { createTestStructure } from '../../../support/createTestStructure';
+import { readAddon } from '../../../support/readAddon';
+import { validateAddon } from '../../../support/validateAddon';
+
+// With its margin, the file of this plan is 7 blocks wide and 6 deep.
+const HUT = `
+    #####
+    #L.c#
+    #...#
+    #D###
+`;
+
+async function compileHut(fields = {}) {
+    return readAddon(await buildSampleAddon(createTestSample(() => [createTestStructure([HUT], fields)]))).behaviorPack;
+}
+
+async function readBlock(direction, [x, y, z]) {
+    const bytes = (await compileHut()).readBytes(`structures/test_000000/hut_${direction}.mcstructure`);
+    const { size, structure } = simplify(parseUncompressed(Buffer.from(bytes), 'little'));
+    const index = (x * size[1] + y) * size[2] + z;
+    const { block_palette: palette, block_position_data: positionData } = structure.palette.default;
+    return { ...palette[structure.block_indices[0][index]], ...positionData[index] };
+}
+
+it.each([
+    ['north', [2, 1, 4], 'east'],
+    ['east', [1, 1, 2], 'south'],
+    ['south', [4, 1, 1], 'west'],
+    ['west', [4, 1, 4], 'north'],
+])('for a player who faces %s, has the door at %j with direction %s', async (facing, position, expectedDirection) => {
+    expect(await readBlock(facing, position)).toMatchObject({
+        name: 'minecraft:wooden_door',
+        states: { 'minecraft:cardinal_direction': expectedDirection, upper_block_bit: 0 },
+    });
+});
+
+it.each([
+    ['north', [2, 1, 2], 3],
+    ['east', [3, 1, 2], 4],
+    ['south', [4, 1, 3], 2],
+    ['west', [2, 1, 4], 5],
+])('for a player who faces %s, has the ladder at %j with direction %d', async (facing, position, expectedDirection) => {
+    expect(await readBlock(facing, position)).toMatchObject({
+        name: 'minecraft:ladder',
+        states: { facing_direction: expectedDirection },
+    });
+});
+
+it.each([
+    ['north', [4, 1, 2], 'south'],
+    ['east', [3, 1, 4], 'west'],
+    ['south', [2, 1, 3], 'north'],
+    ['west', [2, 1, 2], 'east'],
+])('for a player who faces %s, has the chest at %j with direction %s', async (facing, position, expectedDirection) => {
+    expect(await readBlock(facing, position)).toMatchObject({
+        name: 'minecraft:chest',
+        states: { 'minecraft:cardinal_direction': expectedDirection },
+        block_entity_data: { LootTable: 'loot_tables/test_000000/hut_chest496.json' },
+    });
+});
+
+it('marks the upper half of a door', async () => {
+    expect((await readBlock('north', [2, 2, 4])).states.upper_block_bit).toBe(1);
+});
+
+it('writes no world generation files by default', async () => {
+    expect((await compileHut()).paths.filter((path) => path.startsWith('worldgen/'))).toEqual([]);
+});
+
+it('spaces a rare structure 48 chunks apart', async () => {
+    const pack = await compileHut({ generatesNaturally: true, generationRarity: 'rare' });
+
+    const { placement } = pack.readJson('worldgen/structure_sets/test_000000_hut.json')['minecraft:structure_set'];
+
+    expect(placement).toMatchObject({ spacing: 48, separation: 12 });
+});
+
+it('generates only in the chosen biome', async () => {
+    const pack = await compileHut({ generatesNaturally: true, generationBiomes: ['badlands'] });
+
+    const jigsaw = pack.readJson('worldgen/structures/test_000000_hut.json')['minecraft:jigsaw'];
+
+    expect(jigsaw.biome_filters).toEqual([{ any_of: [{ test: 'has_biome_tag', operator: '==', value: 'mesa' }] }]);
+});
+
+it('exports valid files for every theme under the longest identifiers', async () => {
+    const sample = createTestSample(
+        ({ generateId }) =>
+            THEMES.map((theme) =>
+                createTestStructure(['####### #Lkx1c# ##D####'], {
+                    id: generateId(),
+                    theme,
+                    roofStyle: 'gable',
+                    displayName: 'A "very" long\nname @a of a hut',
+                }),
+            ),
+        { exportedNamespace: 'longname_000000' },
+    );
+
+    expect(validateAddon(await buildSampleAddon(sample))).toEqual([]);
+});
+
+describe('the structures sample', () => {
+    it('matches the schema', () => {
+        expect(modSchema.safeParse(createStructuresSample().mod).error).toBeUndefined();
+    });
+
+    it('has no problems', () => {
+        expect(checkMod(createStructuresSample().mod)).toEqual([]);
+    });
+
+    it('exports a valid add-on', async () => {
+        expect(validateAddon(await buildSampleAddon(createStructuresSample()))).toEqual([]);
+    });
+});

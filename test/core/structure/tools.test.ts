@@ -1,0 +1,23 @@
+import { EMPTY_TILES, replaceTiles } from '@/core/structure/tiles';
+import { resolveStroke } from '@/core/structure/tools';
+
+it('fills the cells that a fast drag skipped', () => {
+    expect(resolveStroke('wall', [0, 3], EMPTY_TILES).cellIndices).toEqual([0, 1, 2, 3]);
+});
+
+it('outlines a room between the first and the last cell of a drag', () => {
+    expect(resolveStroke('room', [66, 500, 0], EMPTY_TILES)).toEqual({
+        kind: 'wall',
+        cellIndices: [0, 1, 2, 32, 34, 64, 65, 66],
+    });
+});
+
+it('keeps a door in a wall that a new room shares', () => {
+    const tiles = replaceTiles(EMPTY_TILES, [1], 'door');
+
+    expect(resolveStroke('room', [0, 66], tiles).cellIndices).toEqual([0, 2, 32, 34, 64, 65, 66]);
+});
+
+it('places one chest, where the drag ends', () => {
+    expect(resolveStroke('chest', [0, 1, 2], EMPTY_TILES).cellIndices).toEqual([2]);
+});
