@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
-import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { MOB_IMAGES } from '@/assets/generated/mobImages';
+import { STRUCTURE_IMAGES } from '@/assets/generated/structureImages';
 import { AppText } from '@/components/ui/AppText';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { radii } from '@/components/ui/theme';
@@ -26,8 +26,8 @@ const SMALL_TILES = [
     { category: 'food', image: INTERFACE_IMAGES.burger },
     { category: 'block', image: INTERFACE_IMAGES.ore },
     { category: 'mechanic', image: MOB_IMAGES.necromancer },
-    { category: 'structure', image: ITEM_IMAGES.stone_bricks },
-    { category: 'customStructure', image: ITEM_IMAGES.oak_planks },
+    { category: 'structure', image: STRUCTURE_IMAGES.tower },
+    { category: 'customStructure', image: STRUCTURE_IMAGES.house },
 ] as const;
 
 /** One tile for each kind of element that the user can make. */

@@ -1,0 +1,50 @@
+import { clamp } from 'es-toolkit';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { STRUCTURE_IMAGES } from '@/assets/generated/structureImages';
+import { CategoryGradient } from '@/components/common/CategoryGradient';
+import { AppText } from '@/components/ui/AppText';
+import { SquareImage } from '@/components/ui/SquareImage';
+import { colors, radii } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { STRUCTURE_TEMPLATES, type StructureTemplateId } from '@/core/catalog/structures/structureTemplates';
+import type { ElementCategory } from '@/core/thumbnail/elementCategory';
+import { useTranslate } from '@/hooks/useTranslate';
+
+type TemplateCardProps = { templateId: StructureTemplateId; onPress: () => void };
+
+const GRADIENT_CATEGORIES: Record<StructureTemplateId, ElementCategory> = {
+    house: 'armor',
+    tower: 'structure',
+    dungeon: 'mechanic',
+};
+
+export function TemplateCard({ templateId, onPress }: TemplateCardProps) {
+    const translate = useTranslate();
+    const imageSize = clamp(useWindowDimensions().width * 0.42, 120, 200);
+    const name = translate(`structure.template.${templateId}.name`);
+    const description = translate(`structure.template.${templateId}.description`);
+
+    return (
+        <Touchable label={name} accessibilityHint={description} onPress={onPress} style={styles.card}>
+            <CategoryGradient category={GRADIENT_CATEGORIES[templateId]} style={styles.picture}>
+                <SquareImage source={STRUCTURE_IMAGES[templateId]} size={imageSize} />
+            </CategoryGradient>
+            <View style={styles.texts}>
+                <AppText variant="sectionTitle">{name}</AppText>
+                <AppText variant="caption" color={colors.textMuted}>
+                    {description}
+                </AppText>
+                <AppText variant="smallLabel" color={colors.link}>
+                    {translate('structure.floorCount', { count: STRUCTURE_TEMPLATES[templateId].floorGrids.length })}
+                </AppText>
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { padding: 8, flexDirection: 'row', gap: 12, borderRadius: radii.medium, backgroundColor: colors.surface },
+    picture: { padding: 4 },
+    texts: { flex: 1, justifyContent: 'center', gap: 6 },
+});

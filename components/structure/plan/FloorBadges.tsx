@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MobImage } from '@/components/common/MobImage';
+import { listHeldKeys } from '@/core/mod/structure/keyEdits';
+import type { Floor } from '@/core/mod/structure/structureSchema';
+import { getCellPosition } from '@/core/structure/grid';
+
+import { CELL_SIZE } from './planPaths';
+import { KeyBadge } from '../KeyBadge';
+
+type FloorBadgesProps = { floors: Floor[]; floorIndex: number };
+
+// The pictures are laid out large and scaled down, so that they stay sharp when the plan is zoomed in.
+const OVERSAMPLING_FACTOR = 3;
+const LAYOUT_SIZE = CELL_SIZE * OVERSAMPLING_FACTOR;
+
+/** Shows the residents of a floor, and the keys that its chests and residents have. */
+export function FloorBadges({ floors, floorIndex }: FloorBadgesProps) {
+    const { chests, residents } = floors[floorIndex];
+
+    return [...chests, ...residents].map((holder) => {
+        const { x, z } = getCellPosition(holder.cellIndex);
+        return (
+            <View key={holder.id} style={[styles.cell, { left: x * CELL_SIZE, top: z * CELL_SIZE }]}>
+                {'mob' in holder && <MobImage mob={holder.mob} size={LAYOUT_SIZE * 1.3} />}
+                <View style={styles.keys}>
+                    {listHeldKeys(floors, holder.id).map((color) => (
+                        <KeyBadge key={color} color={color} size={LAYOUT_SIZE / 2} />
+                    ))}
+                </View>
+            </View>
+        );
+    });
+}
+
+const styles = StyleSheet.create({
+    cell: {
+        position: 'absolute',
+        width: LAYOUT_SIZE,
+        height: LAYOUT_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        transformOrigin: 'top left',
+        transform: [{ scale: 1 / OVERSAMPLING_FACTOR }],
+    },
+    keys: { position: 'absolute', top: '-15%', right: '-20%', flexDirection: 'row' },
+});

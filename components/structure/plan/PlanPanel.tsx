@@ -1,0 +1,127 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '@/components/shell/ActionBar';
+import { playSelectionHaptic } from '@/components/ui/haptics';
+import { planColors } from '@/components/ui/theme';
+import { showToast } from '@/components/ui/toasts';
+import { ToolPicker } from '@/components/ui/ToolPicker';
+import { parseCellField } from '@/core/mod/structure/cellField';
+import { LOCK_COLORS, MAX_CHESTS_PER_FLOOR } from '@/core/mod/structure/structureSchema';
+import { countRemainingTiles, drawTiles } from '@/core/mod/structure/tileEdits';
+import { findFeature } from '@/core/structure/features';
+import { detectRooms } from '@/core/structure/rooms';
+import { EMPTY_TILES } from '@/core/structure/tiles';
+import { resolveStroke, TOOLS, type DrawingTool, type Tool } from '@/core/structure/tools';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { PlanCanvas } from './PlanCanvas';
+import { PlanStatus } from './PlanStatus';
+import { useFloorProblems } from './useFloorProblems';
+import { CanvasFrame } from '../CanvasFrame';
+import { FloorBar, type FloorSelectionProps } from '../FloorBar';
+import { FeatureSheet } from '../sheets/FeatureSheet';
+import { TOOL_ICONS } from '../structureIcons';
+
+type PlanPanelProps = FloorSelectionProps & { highlightedField: string };
+
+export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
+    const { structure, floorIndex, editPlan } = floorProps;
+    const { floors } = structure;
+    const floor = floors[floorIndex];
+    const isBlank = floors.every(({ tiles }) => tiles === EMPTY_TILES);
+    const translate = useTranslate();
+    const [tool, setTool] = useState<Tool>(isBlank ? 'room' : 'select');
+    const [selection, setSelection] = useState(parseCellField(highlightedField));
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const layout = useMemo(() => detectRooms(floor.tiles), [floor.tiles]);
+    const floorProblems = useFloorProblems(structure, floorIndex);
+    // A new plan is not a mistake, unless Check sent the user here.
+    const problems = isBlank && !highlightedField ? [] : floorProblems;
+
+    const selectedCells = selection?.floorIndex === floorIndex ? [selection.cellIndex] : [];
+    const feature = selectedCells.length > 0 ? findFeature(floor, layout, selectedCells[0]) : undefined;
+    const featureCells = feature?.type === 'room' ? feature.cellIndices : selectedCells;
+    const selectedProblems = problems.filter(({ cellIndex }) => featureCells.includes(cellIndex));
+
+    function drawStroke(drawingTool: DrawingTool, path: number[]): void {
+        const stroke = { floorIndex, ...resolveStroke(drawingTool, path, floor.tiles) };
+        if (countRemainingTiles(floors, floorIndex, stroke.kind) > 0) {
+            playSelectionHaptic();
+            editPlan((plan, { generateId }) => drawTiles(plan.floors, stroke, generateId));
+        } else if (stroke.kind === 'chest') {
+            showToast(translate('structure.limit.chests', { max: MAX_CHESTS_PER_FLOOR }), 'error');
+        } else {
+            showToast(translate('structure.limit.keyDoors', { max: LOCK_COLORS.length }), 'error');
+        }
+    }
+
+    /** A tap opens a feature's settings with the select tool, and with the tool that placed the feature. */
+    function handleStroke(path: number[]): void {
+        const cellIndex = path[path.length - 1];
+        const tappedFeature = path.length === 1 ? findFeature(floor, layout, cellIndex) : undefined;
+        const placesFeature = tool === 'chest' || tool === 'trap' || tool === 'keyDoor';
+        const opensSettings = tool === 'select' || (placesFeature && tappedFeature?.type === tool);
+        setSelection(tool === 'select' || placesFeature ? { floorIndex, cellIndex } : undefined);
+        if (opensSettings) setIsSheetOpen(tappedFeature !== undefined);
+        else drawStroke(tool, path);
+    }
+
+    function selectTool(nextTool: Tool): void {
+        setTool(nextTool);
+        setSelection(undefined);
+    }
+
+    return (
+        <>
+            <CanvasFrame backgroundColor={planColors.backdrop}>
+                <PlanCanvas
+                    floors={floors}
+                    floorIndex={floorIndex}
+                    layout={layout}
+                    tool={tool}
+                    selectedCells={feature ? featureCells : []}
+                    problemCells={problems.map(({ cellIndex }) => cellIndex)}
+                    onStroke={handleStroke}
+                />
+            </CanvasFrame>
+            <FloorBar {...floorProps} />
+            <PlanStatus
+                floors={floors}
+                feature={feature}
+                problem={selectedProblems.at(0) ?? (feature ? undefined : problems.at(0))}
+                tool={tool}
+                onOpenFeature={() => setIsSheetOpen(true)}
+            />
+            <ActionBar>
+                <View style={styles.tools}>
+                    <ToolPicker
+                        label={translate('structure.tools')}
+                        tools={TOOLS.map((value) => ({
+                            value,
+                            label: translate(`structure.tool.${value}`),
+                            icon: TOOL_ICONS[value],
+                        }))}
+                        columnCount={5}
+                        value={tool}
+                        onSelect={selectTool}
+                    />
+                </View>
+            </ActionBar>
+            {isSheetOpen && feature && (
+                <FeatureSheet
+                    feature={feature}
+                    floors={floors}
+                    floorIndex={floorIndex}
+                    problems={selectedProblems}
+                    editPlan={editPlan}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    tools: { flex: 1 },
+});

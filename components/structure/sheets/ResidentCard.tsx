@@ -1,0 +1,59 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useIntl } from 'react-intl';
+
+import { MobRow } from '@/components/editor/MobRow';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { SliderField } from '@/components/ui/SliderField';
+import { accentColors } from '@/components/ui/theme';
+import { useOpenMod } from '@/context/OpenModContext';
+import { getMobName } from '@/core/mod/mob/mobReference';
+import { RESIDENT_COUNT_RANGE, type Floor, type Resident } from '@/core/mod/structure/structureSchema';
+import { useTranslate } from '@/hooks/useTranslate';
+import { StyleSheet } from 'react-native';
+
+import { HeldKeys } from './HeldKeys';
+
+type ResidentCardProps = {
+    resident: Resident;
+    floors: Floor[];
+    onChange: (fields: Partial<Resident>) => void;
+    onRemove: () => void;
+};
+
+export function ResidentCard({ resident, floors, onChange, onRemove }: ResidentCardProps) {
+    const intl = useIntl();
+    const translate = useTranslate();
+    const name = getMobName(resident.mob, useOpenMod(), translate);
+
+    return (
+        <Card style={styles.card}>
+            <MobRow
+                mob={resident.mob}
+                subtitle={translate('common.tapToChange')}
+                trailing={
+                    <IconButton
+                        label={translate('common.remove', { name })}
+                        icon={Trash}
+                        variant="muted"
+                        onPress={onRemove}
+                    />
+                }
+                onChange={(mob) => onChange({ mob })}
+            />
+            <SliderField
+                label={translate('structure.resident.count')}
+                color={accentColors.green}
+                range={RESIDENT_COUNT_RANGE}
+                value={resident.count}
+                formatValue={(count) => intl.formatNumber(count)}
+                onChange={(count) => onChange({ count })}
+            />
+            <HeldKeys floors={floors} holderId={resident.id} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { padding: 0, gap: 0 },
+});
