@@ -51,7 +51,7 @@ function checkKindRules(element: ModElement, mod: Mod): ElementProblem[] {
         case 'mechanic':
             return checkMechanic(element, mod);
         case 'structure':
-            return checkStructure(element, mod);
+            return checkStructure(element);
     }
 }
 
