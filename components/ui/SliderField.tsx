@@ -52,9 +52,10 @@ export function SliderField({
     const getValueAtRatio = (ratio: number) => snapToRange(range.min + span * ratio ** curveExponent, range);
 
     function commitValue(nextValue: number, isValid = true): void {
+        // `onChange` comes first, so that the new `value` renders no later than the cleared `draggedValue`.
+        onChange(nextValue);
         setDraggedValue(null);
         setIsInputValid(isValid);
-        onChange(nextValue);
     }
 
     function handleSlide(ratio: number): void {
