@@ -1,5 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { useLocale } from '@/context/LocaleContext';
+
 import { colors, DISPLAY_FONT_FAMILY, MAX_FONT_SCALE } from './theme';
 
 export type TextVariant = keyof typeof variantStyles;
@@ -11,10 +13,20 @@ type AppTextProps = TextProps & {
 };
 
 export function AppText({ variant = 'body', color = colors.text, isCentered, style, ...textProps }: AppTextProps) {
+    const { usesSystemHeadingFont } = useLocale();
+    const isSystemHeading = usesSystemHeadingFont && 'fontFamily' in variantStyles[variant];
+
     return (
         <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.text, variantStyles[variant], { color }, isCentered && styles.centered, style]}
+            style={[
+                styles.text,
+                variantStyles[variant],
+                isSystemHeading && styles.systemHeading,
+                { color },
+                isCentered && styles.centered,
+                style,
+            ]}
             {...textProps}
         />
     );
@@ -35,5 +47,6 @@ const variantStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
     text: { flexShrink: 1 },
+    systemHeading: { fontFamily: 'System', fontWeight: '800' },
     centered: { textAlign: 'center' },
 });
