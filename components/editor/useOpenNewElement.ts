@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useRef } from 'react';
 
 import { getElementRoute } from '@/components/shell/navigation';
@@ -7,7 +7,10 @@ import { useAddElements, type ElementFactory } from '@/hooks/mutations/useAddEle
 import { useTranslate } from '@/hooks/useTranslate';
 
 /** Returns a function that adds elements and replaces the screen with the first one's editor. A double tap adds once. */
-export function useOpenNewElement(modId: string | undefined): (createElements: ElementFactory) => void {
+export function useOpenNewElement(
+    modId: string | undefined,
+    getEditorRoute: (modId: string, elementId: string) => Href = getElementRoute,
+): (createElements: ElementFactory) => void {
     const translate = useTranslate();
     const { mutate: addElements } = useAddElements(modId);
     const hasStartedRef = useRef(false);
@@ -16,7 +19,7 @@ export function useOpenNewElement(modId: string | undefined): (createElements: E
         if (hasStartedRef.current) return;
         hasStartedRef.current = true;
         addElements(createElements, {
-            onSuccess: (result) => router.replace(getElementRoute(result.modId, result.elementId)),
+            onSuccess: (result) => router.replace(getEditorRoute(result.modId, result.elementId)),
             onError() {
                 hasStartedRef.current = false;
                 showToast(translate('failure.loadMod'), 'error');

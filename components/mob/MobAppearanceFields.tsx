@@ -1,6 +1,7 @@
 import { NameField } from '@/components/editor/NameField';
 
 import { MobBaseField } from './MobBaseField';
+import { MobBodyField } from './MobBodyField';
 import { MobSkinField } from './MobSkinField';
 import { useEditMob, type MobProps } from './useEditMob';
 
@@ -11,6 +12,7 @@ export function MobAppearanceFields({ mob }: MobProps) {
         <>
             <MobSkinField mob={mob} />
             <NameField value={mob.displayName} onChange={(displayName) => setFields({ displayName })} />
+            <MobBodyField mob={mob} />
             <MobBaseField mob={mob} />
         </>
     );

@@ -14,17 +14,18 @@ export function MobBaseField({ mob }: MobProps) {
     const translate = useTranslate();
     const { editElement, setFields } = useEditMob(mob);
     const [unconfirmedBaseId, setUnconfirmedBaseId] = useState<MobBaseId | null>(null);
+    const isCreature = mob.kind === 'creature';
     if (!isMobBaseId(mob.baseId)) return null;
 
     function changeBase(baseId: MobBaseId): void {
-        const previousFields = pick(mob, ['displayName', 'baseId', 'model', 'skin', 'scale', 'soundSetId']);
+        const previousFields = pick(mob, ['kind', 'displayName', 'baseId', 'model', 'skin', 'scale', 'soundSetId']);
         editElement((draft, context) => changeMobBase(draft, baseId, context));
         showUndoToast(translate('mobEditor.baseChanged'), () => setFields(previousFields));
     }
 
     function handleSelect(baseId: MobBaseId): void {
-        if (baseId === mob.baseId) return;
-        if (mob.skin) setUnconfirmedBaseId(baseId);
+        if (baseId === mob.baseId && !isCreature) return;
+        if (mob.skin || isCreature) setUnconfirmedBaseId(baseId);
         else changeBase(baseId);
     }
 
@@ -39,7 +40,9 @@ export function MobBaseField({ mob }: MobProps) {
             {unconfirmedBaseId && (
                 <ConfirmSheet
                     title={translate('mobEditor.changeBase.title')}
-                    description={translate('mobEditor.changeBase.description')}
+                    description={translate(
+                        isCreature ? 'mobEditor.changeBase.creatureDescription' : 'mobEditor.changeBase.description',
+                    )}
                     confirmLabel={translate('mobEditor.changeBase.confirm')}
                     onConfirm={() => changeBase(unconfirmedBaseId)}
                     onClose={() => setUnconfirmedBaseId(null)}

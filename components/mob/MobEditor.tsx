@@ -27,7 +27,7 @@ export function MobEditor({ mob }: MobProps) {
             tabs={[
                 {
                     labelId: 'editorTab.appearance',
-                    fields: ['displayName', 'skin'],
+                    fields: ['displayName', 'skin', 'model'],
                     content: <MobAppearanceFields mob={mob} />,
                 },
                 {

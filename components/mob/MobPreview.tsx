@@ -24,7 +24,7 @@ type MobPreviewProps = MobProps & { isPlayerShown: boolean; onTogglePlayer: () =
 
 export function MobPreview({ mob, isPlayerShown, onTogglePlayer }: MobPreviewProps) {
     const translate = useTranslate();
-    const skin = useMobSkin(mob);
+    const { skin } = useMobSkin(mob);
     const [mode, setMode] = useState<PreviewMode>('idle');
     const isAnimating = !useReducedMotion() || mode !== 'idle';
 

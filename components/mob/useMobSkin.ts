@@ -6,9 +6,16 @@ import type { Mob } from '@/core/mod/mob/mobSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
 import { useTextureBitmap } from '@/hooks/queries/useTextureBitmap';
 
-/** Returns the mob's skin, or its default skin while it has none. Undefined until the file has loaded. */
-export function useMobSkin({ skin, baseId, model }: Mob): Bitmap | undefined {
-    const { data: storedSkin } = useTextureBitmap(useOpenMod().id, skin);
+type MobSkin = {
+    /** Undefined until the file has loaded. */
+    skin: Bitmap | undefined;
+    isError: boolean;
+    reloadSkin: () => void;
+};
+
+/** Returns the mob's skin, or its default skin while it has none. */
+export function useMobSkin({ skin, baseId, model }: Mob): MobSkin {
+    const { data: storedSkin, isError, refetch } = useTextureBitmap(useOpenMod().id, skin);
     const defaultSkin = useMemo(() => (skin ? undefined : createDefaultSkin({ baseId, model })), [skin, baseId, model]);
-    return defaultSkin ?? storedSkin;
+    return { skin: defaultSkin ?? storedSkin, isError, reloadSkin: () => void refetch() };
 }

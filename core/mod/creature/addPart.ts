@@ -49,12 +49,14 @@ function createAttachedBox(type: PartType, parent: Box, sibling: Box | undefined
     const [centerX, centerY, centerZ] = getBoxCenter(parent);
     const top = bottom + height;
     const back = front + depth;
+    const isUpright = height >= depth;
     const thickness = clamp(Math.round(width / 3), 2, 6);
 
     switch (type) {
         case 'head': {
+            if (sibling) return { size: sibling.size, origin: sibling.origin };
             const side = clamp(width - 2, 6, 16);
-            const [y, z] = height >= depth ? [top, centerZ - side / 2] : [top - side / 2, front - side + 1];
+            const [y, z] = isUpright ? [top, centerZ - side / 2] : [top - side / 2, front - side + 1];
             return { size: [side, side, side], origin: [centerX - side / 2, y, z] };
         }
         case 'body':
@@ -80,7 +82,7 @@ function createAttachedBox(type: PartType, parent: Box, sibling: Box | undefined
                 origin: [centerX - thickness / 2, centerY - thickness / 2, back],
             };
         case 'wing':
-            return { size: [12, 1, 7], origin: [right - 12, top - 1, centerZ - 3.5] };
+            return { size: [12, 6, 1], origin: [right - 11, top - 4, isUpright ? back - 1 : centerZ - 0.5] };
         case 'other':
             return { size: [2, 3, 2], origin: [centerX - 1, top, centerZ - 1] };
     }

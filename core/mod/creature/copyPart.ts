@@ -32,7 +32,7 @@ function copyToFreePosition(parts: Part[], partId: string): BodyDraft {
     return { parts: type === 'head' ? tiltHeadOutwards(movedParts, id) : movedParts, selectedPartId: id };
 }
 
-/** Turns a head about its centre, away from the middle of its parent, which brings its neck back to the body. */
+/** Leans a head away from the middle of its parent, so that several heads fan out. */
 function tiltHeadOutwards(parts: DraftPart[], headId: string): DraftPart[] {
     const head = getPart(parts, headId);
     const sideSign = Math.sign(getBoxCenter(head)[0] - getMirrorPlaneX(parts, head));
@@ -44,5 +44,7 @@ function tiltHeadOutwards(parts: DraftPart[], headId: string): DraftPart[] {
         -sideSign * HEAD_YAW_DEGREES,
         sideSign * HEAD_ROLL_DEGREES,
     ]);
-    return movePart(tiltedParts, headId, calculateOffsetToCenter(tiltedParts, headId, center));
+    const [offsetX] = calculateOffsetToCenter(tiltedParts, headId, center);
+    // Moving halfway back keeps a neck on the body and leaves a gap between the heads.
+    return movePart(tiltedParts, headId, [-sideSign * Math.ceil(Math.abs(offsetX) / 2), 0, 0]);
 }

@@ -1,6 +1,7 @@
 import type { Part, Vector3 } from '@/core/model/modelSchema';
 import { calculatePosedCenter, isPointInsideModel } from '@/core/model/partSpace';
-import { getPart, listPairSubtreeIds } from '@/core/model/partTree';
+import { findPart, getPart, listPairSubtreeIds } from '@/core/model/partTree';
+import { getBoxCenter } from '@/core/model/pivot';
 import { createVector } from '@/core/model/vector';
 
 import type { DraftPart } from './body';
@@ -12,7 +13,8 @@ const PAIR_GAP_PX = 1;
 export function moveToFreePosition(parts: DraftPart[], partId: string): DraftPart[] {
     const movingIds = listPairSubtreeIds(parts, partId);
     const obstacles = parts.filter(({ id }) => !movingIds.includes(id));
-    const steps = listSearchSteps(getPart(parts, partId));
+    const part = getPart(parts, partId);
+    const steps = listSearchSteps(part, findPart(parts, part.parentId) ?? part);
 
     for (let stepCount = 0; ; stepCount++) {
         for (const step of steps) {
@@ -23,11 +25,13 @@ export function moveToFreePosition(parts: DraftPart[], partId: string): DraftPar
     }
 }
 
-/** Pairs and bodies line up from front to back, and other parts from side to side. Any part can also stack. */
-function listSearchSteps({ type, mirrorPartId, size: [width, height, depth] }: Part): Vector3[] {
+/** Pairs and bodies line up along z, towards the parent's middle first, and other parts along x. All can stack. */
+function listSearchSteps(part: Part, parent: Part): Vector3[] {
+    const [width, height, depth] = part.size;
     const upwardStep: Vector3 = [0, height, 0];
-    if (mirrorPartId === null && type !== 'body') return [[-width, 0, 0], [width, 0, 0], upwardStep];
+    if (part.mirrorPartId === null && part.type !== 'body') return [[-width, 0, 0], [width, 0, 0], upwardStep];
 
-    const distance = mirrorPartId === null ? depth : depth + PAIR_GAP_PX;
-    return [[0, 0, distance], [0, 0, -distance], upwardStep];
+    const distance = part.type === 'body' ? depth : depth + PAIR_GAP_PX;
+    const stepZ = getBoxCenter(part)[2] > getBoxCenter(parent)[2] ? -distance : distance;
+    return [[0, 0, stepZ], [0, 0, -stepZ], upwardStep];
 }

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+
+import { PART_IMAGES } from '@/assets/generated/partImages';
+import { FormField } from '@/components/editor/EditorForm';
+import { getBodyRoute } from '@/components/shell/navigation';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SquareImage } from '@/components/ui/SquareImage';
+import { useOpenMod } from '@/context/OpenModContext';
+import { useTranslate } from '@/hooks/useTranslate';
+
+import { useEditMob, type MobProps } from './useEditMob';
+
+/** Opens the Creature Builder. A mob becomes a creature, and keeps its skin and its settings. */
+export function MobBodyField({ mob }: MobProps) {
+    const translate = useTranslate();
+    const { setFields } = useEditMob(mob);
+    const bodyRoute = getBodyRoute(useOpenMod().id, mob.id);
+
+    function openBuilder(): void {
+        setFields({ kind: 'creature' });
+        router.navigate(bodyRoute);
+    }
+
+    return (
+        <FormField name="model">
+            <RowGroup>
+                <ListRow
+                    title={translate('mobEditor.changeBody')}
+                    subtitle={translate('mobEditor.changeBody.description')}
+                    leading={<SquareImage source={PART_IMAGES.wing} size={56} />}
+                    onPress={openBuilder}
+                />
+            </RowGroup>
+        </FormField>
+    );
+}
