@@ -75,3 +75,13 @@ it('stops lowering a sitting body when it reaches the ground', () => {
 it('builds no animation for a model without parts', () => {
     expect(buildAnimations([])).toEqual([]);
 });
+
+it('stops lowering a sitting body when another part reaches the ground', () => {
+    const parts = [
+        createTestPart({ origin: [-4, 6, -4] }),
+        createTestLimb('leg', 'leg', [-1, 0, -1]),
+        createTestLimb('cape', 'other', [-1, 2, 4]),
+    ];
+
+    expect(getAmplitudes(parts, 'sit')).toMatchObject({ 'body.position.y': -2 });
+});
