@@ -43,17 +43,18 @@ const SNOUT_SIDE = `
 `;
 
 const WING = `
-    ssssssssssssssss
-    ssmmmmsmmmmsmmms
-    smmmmmsmmmmsmmmm
-    smmmmsmmmmmsmmmm
-    s_mmmsmmmmsmmmmm
-    ___mmsmmmmsmmmmm
-    ____msmmmmsmmmmm
-    _____s_mmmsmmmmm
-    _____s___msmmmmm
-    __________s_mmmm
-    __________s___mm
+    ssssssssssssssssssss
+    _mmmmsssmmssssssssss
+    __mmsmmsmmmsmmmmmmmm
+    __msmmmsmmmmsmmmmmmm
+    __smmmmsmmmmsmmmmmmm
+    _sbbmmmsmmmmmsmmmmmm
+    s___bmmsmmmmmsmmmmmm
+    _____bmsmmmmmmsmmmmm
+    ______bsbbbmmmsmmmmm
+    _______s___bbmsbbbmm
+    _______s_____bs___bb
+    ______________s_____
 `;
 
 const SPINES = `
@@ -144,10 +145,10 @@ export const dragonBase: MobBase = {
             name: 'wing',
             type: 'wing',
             parent: 'body',
-            size: [16, 11, 1],
-            origin: [-19.5, 4, -2],
-            rotation: [20, 0, 42],
-            pivotRatio: [1, 0.85, 0.5],
+            size: [20, 12, 1],
+            origin: [-23, 4, 0],
+            rotation: [15, 0, 38],
+            pivotRatio: [1, 0.75, 0.5],
             color: PALETTE.membrane,
             front: WING,
             isExtruded: true,

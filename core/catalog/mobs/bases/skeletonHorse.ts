@@ -39,50 +39,69 @@ const TEETH = `
     .c.c.
 `;
 
-// The gaps between the ribs are holes, on the sides, the back and the belly alike.
+// The body is a hollow rib cage.
 const RIBS = `
-    ...__.__.__.__..
-    ...__.__.__.__..
-    .c.__.__.__.__..
-    ...__.__.__.__..
-    _..__.__.__.__..
-    _..__.__.__.__..
-    _.._____.__.__..
-    _.._____........
+    .__.__.__.
+    .__.__.__.
+    .__.__.__.
+    j__.__.__.
+    ___.__.__.
+    ___j__.__.
+    ______j__.
+    _________j
 `;
 
-const SPINE = `
+const RIBS_TOP = `
     ........
+    ________
+    ________
     ........
+    ________
+    ________
     ........
-    ___jj___
-    ___..___
+    ________
+    ________
     ........
-    ___jj___
-    ___..___
-    ........
-    ___jj___
-    ___..___
-    ........
-    ___jj___
-    ___..___
 `;
 
-const BELLY = `
+const FIRST_RIB = `
+    ........
+    .__..__.
+    .__..__.
+    .__jj__.
+    ........
+    .__..__.
+    .__jj__.
+    ........
+`;
+
+const LAST_RIB = `
+    ........
+    .______.
+    .______.
+    j______j
+    ________
+    ________
+    ________
+    ________
+`;
+
+const RIBS_BOTTOM = `
+    ________
+    ________
+    ________
+    ________
+    ________
+    ________
+    ________
     ________
     ..____..
-    ..____..
-    ________
-    ________
-    ________
-    ________
-    ________
     ........
-    ________
-    ________
-    ........
-    ________
-    ________
+`;
+
+const HIP_SOCKET = `
+    ....
+    .cc.
 `;
 
 const VERTEBRAE = `
@@ -103,7 +122,15 @@ export const skeletonHorseBase: MobBase = {
     legend: { c: PALETTE.cavity, j: PALETTE.joint, F: PALETTE.flame },
     parts: [
         ...createEquineParts({
-            body: { color: PALETTE.bone, side: RIBS, top: SPINE, bottom: BELLY },
+            body: {
+                size: [8, 8, 10],
+                color: PALETTE.bone,
+                side: RIBS,
+                top: RIBS_TOP,
+                bottom: RIBS_BOTTOM,
+                front: FIRST_RIB,
+                back: LAST_RIB,
+            },
             neck: {
                 size: [2, 10, 2],
                 origin: [-1, 13.5, -8],
@@ -127,10 +154,10 @@ export const skeletonHorseBase: MobBase = {
                 ],
             },
             leg: {
-                size: [2, 9, 2],
+                size: [2, 14, 2],
                 color: PALETTE.bone,
                 bands: [
-                    { from: 'bottom', offset: 4, thickness: 1, color: PALETTE.joint },
+                    { from: 'bottom', offset: 5, thickness: 1, color: PALETTE.cavity },
                     { from: 'bottom', thickness: 1, color: PALETTE.darkFlame },
                 ],
             },
@@ -144,6 +171,15 @@ export const skeletonHorseBase: MobBase = {
             size: [3, 4, 4],
             origin: [-1.5, 11.5, -4],
             color: PALETTE.flame,
+        },
+        {
+            name: 'pelvis',
+            type: 'other',
+            parent: 'body',
+            size: [8, 3, 4],
+            origin: [-4, 13.5, 4.5],
+            color: PALETTE.bone,
+            side: HIP_SOCKET,
         },
     ],
     settings: {
