@@ -8,7 +8,7 @@ export const CLOCK_STATES = { day: 1, night: 2, peaceful: 3 };
 
 /** Returns the tag that the victim of a hit has while the triggered functions run. */
 export function getVictimTag(namespace: string): string {
-    return `${namespace}.victim`;
+    return `${namespace}.target`;
 }
 
 /** Returns the `scriptevent` identifier of an action that no command can perform. */

@@ -19,6 +19,7 @@ export function combinePackContents(contents: PackContent[]): PackContent {
         scriptData: scriptFragments.length > 0 ? mergeFragments(scriptFragments) : undefined,
         joinStacks: contents.flatMap(({ joinStacks = [] }) => joinStacks),
         rewardItemIds: contents.flatMap(({ rewardItemIds = [] }) => rewardItemIds),
+        singleItemIds: contents.flatMap(({ singleItemIds = [] }) => singleItemIds),
         startHints: contents.flatMap(({ startHints = [] }) => startHints),
     };
 }

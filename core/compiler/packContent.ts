@@ -29,6 +29,8 @@ export type PackContent = {
     joinStacks?: JoinStack[];
     /** Items that must be earned, so no element's `joinStacks` may include them. */
     rewardItemIds?: string[];
+    /** Items of which a joining player gets only one, such as the shards of a quest. */
+    singleItemIds?: string[];
     /** Translated chat lines, shown with `joinStacks`, that say how to start playing an element. */
     startHints?: string[];
 };

@@ -14,12 +14,15 @@ const MAX_JOIN_STACK_COUNT = 27;
 export function compileJoinItems(elementContents: PackContent[], context: CompileContext): PackContent {
     const { mod, namespace } = context;
     const selectedStacks = selectJoinStacks(elementContents);
+    const singleItemIds = new Set(elementContents.flatMap((content) => content.singleItemIds ?? []));
     // One function per element, because a line that the game cannot parse disables its whole function.
     const elementFunctions = elementContents
         .map(({ joinStacks = [], startHints = [] }, index) => ({
             scope: createFunctionScope(namespace, context.getName(mod.elements[index].id)),
             commands: [
-                ...joinStacks.filter((stack) => selectedStacks.has(stack)).map(buildRefillCommand),
+                ...joinStacks
+                    .filter((stack) => selectedStacks.has(stack))
+                    .map(({ itemId, count }) => buildRefillCommand(itemId, singleItemIds.has(itemId) ? 1 : count)),
                 ...startHints.map((hint) => `tellraw @s ${formatRawText(hint)}`),
             ],
         }))
@@ -44,7 +47,7 @@ function selectJoinStacks(elementContents: PackContent[]): Set<JoinStack> {
     return new Set(stacks.filter(({ itemId }) => !excludedItemIds.has(itemId)).slice(-MAX_JOIN_STACK_COUNT));
 }
 
-function buildRefillCommand({ itemId, count }: JoinStack): string {
+function buildRefillCommand(itemId: string, count: number): string {
     return `give @s[hasitem={item=${itemId},quantity=0}] ${itemId} ${count}`;
 }
 

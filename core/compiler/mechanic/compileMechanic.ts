@@ -1,4 +1,5 @@
 import { getStartHint } from '@/core/mod/mechanic/describeMechanic';
+import { getUsedItem } from '@/core/mod/mechanic/getUsedItem';
 import type { Mechanic } from '@/core/mod/mechanic/mechanicSchema';
 import { reduceToRule } from '@/core/mod/mechanic/reduceToRule';
 
@@ -16,11 +17,13 @@ import { createMechanicContext, type MechanicContext } from './mechanicContext';
 /** What a mechanic adds to one of the mod's mobs is compiled with that mob, by `compileMobWithMechanics`. */
 export function compileMechanic(mechanic: Mechanic, context: CompileContext): PackContent {
     const rewardItem = 'reward' in mechanic ? mechanic.reward.item : null;
+    const singleItem = mechanic.template === 'shards' ? mechanic.shard : getUsedItem(mechanic);
     return combinePackContents([
         compileTemplate(mechanic, createMechanicContext(mechanic, context)),
         {
             joinStacks: listVanillaJoinStacks(mechanic),
             rewardItemIds: rewardItem?.source === 'mod' ? [context.resolveReference(rewardItem)] : [],
+            singleItemIds: singleItem ? [context.resolveReference(singleItem)] : [],
             startHints: [getStartHint(mechanic, context.mod, context.translate)],
         },
     ]);
