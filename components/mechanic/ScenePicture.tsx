@@ -50,8 +50,8 @@ const styles = StyleSheet.create({
     frame: { alignItems: 'center', justifyContent: 'center' },
     badge: {
         position: 'absolute',
-        right: '6%',
-        bottom: 0,
+        right: '14%',
+        bottom: '4%',
         paddingHorizontal: 7,
         paddingVertical: 2,
         borderRadius: radii.pill,

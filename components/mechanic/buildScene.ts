@@ -14,6 +14,13 @@ import type { Picture } from './ScenePicture';
 type Scene = { left: Picture[]; center: Picture; right: Picture[] };
 
 const MISSING_TARGET: Picture = { icon: Crosshair, color: colors.danger };
+const PROJECTILE_IMAGES = {
+    fireball: ITEM_IMAGES.fire_charge,
+    arrow: ITEM_IMAGES.arrow,
+    snowball: ITEM_IMAGES.snowball,
+    egg: ITEM_IMAGES.egg,
+    windCharge: ITEM_IMAGES.wind_charge,
+};
 
 export function buildScene(mechanic: Mechanic): Scene {
     switch (mechanic.template) {
@@ -81,7 +88,25 @@ function getTriggerPicture(trigger: Trigger): Picture {
 }
 
 function getActionPicture(action: Action): Picture {
-    if (action.type === 'effect') return { effectId: action.effect.effectId };
-    if (action.type === 'summon') return { mob: action.mob };
-    return action.type === 'give' ? { item: action.stack.item } : ACTION_ICONS[action.type];
+    switch (action.type) {
+        case 'effect':
+            return { effectId: action.effect.effectId };
+        case 'lightning':
+            return { image: MECHANIC_IMAGES.bolt };
+        case 'explosion':
+            return { image: ITEM_IMAGES.tnt };
+        case 'summon':
+            return { mob: action.mob };
+        case 'give':
+            return { item: action.stack.item };
+        case 'projectile':
+            return { image: PROJECTILE_IMAGES[action.projectileId] };
+        case 'teleport':
+            return { image: ITEM_IMAGES.ender_pearl };
+        case 'ignite':
+            return { image: MECHANIC_IMAGES.flame };
+        case 'message':
+        case 'sound':
+            return ACTION_ICONS[action.type];
+    }
 }

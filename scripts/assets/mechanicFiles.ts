@@ -1,4 +1,4 @@
-import { FLAME_SPRITE, MOON_SPRITE } from '@/core/catalog/sprites/mechanicSprites';
+import { BOLT_SPRITE, FLAME_SPRITE, MOON_SPRITE } from '@/core/catalog/sprites/mechanicSprites';
 import { MECHANIC_TEMPLATES, type MechanicTemplate } from '@/core/mod/mechanic/mechanicSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
 import { downsampleBitmap } from '@/core/paint/resizeBitmap';
@@ -17,6 +17,7 @@ export function createMechanicFiles(): GeneratedFile[] {
         createPackScriptModule(),
         ...createImageSet('mechanic', {
             ...Object.fromEntries(MECHANIC_TEMPLATES.map((template) => [template, renderTemplateArt(template)])),
+            bolt: renderSquareSprite(BOLT_SPRITE, SPRITE_IMAGE_SIZE_PX),
             flame: renderSquareSprite(FLAME_SPRITE, SPRITE_IMAGE_SIZE_PX),
             moon: renderSquareSprite(MOON_SPRITE, SPRITE_IMAGE_SIZE_PX),
         }),
