@@ -5,6 +5,7 @@ import { isAlive } from '../entities';
 import { countItems, getEquipment, listStacks } from '../inventory';
 import { getRandomInteger, isPlayer, throwUnsupported } from '../worldState';
 
+const BASE_IDS_OUTSIDE_MOB_FAMILY = ['cod', 'goat', 'piglinBrute', 'pufferfish', 'salmon', 'tropicalFish'];
 const EQUIPMENT_SLOTS = {
     'slot.weapon.mainhand': 'Mainhand',
     'slot.weapon.offhand': 'Offhand',
@@ -88,7 +89,7 @@ function testFilter(state, context, entity, { key, value }) {
 function hasFamily({ typeId, components }, family) {
     if (!typeId.startsWith('minecraft:')) return components['minecraft:type_family']?.family.includes(family) ?? false;
     if (family !== 'mob') throwUnsupported(`the family ${family} of a vanilla entity`);
-    return VANILLA_MOBS.some((mob) => mob.typeId === typeId);
+    return VANILLA_MOBS.some((mob) => mob.typeId === typeId && !BASE_IDS_OUTSIDE_MOB_FAMILY.includes(mob.baseId));
 }
 
 function testScore(state, entity, { key, isNegated, value }) {
