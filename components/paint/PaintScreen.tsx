@@ -20,7 +20,8 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { ActualSizePreview } from './canvas/ActualSizePreview';
 import { FlatCamera } from './canvas/FlatCamera';
 import { FlatCanvas } from './canvas/FlatCanvas';
-import { ModelCanvas, useModelView } from './canvas/ModelCanvas';
+import { ModelCanvas } from './canvas/ModelCanvas';
+import { useModelView } from './canvas/useModelView';
 import { ZoomButton } from './canvas/ZoomButton';
 import { PaintDock } from './dock/PaintDock';
 import { ImportButton } from './ImportButton';
@@ -39,7 +40,8 @@ export function PaintScreen({ paintDocument, target, defaultBitmap }: PaintScree
     const modelView = useModelView(model);
 
     function handleDone(): void {
-        if (target.texture === null) saveTexture();
+        const isUntouchedDefault = paintDocument.getState().bitmap === defaultBitmap;
+        if (isUntouchedDefault) saveTexture();
         navigateBack();
     }
 

@@ -22,7 +22,11 @@ export function usePaintAutosave(paintDocument: PaintDocument, target: PaintTarg
     const handleCommit = useEffectEvent(saveTexture);
 
     useEffect(() => {
-        const listenerRemovers = [paintDocument.addListener('commit', () => handleCommit())];
+        const listenerRemovers = [
+            paintDocument.addListener('commit', () => handleCommit()),
+            paintDocument.addListener('strokeStart', autosaver.pauseSaving),
+            paintDocument.addListener('strokeEnd', autosaver.resumeSaving),
+        ];
         const appStateSubscription = AppState.addEventListener('change', () => {
             paintDocument.finishStroke();
             void autosaver.flushAll();

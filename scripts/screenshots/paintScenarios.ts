@@ -46,6 +46,30 @@ export const PAINT_SCENARIOS: Scenario[] = [
         },
     },
     {
+        name: 'paint-item',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.startNewMod('weapon');
+            await driver.tapButton('sprite.flameBlade');
+            await driver.tapButton('common.paint');
+            await driver.getControl('switch', 'paint.mirror').tap();
+            await captureState('canvas');
+            await driver.tapButton('paint.presets.title');
+            await captureState('looks');
+        },
+    },
+    {
+        name: 'paint-armor',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.startNewMod('armor');
+            await driver.tapButton('armorSet.dragon');
+            await driver.tapButton('wornTexture.label');
+            await driver.getControl('img', 'paint.canvas.model').waitFor();
+            await captureState('model');
+        },
+    },
+    {
         name: 'paint-import',
         path: '/',
         async run(driver, captureState) {

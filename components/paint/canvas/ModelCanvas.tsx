@@ -7,14 +7,12 @@ import { BoxModelMesh } from '@/components/scene/BoxModelMesh';
 import { ModelStage } from '@/components/scene/ModelStage';
 import type { OrbitCamera } from '@/components/scene/OrbitCamera';
 import { SceneViewport } from '@/components/scene/SceneViewport';
-import { useOrbitCamera } from '@/components/scene/useOrbitCamera';
 import { ViewportControls } from '@/components/scene/ViewportControls';
 import { IconButton } from '@/components/ui/IconButton';
 import { RadialGlow } from '@/components/ui/RadialGlow';
 import { colors } from '@/components/ui/theme';
 import type { Model } from '@/core/model/modelSchema';
 import { createPickBoxes, type PickBox } from '@/core/model/pickTexel';
-import { calculateModelBounds } from '@/core/model/quads';
 import type { PaintDocument } from '@/core/paint/editor/PaintDocument';
 import { pickPaintTexel } from '@/core/paint/editor/pickPaintTexel';
 import type { CanvasProjection } from '@/core/paint/editor/TouchController';
@@ -22,17 +20,11 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 import { createPaintGesture } from './createPaintGesture';
 import { useLiveTexture } from './useLiveTexture';
+import type { ModelView } from './useModelView';
 import { PartsSheet } from '../sheets/PartsSheet';
 import type { PaintDocumentProps } from '../usePaintState';
 
-type ModelCanvasProps = PaintDocumentProps & ReturnType<typeof useModelView> & { model: Model };
-
-/** The state of the 3D view, which its owner keeps while the flat view is shown. */
-export function useModelView(model: Model | null) {
-    const bounds = useMemo(() => calculateModelBounds(model?.parts ?? []), [model]);
-    const [hiddenPartIds, setHiddenPartIds] = useState<string[]>([]);
-    return { bounds, orbitCamera: useOrbitCamera(bounds), hiddenPartIds, setHiddenPartIds };
-}
+type ModelCanvasProps = PaintDocumentProps & ModelView & { model: Model };
 
 export const ModelCanvas = memo(function ModelCanvas({
     paintDocument,

@@ -9,7 +9,8 @@ const BACK_GESTURE_EDGE_POINTS = 24;
 /** Uses the raw touches of a pan, because its own callbacks report neither a tap nor each finger's position. */
 export function createPaintGesture(paintDocument: PaintDocument, projection: CanvasProjection): PanGesture {
     const controller = new TouchController(paintDocument, projection);
-    let startsAtScreenEdge = false;
+    // An object, because the worklets plugin gives each gesture callback its own copy of a captured variable.
+    const touchStart = { isAtScreenEdge: false };
 
     return Gesture.Pan()
         .withTestId('paint-gesture')
@@ -17,7 +18,7 @@ export function createPaintGesture(paintDocument: PaintDocument, projection: Can
         .minDistance(0)
         .onTouchesDown(({ allTouches }) => {
             const [{ absoluteX }] = allTouches;
-            startsAtScreenEdge =
+            touchStart.isAtScreenEdge =
                 Math.min(absoluteX, Dimensions.get('window').width - absoluteX) < BACK_GESTURE_EDGE_POINTS;
             controller.handleTouchDown(allTouches);
         })
@@ -25,7 +26,7 @@ export function createPaintGesture(paintDocument: PaintDocument, projection: Can
         .onTouchesUp(() => controller.handleTouchUp())
         .onTouchesCancelled(() => {
             // Android delivers the start of its back gesture as a touch, which must leave no mark.
-            if (startsAtScreenEdge) paintDocument.cancelStroke();
-            controller.handleTouchUp();
-        });
+            if (touchStart.isAtScreenEdge) paintDocument.cancelStroke();
+        })
+        .onFinalize(() => controller.handleTouchUp());
 }

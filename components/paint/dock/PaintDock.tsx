@@ -46,7 +46,7 @@ export const PaintDock = memo(function PaintDock({ paintDocument, defaultBitmap,
     }
 
     function renderPanel() {
-        if (settings.tool === 'shade') return <ShadePanel paintDocument={paintDocument} />;
+        if (settings.tool === 'shade') return <ShadePanel paintDocument={paintDocument} rowCount={panelRowCount} />;
         if (settings.tool === 'stamp')
             return (
                 <StampPanel

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, union } from 'es-toolkit';
 import Palette from 'lucide-react-native/icons/palette';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,27 @@ import { ColorSwatch, getContrastColor } from '../ColorSwatch';
 import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 
 type PalettePanelProps = PaintDocumentProps & { rowCount: number; onOpenSheet: () => void };
+
+/** The most used colours. Neighbours form a column when the panel has two rows. */
+const DOCK_COLORS = (
+    [
+        'black',
+        'brown',
+        'grey',
+        'green',
+        'white',
+        'skyBlue',
+        'red',
+        'blue',
+        'orange',
+        'purple',
+        'gold',
+        'pink',
+        'cream',
+        'tan',
+    ] as const
+).flatMap((name) => PALETTE.filter((entry) => entry.name === name));
+const ORDERED_PALETTE = union(DOCK_COLORS, PALETTE);
 
 export function PalettePanel({ paintDocument, rowCount, onOpenSheet }: PalettePanelProps) {
     const translate = useTranslate();
@@ -33,7 +54,7 @@ export function PalettePanel({ paintDocument, rowCount, onOpenSheet }: PalettePa
                 aria-label={translate('paint.colors.palette')}
                 showsHorizontalScrollIndicator={false}
             >
-                {chunk(PALETTE, rowCount).map((column) => (
+                {chunk(ORDERED_PALETTE, rowCount).map((column) => (
                     <View key={column[0].name}>
                         {column.map(({ color }) => (
                             <ColorSwatch

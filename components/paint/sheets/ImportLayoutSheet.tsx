@@ -23,7 +23,7 @@ export function ImportLayoutSheet({ candidates, model, onSelect, onClose }: Impo
 
     return (
         <Sheet controller={sheet} title={translate('paint.import.layout.title')}>
-            <CardGrid columnCount={candidates.length}>
+            <CardGrid>
                 {candidates.map(({ layout, bitmap }) => (
                     <PictureCard
                         key={layout}

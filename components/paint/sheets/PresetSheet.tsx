@@ -7,7 +7,7 @@ import type { Model } from '@/core/model/modelSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
 import type { PaintDocument } from '@/core/paint/editor/PaintDocument';
 import { createBlankBitmap } from '@/core/paint/editor/regions';
-import { RECOLOR_PRESETS, recolorBitmap } from '@/core/paint/recolor';
+import { RECOLOR_PRESETS, recolorBitmap, type RecolorPreset } from '@/core/paint/recolor';
 import { useSheet } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -16,6 +16,7 @@ import { TexturePreview } from '../TexturePreview';
 import type { PaintDocumentProps } from '../usePaintState';
 
 type PresetSheetProps = PaintDocumentProps & { defaultBitmap: Bitmap; onClose: () => void };
+type PresetOption = { id: RecolorPreset | 'default' | 'blank'; createBitmap: () => Bitmap; onSelect: () => void };
 type PresetPreviewProps = { createBitmap: () => Bitmap; model: Model | null };
 
 const PREVIEW_SIZE = 64;
@@ -23,18 +24,18 @@ const PREVIEW_SIZE = 64;
 export function PresetSheet({ paintDocument, defaultBitmap, onClose }: PresetSheetProps) {
     const translate = useTranslate();
     const sheet = useSheet(onClose);
-    const [presets] = useState(() => listPresets(paintDocument, defaultBitmap));
+    const [options] = useState(() => listOptions(paintDocument, defaultBitmap));
     // The previews render in an interruptible second pass, so that the sheet opens at once.
     const arePreviewsShown = useDeferredValue(true, false);
 
     return (
         <Sheet controller={sheet} title={translate('paint.presets.title')}>
-            <CardGrid columnCount={4}>
-                {presets.map(({ id, createBitmap }) => (
+            <CardGrid>
+                {options.map(({ id, createBitmap, onSelect }) => (
                     <PictureCard
                         key={id}
                         label={translate(`paint.preset.${id}`)}
-                        onPress={() => sheet.dismissSheet(() => paintDocument.replaceBitmap(createBitmap()))}
+                        onPress={() => sheet.dismissSheet(onSelect)}
                     >
                         <View style={styles.preview}>
                             {arePreviewsShown && (
@@ -53,13 +54,22 @@ function PresetPreview({ createBitmap, model }: PresetPreviewProps) {
     return <TexturePreview bitmap={bitmap} model={model} size={PREVIEW_SIZE} />;
 }
 
-function listPresets(paintDocument: PaintDocument, defaultBitmap: Bitmap) {
-    const { bitmap } = paintDocument.getState();
+function listOptions(paintDocument: PaintDocument, defaultBitmap: Bitmap): PresetOption[] {
+    const source = paintDocument.getRecolorSource();
+    const blankBitmap = createBlankBitmap(source, paintDocument.model);
     return [
-        ...RECOLOR_PRESETS.map((id) => ({ id, createBitmap: () => recolorBitmap(bitmap, id) })),
-        { id: 'default', createBitmap: () => defaultBitmap },
-        { id: 'blank', createBitmap: () => createBlankBitmap(bitmap, paintDocument.model) },
-    ] as const;
+        ...RECOLOR_PRESETS.map((id) => ({
+            id,
+            createBitmap: () => recolorBitmap(source, id),
+            onSelect: () => paintDocument.applyPreset(id),
+        })),
+        {
+            id: 'default',
+            createBitmap: () => defaultBitmap,
+            onSelect: () => paintDocument.replaceBitmap(defaultBitmap),
+        },
+        { id: 'blank', createBitmap: () => blankBitmap, onSelect: () => paintDocument.replaceBitmap(blankBitmap) },
+    ];
 }
 
 const styles = StyleSheet.create({

@@ -33,7 +33,7 @@ export function StampSheet({ paintDocument, onClose }: StampSheetProps) {
                 value={category}
                 onChange={setCategory}
             />
-            <CardGrid columnCount={4}>
+            <CardGrid>
                 {listStampIds(category).map((stampId) => (
                     <PictureCard
                         key={stampId}

@@ -2,6 +2,7 @@ import { createHistory, redoStep, undoStep, type UndoHistory } from '@/core/hist
 import type { Model } from '@/core/model/modelSchema';
 import { cloneBitmap, containsPoint, getPixel, type Bitmap, type Point } from '@/core/paint/bitmap';
 import { getAlpha, setAlpha, type Color } from '@/core/paint/color';
+import { recolorBitmap, type RecolorPreset } from '@/core/paint/recolor';
 
 import { DEFAULT_PAINT_SETTINGS, type PaintSettings } from './paintSettings';
 import { listRegions, type Region } from './regions';
@@ -34,6 +35,7 @@ export class PaintDocument {
     private readonly subscriptions = new Set<{ event: PaintEvent; listener: () => void }>();
     private state: PaintState;
     private stroke: Stroke | null = null;
+    private lastRecolor: { source: Bitmap; result: Snapshot } | null = null;
 
     constructor(
         bitmap: Bitmap,
@@ -99,6 +101,18 @@ export class PaintDocument {
         this.finishStroke();
         this.liveBitmap.pixels.set(bitmap.pixels);
         this.commitLiveBitmap();
+    }
+
+    /** The pixels that a preset starts from. Consecutive presets share them, so trying several loses no contrast. */
+    getRecolorSource(): Bitmap {
+        const { bitmap, history } = this.state;
+        return this.lastRecolor?.result === history.present ? this.lastRecolor.source : bitmap;
+    }
+
+    applyPreset(preset: RecolorPreset): void {
+        const source = this.getRecolorSource();
+        this.replaceBitmap(recolorBitmap(source, preset));
+        this.lastRecolor = { source, result: this.state.history.present };
     }
 
     undoStep(): void {

@@ -3,8 +3,10 @@ import { parseHexColor, type Color } from '@/core/paint/color';
 
 export const PAINT_TOOLS = ['draw', 'fill', 'pick', 'erase', 'shade', 'stamp'] as const;
 export const BRUSH_SIZES_PX = [1, 2, 3];
+export const SHADE_DIRECTIONS = ['lighter', 'darker'] as const;
 
 export type PaintTool = (typeof PAINT_TOOLS)[number];
+export type ShadeDirection = (typeof SHADE_DIRECTIONS)[number];
 
 export type PaintSettings = {
     tool: PaintTool;
@@ -16,7 +18,7 @@ export type PaintSettings = {
     isTextured: boolean;
     /** Paints `color` at half alpha. */
     isTranslucent: boolean;
-    shadeDirection: 'lighter' | 'darker';
+    shadeDirection: ShadeDirection;
     stampId: StampId;
 };
 

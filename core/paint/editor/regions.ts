@@ -2,8 +2,8 @@ import { isEqual, minBy } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 
 import { listFaces, type Face } from '@/core/model/faces';
+import { mirrorGeometry } from '@/core/model/mirrorGeometry';
 import type { Model, Part } from '@/core/model/modelSchema';
-import { createPickBoxes, type PickBox } from '@/core/model/pickTexel';
 import { createBitmap, type Bitmap, type Point, type Rect } from '@/core/paint/bitmap';
 import { packColor } from '@/core/paint/color';
 
@@ -24,12 +24,14 @@ export function listRegions({ width, height }: Size, model: Model | null): Regio
         const rect = { x: 0, y: 0, width, height };
         return [{ rect, mirrorRect: rect }];
     }
-    const boxes = createPickBoxes(model.parts);
-    return boxes.flatMap((box) => {
-        const mirrorPart = findMirrorPart(box, boxes);
-        const sharesUv = mirrorPart !== box.part && isEqual(mirrorPart.uv, box.part.uv);
+    return model.parts.flatMap((part) => {
+        const mirrorPart = findMirrorPart(part, model.parts);
+        const sharesUv = mirrorPart !== part && isEqual(mirrorPart.uv, part.uv);
         const mirrorFaces = listMirroredFaces(mirrorPart);
-        return box.faces.map(({ rect }, index) => ({ rect, mirrorRect: sharesUv ? null : mirrorFaces[index].rect }));
+        return listFaces(part).map(({ rect }, index) => ({
+            rect,
+            mirrorRect: sharesUv ? null : mirrorFaces[index].rect,
+        }));
     });
 }
 
@@ -54,14 +56,17 @@ export function createBlankBitmap({ width, height }: Size, model: Model | null):
     return bitmap;
 }
 
-/** Returns the declared pair, or else the equal box at the reflected position, or else the part itself. */
-function findMirrorPart({ part, center }: PickBox, boxes: PickBox[]): Part {
-    const equalBoxes = boxes.filter((box) => vec3.exactEquals(box.part.size, part.size));
-    const pairedBox = equalBoxes.find((box) => box.part.id === part.mirrorPartId);
-    if (pairedBox) return pairedBox.part;
+/**
+ * Returns the declared pair, or else the equal box at the reflected position, or else the part itself. Positions are
+ * compared before rotation, so that an arm that raises a sword still mirrors the one that hangs down.
+ */
+function findMirrorPart(part: Part, parts: Part[]): Part {
+    const equalParts = parts.filter(({ size }) => isEqual(size, part.size));
+    const pairedPart = equalParts.find(({ id }) => id === part.mirrorPartId);
+    if (pairedPart) return pairedPart;
 
-    const getOffset = (box: PickBox) => vec3.distance(box.center, [-center[0], center[1], center[2]]);
-    const nearestBox = minBy(equalBoxes, getOffset);
-    const isCentered = 2 * Math.abs(center[0]) < 1;
-    return !isCentered && nearestBox && getOffset(nearestBox) <= MAX_MIRROR_OFFSET_PX ? nearestBox.part : part;
+    const mirroredOrigin = mirrorGeometry(part).origin;
+    const getOffset = ({ origin }: Part) => vec3.distance(origin, mirroredOrigin);
+    const nearbyParts = [part, ...equalParts].filter((candidate) => getOffset(candidate) <= MAX_MIRROR_OFFSET_PX);
+    return minBy(nearbyParts, getOffset) ?? part;
 }

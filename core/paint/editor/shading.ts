@@ -4,7 +4,7 @@ import type { Point } from '@/core/paint/bitmap';
 import { getAlpha, packColor, unpackColor, type Color } from '@/core/paint/color';
 import { sampleNoise } from '@/core/paint/noise';
 
-export const SHADE_LIGHTNESS_STEP = 0.1;
+export const SHADE_LIGHTNESS_OFFSETS = { lighter: 0.1, darker: -0.1 };
 
 const NOISE_LIGHTNESS_OFFSETS = [-0.04, 0, 0, 0.035];
 // Wide enough for the noise of default textures and of the textured brush, and narrower than one shade step.

@@ -6,7 +6,7 @@ import { setAlpha, TRANSPARENT, type Color } from '@/core/paint/color';
 
 import type { PaintSettings } from './paintSettings';
 import { mirrorTexel, type Region } from './regions';
-import { areSimilarColors, createNoiseShader, SHADE_LIGHTNESS_STEP, shiftLightness } from './shading';
+import { areSimilarColors, createNoiseShader, SHADE_LIGHTNESS_OFFSETS, shiftLightness } from './shading';
 
 /** A stroke reads `source` and writes `target`, so passing over a pixel twice equals passing over it once. */
 type StrokeBitmaps = { source: Bitmap; target: Bitmap };
@@ -26,7 +26,7 @@ export function createToolOperation(bitmaps: StrokeBitmaps, settings: PaintSetti
         case 'erase':
             return createBrush(target, settings.brushSizePx, () => TRANSPARENT);
         case 'shade': {
-            const offset = settings.shadeDirection === 'lighter' ? SHADE_LIGHTNESS_STEP : -SHADE_LIGHTNESS_STEP;
+            const offset = SHADE_LIGHTNESS_OFFSETS[settings.shadeDirection];
             const shadeColor = memoize((color: Color) => shiftLightness(color, offset));
             return createBrush(target, settings.brushSizePx, (texel) => shadeColor(getPixel(source, texel)));
         }

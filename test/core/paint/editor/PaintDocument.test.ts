@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 
 import { createBitmap } from '@/core/paint/bitmap';
 import { PaintDocument } from '@/core/paint/editor/PaintDocument';
+import { recolorBitmap } from '@/core/paint/recolor';
 
 import { createPictureDocument, createSkinDocument, paintStroke } from './testDocuments';
 import { BLUE, createNoiseBitmap, createSolidBitmap, findPixels, RED } from '../testBitmaps';
@@ -62,6 +63,24 @@ it('never changes a bitmap that it has handed out', () => {
     paintStroke(paintDocument, [2, 2]);
 
     expect(findPixels(firstBitmap, RED)).toEqual([[1, 1]]);
+});
+
+it('starts a second preset from the pixels before the first', () => {
+    const paintDocument = createPictureDocument({}, createNoiseBitmap(8, 8));
+    paintDocument.applyPreset('shadow');
+
+    paintDocument.applyPreset('fire');
+
+    expect(paintDocument.getState().bitmap).toEqual(recolorBitmap(createNoiseBitmap(8, 8), 'fire'));
+});
+
+it('includes a stroke made after a preset in the source of the next one', () => {
+    const paintDocument = createPictureDocument();
+    paintDocument.applyPreset('shadow');
+
+    paintStroke(paintDocument, [1, 1]);
+
+    expect(findPixels(paintDocument.getRecolorSource(), RED)).toEqual([[1, 1]]);
 });
 
 it('lists each recent colour once, latest first', () => {

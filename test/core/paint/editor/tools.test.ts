@@ -1,5 +1,5 @@
-import { createBitmap, cropBitmap, flipBitmap, getPixel } from '@/core/paint/bitmap';
 import { getStampBitmap } from '@/core/catalog/stamps/stamps';
+import { createBitmap, cropBitmap, flipBitmap, getPixel } from '@/core/paint/bitmap';
 import { formatHexColor, getAlpha, packColor, TRANSPARENT } from '@/core/paint/color';
 
 import { createPictureDocument, createSkinDocument, paintStroke } from './testDocuments';

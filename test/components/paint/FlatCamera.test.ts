@@ -1,0 +1,34 @@
+import { FlatCamera } from '@/components/paint/canvas/FlatCamera';
+
+function createCamera() {
+    const camera = new FlatCamera(16, 16);
+    camera.setViewportSize(176, 176);
+    return camera;
+}
+
+it('keeps the texel under the fingers while zooming', () => {
+    const camera = createCamera();
+
+    camera.zoomAt(4, { x: 43, y: 133 });
+
+    expect(camera.getTexel({ x: 43, y: 133 })).toEqual({ x: 3, y: 12 });
+});
+
+it.each([
+    [100, 16],
+    [0.1, 1],
+])('limits a zoom factor of %d to %d', (factor, expectedZoom) => {
+    const camera = createCamera();
+
+    camera.zoomAt(factor);
+
+    expect(camera.getZoom()).toBe(expectedZoom);
+});
+
+it('does not pan while the whole texture is shown', () => {
+    const camera = createCamera();
+
+    camera.panBy(500, 500);
+
+    expect(camera.getTexel({ x: 9, y: 9 })).toEqual({ x: 0, y: 0 });
+});

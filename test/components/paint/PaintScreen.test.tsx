@@ -1,0 +1,163 @@
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
+import { AppState } from 'react-native';
+
+import { ServicesContext } from '@/context/ServicesContext';
+import { encodePng } from '@/core/paint/png';
+import { installSample } from '@/dev/samples/installSample';
+import { createZombieSample } from '@/dev/samples/mobSamples';
+import { loadMod } from '@/storage/loadMod';
+import { getTexturePath } from '@/storage/paths';
+
+import { createSolidBitmap } from '../../core/paint/testBitmaps';
+import { createTestServices } from '../../support/createTestServices';
+import { findPngPixels } from '../../support/findPngPixels';
+import { layOutFlatCanvas, tapTexel, touchTexel } from '../../support/paintCanvas';
+import {
+    advanceTime,
+    flushUpdates,
+    pressButton,
+    pressControl,
+    renderApp,
+    renderElementEditor,
+} from '../../support/renderApp';
+
+const PALETTE_RED = '#e84141';
+const SAMPLE = createZombieSample();
+
+async function openPackIcon(onRender = jest.fn()) {
+    const services = createTestServices();
+    await installSample(services, SAMPLE);
+    renderRouter('./app', {
+        initialUrl: `/mod/${SAMPLE.mod.id}`,
+        wrapper: ({ children }) => (
+            <Profiler id="app" onRender={onRender}>
+                <ServicesContext value={services}>{children}</ServicesContext>
+            </Profiler>
+        ),
+    });
+    await flushUpdates();
+    await pressButton('Paint the mod’s picture');
+    layOutFlatCanvas(64);
+    return services;
+}
+
+async function readStoredIcon({ fileStore }) {
+    const { id, icon } = await loadMod(fileStore, SAMPLE.mod.id);
+    return fileStore.readFile(getTexturePath(id, icon.id));
+}
+
+async function importFile({ fileDialog }, bytes) {
+    fileDialog.pickFile.mockResolvedValue({ byteCount: bytes.length, readBytes: async () => bytes });
+    await pressButton('Import a picture');
+}
+
+async function moveAppToBackground() {
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    act(() => calls.forEach(([, listener]) => listener('background')));
+    await flushUpdates();
+}
+
+beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
+it('stores a stroke within a second', async () => {
+    const services = await openPackIcon();
+
+    await tapTexel(5, 6);
+    await advanceTime(1000);
+
+    expect(findPngPixels(await readStoredIcon(services), PALETTE_RED)).toEqual([[5, 6]]);
+});
+
+it('renders nothing until a stroke ends', async () => {
+    const onRender = jest.fn();
+    await openPackIcon(onRender);
+    await advanceTime(1000);
+    onRender.mockClear();
+
+    await touchTexel('Down', 5, 6);
+    await touchTexel('Move', 20, 6);
+    await touchTexel('Move', 20, 30);
+    expect(onRender).not.toHaveBeenCalled();
+
+    await touchTexel('Up', 20, 30);
+    expect(onRender).toHaveBeenCalled();
+});
+
+it.each([
+    ['the user goes back', () => pressButton('Back')],
+    ['the app goes to the background', moveAppToBackground],
+])('keeps an unfinished stroke when %s', async (_, leaveScreen) => {
+    const services = await openPackIcon();
+    await touchTexel('Down', 5, 6);
+
+    await leaveScreen();
+    await advanceTime(1000);
+
+    expect(findPngPixels(await readStoredIcon(services), PALETTE_RED)).toEqual([[5, 6]]);
+});
+
+it('leaves no mark when the system takes over a touch at the edge of the screen', async () => {
+    const services = await openPackIcon();
+    await tapTexel(5, 6);
+
+    await touchTexel('Down', 0, 9);
+    await touchTexel('Cancelled', 0, 9);
+    await pressButton('Back');
+
+    expect(findPngPixels(await readStoredIcon(services), PALETTE_RED)).toEqual([[5, 6]]);
+});
+
+it('saves an untouched starter look on Done', async () => {
+    await renderApp({ initialUrl: '/new/mob' });
+    await pressButton('Zombie');
+    await pressButton('Paint');
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Ready for the game')).toBeOnTheScreen();
+});
+
+it('undoes a Look in one step after switching views', async () => {
+    await renderElementEditor(SAMPLE);
+    await pressButton('Paint');
+    await pressButton('Looks');
+    await pressButton('Ice');
+    await pressControl('radio', 'Flat');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Redo' })).toBeEnabled();
+});
+
+it('stores an imported picture', async () => {
+    const services = await openPackIcon();
+
+    await importFile(services, encodePng(createSolidBitmap(128, 128)));
+    await advanceTime(1000);
+
+    expect(findPngPixels(await readStoredIcon(services), '#ffffff')).toHaveLength(4096);
+});
+
+it('names the cause of a refused import and changes nothing', async () => {
+    const services = await openPackIcon();
+
+    await importFile(services, Uint8Array.of(0xff, 0xd8, 0xff));
+
+    expect(screen.getByText(/That file isn’t a PNG picture/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+it('offers the starter look when the stored texture is unreadable', async () => {
+    const { mod, texturePngs } = SAMPLE;
+    const damagedPngs = new Map([...texturePngs].map(([id, png]) => [id, png.slice(0, 50)]));
+    await renderApp({
+        initialUrl: `/mod/${mod.id}/paint?elementId=${mod.elements[0].id}&field=skin`,
+        samples: [{ mod, texturePngs: damagedPngs }],
+    });
+
+    await pressButton('Use starter look');
+
+    expect(screen.getByLabelText(/^Your model/)).toBeOnTheScreen();
+});
