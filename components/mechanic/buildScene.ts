@@ -1,9 +1,6 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
-
 import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
 import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { MECHANIC_IMAGES } from '@/assets/generated/mechanicImages';
-import { colors } from '@/components/ui/theme';
 import type { Mechanic } from '@/core/mod/mechanic/mechanicSchema';
 import type { Action, Trigger } from '@/core/mod/mechanic/ruleSchema';
 
@@ -13,7 +10,6 @@ import type { Picture } from './ScenePicture';
 /** One large picture with smaller ones on either side. */
 type Scene = { left: Picture[]; center: Picture; right: Picture[] };
 
-const MISSING_TARGET: Picture = { icon: Crosshair, color: colors.danger };
 const PROJECTILE_IMAGES = {
     fireball: ITEM_IMAGES.fire_charge,
     arrow: ITEM_IMAGES.arrow,
@@ -43,7 +39,9 @@ export function buildScene(mechanic: Mechanic): Scene {
         case 'hunt':
             return {
                 left: [{ image: ITEM_IMAGES.bow }],
-                center: mechanic.target ? { mob: mechanic.target, count: mechanic.killCount } : MISSING_TARGET,
+                center: mechanic.target
+                    ? { mob: mechanic.target, count: mechanic.killCount }
+                    : { image: ITEM_IMAGES.compass },
                 right: [mechanic.reward],
             };
         case 'fireSword':

@@ -4,6 +4,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share-2';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
 import { AppHeader } from '@/components/shell/AppHeader';
@@ -52,7 +53,7 @@ export function ModEditor({ highlightedField }: ModEditorProps) {
             <ElementList
                 isHighlighted={highlightedField === 'elements'}
                 footer={
-                    <>
+                    <View style={styles.footer}>
                         <Row>
                             <Button
                                 isFlexible
@@ -75,7 +76,7 @@ export function ModEditor({ highlightedField }: ModEditorProps) {
                             value={mod.givesItemsOnJoin}
                             onChange={(isEnabled) => editMod((draft) => (draft.givesItemsOnJoin = isEnabled))}
                         />
-                    </>
+                    </View>
                 }
             />
             <ActionBar>
@@ -93,3 +94,7 @@ export function ModEditor({ highlightedField }: ModEditorProps) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    footer: { gap: 8 },
+});

@@ -4,8 +4,8 @@ import { MECHANIC_TEMPLATES, type MechanicTemplate } from '@/core/mod/mechanic/m
 import type { ActionType } from '@/core/mod/mechanic/ruleSchema';
 import type { MessageId } from '@/core/text/message';
 
-import type { PreviewDriver } from '../preview/PreviewDriver';
 import type { Scenario } from './scenario';
+import type { PreviewDriver } from '../preview/PreviewDriver';
 
 export const MECHANIC_SCENARIOS: Scenario[] = [
     {

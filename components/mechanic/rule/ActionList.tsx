@@ -9,10 +9,10 @@ import { ACTION_TYPES, MAX_ACTION_COUNT, type Action, type Trigger } from '@/cor
 import { useTranslate } from '@/hooks/useTranslate';
 import { IconOptionSheet } from '@/sheets/IconOptionSheet';
 
-import { RemovableCard } from '../fields/RemovableCard';
 import { ActionFields } from './ActionFields';
 import { ACTION_ICONS } from './ruleIcons';
 import { TargetField } from './TargetField';
+import { RemovableCard } from '../fields/RemovableCard';
 
 type ActionListProps = { actions: Action[]; trigger: Trigger; onChange: (actions: Action[]) => void };
 type ActionCardProps = { action: Action; trigger: Trigger; onChange: (action: Action) => void; onRemove: () => void };

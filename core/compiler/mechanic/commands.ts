@@ -5,8 +5,8 @@ import type { Stack } from '@/core/mod/mechanic/stackSchema';
 import type { Reference } from '@/core/mod/reference';
 
 import type { CompileContext } from '../compileContext';
-import { formatRawText } from '../functions/rawText';
 import type { MechanicContext } from './mechanicContext';
+import { formatRawText } from '../functions/rawText';
 
 export const SOUND_NAMES: Record<ActionOf<'sound'>['soundId'], string> = {
     levelUp: 'random.levelup',

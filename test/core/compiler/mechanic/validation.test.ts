@@ -9,7 +9,7 @@ import { buildSampleAddon } from '@/test/support/buildTestAddon';
 import { readAddon } from '@/test/support/readAddon';
 import { validateAddon } from '@/test/support/validateAddon';
 
-import { buildElementsAddon, buildMechanicAddon, createTestMechanic } from './mechanicWorld';
+import { buildMechanicAddon } from './mechanicWorld';
 
 describe('the sample all-mechanics', () => {
     const sample = createAllMechanicsSample();
