@@ -1,5 +1,5 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Columns from 'lucide-react-native/icons/columns-2';
+import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 

@@ -8,30 +8,30 @@ import type { Mob } from '@/core/mod/mob/mobSchema';
 import { MAX_PART_COUNT } from '@/core/model/modelSchema';
 import { findPart } from '@/core/model/partTree';
 import type { Bitmap } from '@/core/paint/bitmap';
-import { useEditContext } from '@/hooks/useEditContext';
 import { useTranslate } from '@/hooks/useTranslate';
-
-/** `texture` is the stored form of `body.skin`. */
-type BuilderStep = BuilderState & { texture: Mob['skin'] };
 
 /** Holds the selection and the undo history, and writes each step to the mob. `skin` has the mob's pixels. */
 export function useBodyEditor(mob: Mob, skin: Bitmap) {
     const translate = useTranslate();
-    const { addTexture } = useEditContext();
-    const { setFields } = useEditMob(mob);
-    const [history, setHistory] = useState(() => createHistory(createStep(mob, skin)));
-    const [previousTexture, setPreviousTexture] = useState(mob.skin);
+    const { editElement } = useEditMob(mob);
+    const [history, setHistory] = useState(() => createHistory(createBuilderState(mob, skin)));
+    const [previousSkin, setPreviousSkin] = useState(skin);
     const { present } = history;
 
     // Paint changes the skin while this screen stays mounted under it. That change becomes one undo step.
-    if (mob.skin !== previousTexture) {
-        setPreviousTexture(mob.skin);
-        if (mob.skin !== present.texture) setHistory(recordStep(history, createStep(mob, skin)));
+    if (skin !== previousSkin) {
+        setPreviousSkin(skin);
+        if (skin !== present.body.skin) setHistory(recordStep(history, createBuilderState(mob, skin)));
     }
 
-    function saveHistory(nextHistory: UndoHistory<BuilderStep>): void {
+    function saveHistory(nextHistory: UndoHistory<BuilderState>): void {
+        const { model, skin: nextSkin } = nextHistory.present.body;
         setHistory(nextHistory);
-        setFields({ model: nextHistory.present.body.model, skin: nextHistory.present.texture });
+        editElement((draft, { addTexture }) => {
+            draft.model = model;
+            // An undo adds a texture too: waiting for an older one's file would unmount the builder and its history.
+            if (draft.skin === null || nextSkin !== present.body.skin) draft.skin = addTexture(nextSkin);
+        });
     }
 
     function editBody(edit: BodyEdit): void {
@@ -40,9 +40,7 @@ export function useBodyEditor(mob: Mob, skin: Bitmap) {
             showToast(translate(`creature.limit.${result.exceededLimit}`, { maxPartCount: MAX_PART_COUNT }), 'error');
             return;
         }
-        const editedSkin = result.state.body.skin;
-        const texture = editedSkin === present.body.skin ? present.texture : addTexture(editedSkin);
-        saveHistory(recordStep(history, { ...result.state, texture }));
+        saveHistory(recordStep(history, result.state));
     }
 
     return {
@@ -59,7 +57,7 @@ export function useBodyEditor(mob: Mob, skin: Bitmap) {
     };
 }
 
-function createStep({ model, skin: texture }: Mob, skin: Bitmap): BuilderStep {
+function createBuilderState({ model }: Mob, skin: Bitmap): BuilderState {
     const selectedPart = model.parts.find(({ type }) => type === 'head') ?? model.parts.at(0);
-    return { body: { model, skin }, texture, selectedPartId: selectedPart?.id ?? null };
+    return { body: { model, skin }, selectedPartId: selectedPart?.id ?? null };
 }
