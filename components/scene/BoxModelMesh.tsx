@@ -65,8 +65,9 @@ export function BoxModelMesh({
                             {/* The polygon offset puts this surface behind every opaque texel. */}
                             <meshLambertMaterial
                                 color={colors.link}
+                                side={DoubleSide}
                                 transparent
-                                opacity={0.16}
+                                opacity={0.12}
                                 depthWrite={false}
                                 polygonOffset
                                 polygonOffsetFactor={1}

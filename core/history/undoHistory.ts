@@ -1,6 +1,6 @@
 import { produce } from 'immer';
 
-export const MAX_UNDO_STEP_COUNT = 50;
+const MAX_UNDO_STEP_COUNT = 50;
 
 /** A step is never changed once it is recorded: immer does not copy typed arrays on write. */
 export type UndoHistory<Step> = { past: Step[]; present: Step; future: Step[] };

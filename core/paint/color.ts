@@ -3,7 +3,7 @@ import { colord } from 'colord';
 /** An RGBA8 pixel read as one little-endian uint32: `0xAABBGGRR`. */
 export type Color = number;
 
-export type Channels = { red: number; green: number; blue: number; alpha: number };
+type Channels = { red: number; green: number; blue: number; alpha: number };
 
 export const TRANSPARENT: Color = 0;
 

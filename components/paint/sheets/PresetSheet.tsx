@@ -1,10 +1,14 @@
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { PictureCard } from '@/components/ui/PictureCard';
 import { Sheet } from '@/components/ui/Sheet';
+import { colors } from '@/components/ui/theme';
 import type { Model } from '@/core/model/modelSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
+import { TRANSPARENT } from '@/core/paint/color';
 import type { PaintDocument } from '@/core/paint/editor/PaintDocument';
 import { createBlankBitmap } from '@/core/paint/editor/regions';
 import { RECOLOR_PRESETS, recolorBitmap, type RecolorPreset } from '@/core/paint/recolor';
@@ -51,6 +55,9 @@ export function PresetSheet({ paintDocument, defaultBitmap, onClose }: PresetShe
 
 function PresetPreview({ createBitmap, model }: PresetPreviewProps) {
     const bitmap = useMemo(() => createBitmap(), [createBitmap]);
+    if (bitmap.pixels.every((color) => color === TRANSPARENT)) {
+        return <Icon source={SquareDashed} size={40} color={colors.textMuted} />;
+    }
     return <TexturePreview bitmap={bitmap} model={model} size={PREVIEW_SIZE} />;
 }
 
@@ -73,5 +80,5 @@ function listOptions(paintDocument: PaintDocument, defaultBitmap: Bitmap): Prese
 }
 
 const styles = StyleSheet.create({
-    preview: { height: PREVIEW_SIZE },
+    preview: { height: PREVIEW_SIZE, justifyContent: 'center' },
 });

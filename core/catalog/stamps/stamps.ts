@@ -14,7 +14,7 @@ const STAMPS_BY_CATEGORY = {
 
 const STAMPS = { ...FACE_STAMPS, ...SHAPE_STAMPS, ...PATTERN_STAMPS };
 
-export type StampCategory = keyof typeof STAMPS_BY_CATEGORY;
+type StampCategory = keyof typeof STAMPS_BY_CATEGORY;
 export type StampId = keyof typeof STAMPS;
 
 export const STAMP_CATEGORIES: StampCategory[] = ['faces', 'shapes', 'patterns'];
