@@ -7,6 +7,7 @@ import { createEmptyRecipe } from '@/core/mod/recipe/createRecipe';
 import { listIngredients } from '@/core/mod/recipe/ingredients';
 import type { Recipe } from '@/core/mod/recipe/recipeSchema';
 import { useTranslate } from '@/hooks/useTranslate';
+
 import { MenuSheet, type MenuItem } from './MenuSheet';
 
 type RecipeMenuSheetProps = { recipe: Recipe | null; onChange: (recipe: Recipe | null) => void; onClose: () => void };

@@ -8,12 +8,13 @@ import { RadialGlow } from '@/components/ui/RadialGlow';
 import { colors } from '@/components/ui/theme';
 import { LIGHT_LEVEL_RANGE } from '@/core/mod/block/blockSchema';
 import { buildCubeTexture, CUBE_MODEL, CUBE_VIEW, type CubeTextures } from '@/core/model/cubeModel';
-import { calculateModelBounds } from '@/core/model/quads';
+import type { Bounds } from '@/core/model/quads';
 
 import type { BlockProps } from './useEditBlock';
 import { useFaceBitmap } from './useFaceBitmap';
 
-const CUBE_BOUNDS = calculateModelBounds(CUBE_MODEL.parts);
+// Wider than the cube, whose nearest corner perspective would otherwise push out of the view.
+const CUBE_BOUNDS: Bounds = { min: [-12, 0, -12], max: [12, 16, 12] };
 
 export function BlockPreview({ block }: BlockProps) {
     const top = useFaceBitmap(block, 'top');

@@ -2,6 +2,8 @@ import { useCallback, useMemo } from 'react';
 
 import { OrbitPreview } from '@/components/scene/OrbitPreview';
 import { QuadMesh } from '@/components/scene/QuadMesh';
+import { RadialGlow } from '@/components/ui/RadialGlow';
+import { accentColors } from '@/components/ui/theme';
 import { createDefaultItemBitmap } from '@/core/mod/item/itemTextures';
 import { listExtrudedQuads } from '@/core/model/listExtrudedQuads';
 import type { ViewAngles } from '@/core/model/presentation';
@@ -22,8 +24,11 @@ export function ItemPreview({ item: { displayName, itemType, spriteId, texture, 
     const quads = useMemo(() => (bitmap ? listExtrudedQuads(bitmap) : []), [bitmap]);
 
     return (
-        <OrbitPreview name={displayName} bounds={ITEM_BOUNDS} initialView={ITEM_VIEW}>
-            {bitmap && <QuadMesh quads={quads} bitmap={bitmap} hasGlint={hasGlint} />}
-        </OrbitPreview>
+        <>
+            {hasGlint && <RadialGlow color={accentColors.purple} />}
+            <OrbitPreview name={displayName} bounds={ITEM_BOUNDS} initialView={ITEM_VIEW}>
+                {bitmap && <QuadMesh quads={quads} bitmap={bitmap} hasGlint={hasGlint} />}
+            </OrbitPreview>
+        </>
     );
 }

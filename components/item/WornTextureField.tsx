@@ -1,21 +1,31 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useMemo } from 'react';
 
 import { FormField } from '@/components/editor/EditorForm';
 import { PaintRow } from '@/components/editor/PaintRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { showUndoToast } from '@/components/ui/toasts';
+import { listWornQuads } from '@/core/mod/item/armorModel';
 import type { Armor } from '@/core/mod/item/itemSchema';
+import { THREE_QUARTER_VIEW } from '@/core/model/presentation';
+import { renderQuads } from '@/core/model/renderModel';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { useEditItem, type ItemProps } from './useEditItem';
 import { useWornBitmap } from './useWornBitmap';
 
+const THUMBNAIL_SIZE_PX = 96;
+
 export function WornTextureField({ item }: ItemProps<Armor>) {
     const translate = useTranslate();
     const { setFields } = useEditItem(item);
     const bitmap = useWornBitmap(item);
-    const { wornTexture } = item;
+    const { itemType, wornTexture } = item;
+    const thumbnail = useMemo(
+        () => bitmap && renderQuads(listWornQuads(itemType), bitmap, THUMBNAIL_SIZE_PX, THREE_QUARTER_VIEW),
+        [bitmap, itemType],
+    );
 
     function resetWornTexture(): void {
         setFields({ wornTexture: null });
@@ -30,7 +40,7 @@ export function WornTextureField({ item }: ItemProps<Armor>) {
                     field="wornTexture"
                     title={translate('wornTexture.label')}
                     subtitle={translate(wornTexture ? 'wornTexture.painted' : 'wornTexture.derived')}
-                    bitmap={bitmap}
+                    bitmap={thumbnail}
                 />
             </RowGroup>
             {wornTexture && (

@@ -18,6 +18,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
 
 type IngredientPaletteProps = PropsWithChildren<{
+    hint: string;
     /** The id of the element that the recipe makes. */
     resultId: string;
     /** The items that the recipe already holds. */
@@ -32,7 +33,14 @@ const SUGGESTED_ITEMS = ['stick', 'diamond', 'iron_ingot', 'gold_ingot', 'emeral
 );
 
 /** The items to place in a recipe. `children` scroll with them, above the heading. */
-export function IngredientPalette({ resultId, ingredients, selectedItem, onSelect, children }: IngredientPaletteProps) {
+export function IngredientPalette({
+    hint,
+    resultId,
+    ingredients,
+    selectedItem,
+    onSelect,
+    children,
+}: IngredientPaletteProps) {
     const translate = useTranslate();
     const { entries, recentEntries = [], categories, searchLabel } = useItemCatalog();
     const { addRecentItem } = useRecentItems();
@@ -75,7 +83,7 @@ export function IngredientPalette({ resultId, ingredients, selectedItem, onSelec
                         {translate('recipe.ingredients')}
                     </AppText>
                     <AppText variant="caption" color={colors.textMuted}>
-                        {translate('recipe.ingredients.hint')}
+                        {hint}
                     </AppText>
                 </View>
                 <IconButton label={searchLabel} icon={Search} onPress={() => setIsSearchOpen(true)} />

@@ -21,10 +21,10 @@ import type { Reference } from '@/core/mod/reference';
 import { useEditElement } from '@/hooks/mutations/useEditElement';
 import { useTranslate } from '@/hooks/useTranslate';
 import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
+import { RecipeMenuSheet } from '@/sheets/RecipeMenuSheet';
 
 import { IngredientPalette } from './IngredientPalette';
 import { RecipeCard } from './RecipeCard';
-import { RecipeMenuSheet } from '@/sheets/RecipeMenuSheet';
 
 type RecipeEditorProps = { element: Craftable };
 
@@ -32,7 +32,9 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
     const translate = useTranslate();
     const mod = useOpenMod();
     const { setFields } = useEditElement(mod.id, element.id, isCraftable);
-    const recipe = element.recipe ?? createEmptyRecipe();
+    const storedRecipe = element.recipe ?? createEmptyRecipe();
+    const [shownMode, setShownMode] = useState(storedRecipe.mode);
+    const recipe = { ...storedRecipe, mode: shownMode };
     const [craftingMode, setCraftingMode] = useState<Recipe['mode']>(
         recipe.mode === 'shapeless' ? 'shapeless' : 'shaped',
     );
@@ -47,7 +49,9 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
 
     function changeMode(mode: Recipe['mode']): void {
         if (mode !== 'furnace') setCraftingMode(mode);
-        setRecipe({ ...recipe, mode });
+        setShownMode(mode);
+        // A look at an empty tab must not replace a working recipe.
+        if (listIngredients({ ...recipe, mode }).length > 0) setRecipe({ ...recipe, mode });
     }
 
     function fillSlot(slotIndex: number, item: Reference): void {
@@ -89,6 +93,7 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
         >
             <RecipeCard recipe={recipe} result={element} onSlotPress={handleSlotPress} onChange={setRecipe} />
             <IngredientPalette
+                hint={translate(recipe.mode === 'furnace' ? 'recipe.furnace.hint' : 'recipe.ingredients.hint')}
                 resultId={element.id}
                 ingredients={ingredients}
                 selectedItem={selectedItem}

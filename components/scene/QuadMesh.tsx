@@ -15,7 +15,7 @@ type QuadMeshProps = {
     hasGlint?: boolean;
 };
 
-const GLINT_INTENSITY = 0.28;
+const GLINT_INTENSITY = 0.16;
 
 /** One static mesh whose texels are opaque or holes. */
 export function QuadMesh({ quads, bitmap, hasGlint }: QuadMeshProps) {

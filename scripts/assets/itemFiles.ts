@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
-import { DEFAULT_BLOCK_SPRITES } from '@/core/catalog/defaultTextures/defaultBlockSprites';
 import type { BlockSprites } from '@/core/catalog/defaultTextures/blockSprites';
+import { DEFAULT_BLOCK_SPRITES } from '@/core/catalog/defaultTextures/defaultBlockSprites';
 import { getItemSprite, listItemSpriteIds, type ArmorSetId } from '@/core/catalog/defaultTextures/itemSpriteIds';
 import { renderItemIcon } from '@/core/catalog/items/itemIcon';
 import { PLAYER_FIGURE } from '@/core/catalog/items/playerFigure';

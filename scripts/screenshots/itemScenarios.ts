@@ -38,6 +38,13 @@ export const ITEM_SCENARIOS: Scenario[] = [
             await driver.page.getByLabel(driver.translate('armorSet.show')).tap();
             await driver.tapTab('editorTab.stats');
             await captureState('piece');
+            await driver.tapButton('common.done');
+            await driver.tapButton('armorSprite.dragon.chestplate');
+            await driver.getControl('button', 'wornTexture.label').waitFor();
+            await captureState('chestplate');
+            await driver.tapButton('wornTexture.label');
+            await driver.getControl('button', 'common.undo').waitFor();
+            await captureState('paint');
         },
     },
     {

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createTexturedItem } from '@/core/mod/item/itemEdits';
 import { createShapelessRecipe } from '@/core/mod/recipe/createRecipe';
-import { createElementReference } from '@/core/mod/reference';
+import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 
 import { createTestSample } from '../support/buildTestAddon';
 import { createBlockSample, createItemSample } from '../support/itemFixtures';
@@ -70,6 +70,19 @@ describe('the Recipe screen', () => {
         await pressButton('Row 1, column 1: Stick');
 
         expect(screen.getByRole('button', { name: 'Row 1, column 1: empty' })).toBeOnTheScreen();
+    });
+
+    it('keeps the crafting recipe after a look at the empty furnace', async () => {
+        const recipe = createShapelessRecipe([createVanillaReference('bone')]);
+        const services = await renderElementEditor(createItemSample('token', { recipe }));
+        await pressControl('tab', 'Recipe');
+        await pressButton('Change the recipe');
+        await pressControl('tab', 'Furnace');
+        await pressButton('Done');
+
+        const file = await exportBehaviorFile(services, 'recipes/test_000000_token.json');
+
+        expect(file['minecraft:recipe_shapeless'].ingredients).toEqual([{ item: 'minecraft:bone' }]);
     });
 
     it('smelts an item that only search finds into several results', async () => {

@@ -6,11 +6,11 @@ import { getFaceTexture, isTranslucent, listDistinctFaces } from '@/core/mod/blo
 import { buildLootTable, getLootTablePath } from '../buildLootTable';
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
+import { compileBlockDefinition } from './compileBlockDefinition';
 import { compileAtlasTexture } from '../item/compileAtlasTexture';
 import { getElementNames } from '../item/getElementNames';
 import type { PackContent } from '../packContent';
 import { compileRecipe } from '../recipe/compileRecipe';
-import { compileBlockDefinition } from './compileBlockDefinition';
 
 const JOIN_BLOCK_COUNT = 64;
 const EXPLOSION_RESISTANCE_PER_HARDNESS = 5;

@@ -3,15 +3,15 @@ import { getMaxStackSize } from '@/core/mod/recipe/craftable';
 
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
-import { buildRuleItemComponents } from '../mechanic/buildRuleItemComponents';
 import type { PackContent } from '../packContent';
-import { compileRecipe } from '../recipe/compileRecipe';
 import { buildKindComponents } from './buildKindComponents';
 import { compileArmorAttachable } from './compileArmorAttachable';
 import { compileItemDefinition } from './compileItemDefinition';
 import { compileShield } from './compileShield';
 import { buildCustomComponents, compileCustomComponentData } from './customComponents';
 import { getElementNames } from './getElementNames';
+import { buildRuleItemComponents } from '../mechanic/buildRuleItemComponents';
+import { compileRecipe } from '../recipe/compileRecipe';
 
 const JOIN_ITEM_COUNT = 8;
 
