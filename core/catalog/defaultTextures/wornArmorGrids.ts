@@ -37,7 +37,7 @@ const CHESTPLATE_BODY = `
     ssssssmmmmssssssssmssmss
     smmsmmssssmmsmmsmmssssmm
     sssssmmmmmmssssssmmmmmms
-    ###########HH###########
+    #######HH###############
 `;
 
 const CHESTPLATE_ARM = `
