@@ -1,7 +1,7 @@
 import type { MessageId } from '@/core/text/message';
 
-import type { PreviewDriver } from '../preview/PreviewDriver';
 import type { Scenario } from './scenario';
+import type { PreviewDriver } from '../preview/PreviewDriver';
 
 async function addPart(driver: PreviewDriver, nameId: MessageId): Promise<void> {
     await driver.tapButton('creature.add');
