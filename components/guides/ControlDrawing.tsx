@@ -7,14 +7,15 @@ import { SquareImage } from '@/components/ui/SquareImage';
 import { colors, highlightOutline, radii } from '@/components/ui/theme';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import type { DrawingTheme } from './drawingThemes';
+import { getControlColors, type DrawingTheme } from './drawingThemes';
 import type { DrawnControl } from './guide';
 
 type ControlDrawingProps = { control: DrawnControl; theme: DrawingTheme; isTile?: boolean };
 
-export function ControlDrawing({ control: { labelId, icon, image, isTarget }, theme, isTile }: ControlDrawingProps) {
+export function ControlDrawing({ control, theme, isTile }: ControlDrawingProps) {
     const translate = useTranslate();
-    const { backgroundColor, edgeColor, color } = isTarget ? theme.target : theme.control;
+    const { labelId, icon, image, isTarget } = control;
+    const { backgroundColor, edgeColor, color } = getControlColors(control, theme);
 
     return (
         <View

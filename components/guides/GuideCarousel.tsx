@@ -45,12 +45,12 @@ const styles = StyleSheet.create({
     carousel: { marginHorizontal: -layout.screenInset },
     cards: { paddingHorizontal: layout.screenInset, gap: 8 },
     card: {
-        width: 216,
+        width: 168,
         flexGrow: 1,
         padding: 12,
         alignItems: 'stretch',
-        justifyContent: 'flex-end',
+        justifyContent: 'flex-start',
         borderRadius: radii.medium,
     },
-    image: { alignSelf: 'flex-end', marginBottom: 'auto' },
+    image: { alignSelf: 'center' },
 });

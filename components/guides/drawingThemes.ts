@@ -1,6 +1,6 @@
 import { colors, radii } from '@/components/ui/theme';
 
-import type { Drawing } from './guide';
+import type { Drawing, DrawnControl } from './guide';
 
 type ControlColors = { backgroundColor: string; edgeColor: string; color: string };
 
@@ -36,3 +36,10 @@ export const DRAWING_THEMES: Record<Drawing['theme'], DrawingTheme> = {
         target: { backgroundColor: colors.primaryTint, edgeColor: colors.primaryTint, color: colors.text },
     },
 };
+
+export function getControlColors({ variant, isTarget }: DrawnControl, theme: DrawingTheme): ControlColors {
+    if (variant === 'play') return { backgroundColor: colors.play, edgeColor: colors.play, color: colors.onPlay };
+    if (variant === 'bare')
+        return { backgroundColor: 'transparent', edgeColor: 'transparent', color: theme.header.color };
+    return isTarget ? theme.target : theme.control;
+}

@@ -13,6 +13,8 @@ export type DrawnControl = {
     image?: ImageSourcePropType;
     /** Marks the control that the step tells the user to tap. */
     isTarget?: boolean;
+    /** Replaces the colours of the theme: `play` is the app's green button, and `bare` has no background. */
+    variant?: 'play' | 'bare';
 };
 
 /** A simplified menu of this app, the game or the operating system. */

@@ -1,8 +1,8 @@
+import type { GuideId } from '@/components/shell/guideRoute';
 import { buildBackup } from '@/core/backup/buildBackup';
 import type { MobBaseId } from '@/core/catalog/mobs/mobBases';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createSampleMod, type SampleMod } from '@/dev/samples/sampleMod';
-import type { GuideId } from '@/components/shell/guideRoute';
 
 import type { Scenario } from './scenario';
 import { pickBackupFile } from '../preview/pickBackupFile';

@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Laptop from 'lucide-react-native/icons/laptop';
@@ -9,6 +8,7 @@ import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
 import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { MOB_IMAGES } from '@/assets/generated/mobImages';
 
+import { ARROW } from './sharedContent';
 import type { Guide } from '../guide';
 
 export const backupGuide: Guide = {
@@ -63,7 +63,7 @@ export const backupGuide: Guide = {
                 theme: 'system',
                 tiles: [
                     { labelId: 'guide.label.phone', icon: Smartphone },
-                    { icon: ArrowRight },
+                    ARROW,
                     { labelId: 'guide.label.computer', icon: Laptop },
                 ],
             },

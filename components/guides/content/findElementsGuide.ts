@@ -1,12 +1,12 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Castle from 'lucide-react-native/icons/castle';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 
 import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
 import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { MOB_IMAGES } from '@/assets/generated/mobImages';
+import { STRUCTURE_IMAGES } from '@/assets/generated/structureImages';
 
+import { ARROW } from './sharedContent';
 import type { Guide } from '../guide';
 
 export const findElementsGuide: Guide = {
@@ -58,11 +58,7 @@ export const findElementsGuide: Guide = {
             textId: 'guide.findElements.spawn.text',
             drawing: {
                 theme: 'game',
-                tiles: [
-                    { image: ITEM_IMAGES.dragon_egg, isTarget: true },
-                    { icon: ArrowRight },
-                    { image: MOB_IMAGES.dragon },
-                ],
+                tiles: [{ image: ITEM_IMAGES.dragon_egg, isTarget: true }, ARROW, { image: MOB_IMAGES.dragon }],
             },
         },
         {
@@ -70,7 +66,7 @@ export const findElementsGuide: Guide = {
             textId: 'guide.findElements.structure.text',
             drawing: {
                 theme: 'game',
-                tiles: [{ image: ITEM_IMAGES.paper, isTarget: true }, { icon: ArrowRight }, { icon: Castle }],
+                tiles: [{ image: ITEM_IMAGES.paper, isTarget: true }, ARROW, { image: STRUCTURE_IMAGES.tower }],
             },
         },
         {
@@ -82,7 +78,7 @@ export const findElementsGuide: Guide = {
                 tiles: [
                     { image: INTERFACE_IMAGES.shard },
                     { image: ITEM_IMAGES.stick },
-                    { icon: ArrowRight },
+                    ARROW,
                     { image: INTERFACE_IMAGES.sword, isTarget: true },
                 ],
             },

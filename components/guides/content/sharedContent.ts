@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import Folder from 'lucide-react-native/icons/folder';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
@@ -9,14 +10,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { MOB_IMAGES } from '@/assets/generated/mobImages';
 
-import type { Drawing, GuideStep } from '../guide';
+import type { Drawing, DrawnControl, GuideStep } from '../guide';
+
+export const ARROW: DrawnControl = { icon: ArrowRight, variant: 'bare' };
 
 export const PLAY_BUTTON_DRAWING: Drawing = {
     theme: 'app',
     titleId: 'mod.title',
     rows: [
         [{ labelId: 'guide.label.modName', image: MOB_IMAGES.dragon }],
-        [{ labelId: 'play.game', icon: Play, isTarget: true }],
+        [{ labelId: 'play.game', icon: Play, variant: 'play', isTarget: true }],
     ],
 };
 
