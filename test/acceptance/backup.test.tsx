@@ -1,0 +1,177 @@
+import { screen } from 'expo-router/testing-library';
+
+import { buildBackup } from '@/core/backup/buildBackup';
+import { createPaintedMob } from '@/dev/samples/createPaintedMob';
+import { createSampleMod } from '@/dev/samples/sampleMod';
+import { loadMod } from '@/storage/loadMod';
+import { getRevisionPath } from '@/storage/paths';
+
+import { readAddon } from '../support/readAddon';
+import {
+    advanceTime,
+    pressButton,
+    pressControl,
+    readLaunchedFile,
+    renderApp,
+    renderElementEditor,
+    typeText,
+} from '../support/renderApp';
+import { mockFullDisk, truncateFile } from '../support/testStorage';
+
+const petSample = createSampleMod('Pets', (mod, context) => {
+    mod.version = [1, 0, 2];
+    mod.elements = [createPaintedMob('wolf', context), createPaintedMob('cat', context)];
+});
+const monsterSample = createSampleMod('Monsters', (mod, context) => {
+    mod.elements = [createPaintedMob('zombie', context)];
+});
+
+function mockPickedFile({ fileDialog }, bytes) {
+    fileDialog.pickFile.mockResolvedValue({ byteCount: bytes.length, readBytes: async () => bytes });
+}
+
+/** Makes a backup, which the file dialog then offers for a restore. */
+async function backUpMods(services) {
+    services.fileDialog.saveZipFile.mockImplementation(async (path) => {
+        mockPickedFile(services, await services.fileStore.readFile(path));
+        return 'saved';
+    });
+    await pressControl('tab', 'Profile');
+    await pressButton('Back up now');
+}
+
+async function pickBackup() {
+    await pressControl('tab', 'Profile');
+    await pressButton('Restore');
+    await pressButton('Choose backup file');
+}
+
+async function deleteMod(name) {
+    await pressControl('tab', 'My Mods');
+    await pressButton(`More for ${name}`);
+    await pressButton('Delete');
+    await pressButton('Delete mod');
+}
+
+async function playMod(name) {
+    await pressControl('tab', 'My Mods');
+    await pressButton(name);
+    await pressButton('Play in game');
+    await pressButton('Done');
+    await pressButton('Back');
+}
+
+async function readLaunchedVersion(services) {
+    return readAddon(await readLaunchedFile(services)).behaviorPack.readJson('manifest.json').header.version;
+}
+
+describe('10: backup, delete both mods, restore', () => {
+    it('brings back 2 mods with their elements', async () => {
+        const services = await renderApp({ samples: [petSample, monsterSample] });
+        await backUpMods(services);
+        await deleteMod('Pets');
+        await deleteMod('Monsters');
+        expect(screen.getByText('No mods yet')).toBeOnTheScreen();
+
+        await pickBackup();
+        await pressButton('Restore 2 mods');
+
+        expect(screen.getByText('2 mods restored')).toBeOnTheScreen();
+        await pressButton('Go to My Mods');
+        await pressButton('Pets');
+        expect(screen.getByRole('button', { name: 'Wolf' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Cat' })).toBeOnTheScreen();
+        await pressButton('Back');
+        await pressButton('Monsters');
+        expect(screen.getByRole('button', { name: 'Zombie' })).toBeOnTheScreen();
+    });
+});
+
+describe('backup', () => {
+    it.each([
+        ['saved', 'Backed up just now'],
+        ['cancelled', 'No backup yet'],
+    ])('after a %s dialog shows "%s"', async (dialogResult, expectedText) => {
+        const services = await renderApp({ initialUrl: '/profile', samples: [petSample] });
+        services.fileDialog.saveZipFile.mockResolvedValue(dialogResult);
+
+        await pressButton('Back up now');
+
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+
+    it('says that the phone is full', async () => {
+        mockFullDisk(await renderApp({ initialUrl: '/profile', samples: [petSample] }));
+
+        await pressButton('Back up now');
+
+        expect(screen.getByText('Your phone is full. Free some space and try again.')).toBeOnTheScreen();
+    });
+});
+
+describe('restore', () => {
+    it('plays a version above 1.0.5 after replacing it with a backup of 1.0.2', async () => {
+        const services = await renderApp({ samples: [petSample] });
+        await backUpMods(services);
+        await playMod('Pets');
+        await playMod('Pets');
+        await playMod('Pets');
+        expect(await readLaunchedVersion(services)).toEqual([1, 0, 5]);
+        jest.setSystemTime(new Date(petSample.mod.createdAt));
+
+        await pickBackup();
+        await pressControl('switch', 'Replace my Pets');
+        await pressButton('Restore 1 mod');
+        await pressButton('Replace and restore');
+        await pressButton('Go to My Mods');
+        await playMod('Pets');
+
+        expect(await readLaunchedVersion(services)).toEqual([1, 1, 1]);
+    });
+
+    it('skips an existing mod by default', async () => {
+        mockPickedFile(await renderApp({ samples: [petSample] }), buildBackup([petSample, monsterSample], new Date()));
+
+        await pickBackup();
+        await pressButton('Restore 1 mod');
+
+        expect(screen.getByText('1 mod skipped')).toBeOnTheScreen();
+    });
+
+    it('refuses an oversized file without reading it', async () => {
+        const { fileDialog } = await renderApp();
+        const readBytes = jest.fn();
+        fileDialog.pickFile.mockResolvedValue({ byteCount: 100_000_001, readBytes });
+
+        await pickBackup();
+
+        expect(screen.getByText('A backup can be up to 100 MB. Your mods haven’t changed.')).toBeOnTheScreen();
+        expect(readBytes).not.toHaveBeenCalled();
+    });
+});
+
+describe('storage faults', () => {
+    it('shows a notice while the disk is full, and saves once space returns', async () => {
+        const services = await renderElementEditor(petSample);
+        const fullDisk = mockFullDisk(services);
+        await typeText('Name', 'Rex');
+        await advanceTime(10_000);
+        expect(screen.getByText(/^Your phone is full/)).toBeOnTheScreen();
+
+        fullDisk.mockRestore();
+        await advanceTime(3000);
+
+        expect(screen.queryByText(/^Your phone is full/)).toBeNull();
+        expect((await loadMod(services.fileStore, petSample.mod.id)).elements[0].displayName).toBe('Rex');
+    });
+
+    it('shows an unreadable mod as one damaged row', async () => {
+        const services = await renderApp({ samples: [petSample, monsterSample] });
+        await truncateFile(services, getRevisionPath(petSample.mod.id, 1));
+
+        await pressControl('tab', 'My Mods');
+
+        expect(screen.getByRole('button', { name: 'Damaged mod' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Monsters' })).toBeOnTheScreen();
+    });
+});
