@@ -98,6 +98,6 @@ export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, edi
 }
 
 const styles = StyleSheet.create({
-    bar: { paddingRight: layout.screenInset },
+    bar: { marginBottom: 4, paddingRight: layout.screenInset },
     chips: { paddingLeft: layout.screenInset, gap: 8 },
 });

@@ -1,6 +1,5 @@
 import { createElementEdit } from '@/core/mod/elementEdits';
 import type { Edit } from '@/core/mod/modEdit';
-
 import { formatCellField } from '@/core/mod/structure/cellField';
 import { isStructure } from '@/core/mod/structure/isStructure';
 import { assignReachableKeyHolder } from '@/core/mod/structure/keyEdits';

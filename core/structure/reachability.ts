@@ -7,7 +7,7 @@ import { isLadderExit, TILES } from './tiles';
 export type CellLocation = { floorIndex: number; cellIndex: number };
 
 /** A chest or a resident. */
-export type KeyHolder = CellLocation & { id: string };
+type KeyHolder = CellLocation & { id: string };
 
 export function listKeyHolders(floors: Floor[]): KeyHolder[] {
     return floors.flatMap(({ chests, residents }, floorIndex) =>

@@ -1,5 +1,3 @@
-import { range } from 'es-toolkit';
-
 import { buildTemplatePlan, type StructureTemplate } from '@/core/catalog/structures/structureTemplate';
 import { STRUCTURE_TEMPLATE_IDS } from '@/core/catalog/structures/structureTemplates';
 import { insertElement } from '@/core/mod/elementEdits';
@@ -8,6 +6,7 @@ import { createEmptyStructure } from '@/core/mod/structure/createStructure';
 import { createTemplateElements } from '@/core/mod/structure/createTemplateElements';
 import { createVanillaLootEntry } from '@/core/mod/structure/loot';
 import { MAX_FLOOR_COUNT, type Structure } from '@/core/mod/structure/structureSchema';
+import { range } from 'es-toolkit';
 
 import { createSampleMod, type SampleMod } from './sampleMod';
 
@@ -40,7 +39,7 @@ export function createStructuresSample(): SampleMod {
 }
 
 /** Creates a building of 32×32 cells and 10 floors, which also generates naturally. */
-export function createLargestStructure(context: EditContext): Structure {
+function createLargestStructure(context: EditContext): Structure {
     const template: StructureTemplate = {
         theme: 'desert',
         roofStyle: 'pyramid',

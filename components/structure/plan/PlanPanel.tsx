@@ -1,29 +1,30 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { ActionBar } from '@/components/shell/ActionBar';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { planColors } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toasts';
-import { ToolPicker } from '@/components/ui/ToolPicker';
 import { parseCellField } from '@/core/mod/structure/cellField';
 import { LOCK_COLORS, MAX_CHESTS_PER_FLOOR } from '@/core/mod/structure/structureSchema';
 import { countRemainingTiles, drawTiles } from '@/core/mod/structure/tileEdits';
 import { findFeature } from '@/core/structure/features';
 import { detectRooms } from '@/core/structure/rooms';
 import { EMPTY_TILES } from '@/core/structure/tiles';
-import { resolveStroke, TOOLS, type DrawingTool, type Tool } from '@/core/structure/tools';
+import { resolveStroke, type DrawingTool, type Tool } from '@/core/structure/tools';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { PlanCanvas } from './PlanCanvas';
 import { PlanStatus } from './PlanStatus';
+import { ToolDock } from './ToolDock';
 import { useFloorProblems } from './useFloorProblems';
 import { CanvasFrame } from '../CanvasFrame';
 import { FloorBar, type FloorSelectionProps } from '../FloorBar';
 import { FeatureSheet } from '../sheets/FeatureSheet';
-import { TOOL_ICONS } from '../structureIcons';
 
 type PlanPanelProps = FloorSelectionProps & { highlightedField: string };
+
+/** On a shorter screen, the tools take one row and the status row shows only first use and problems. */
+const MIN_REGULAR_HEIGHT = 660;
 
 export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
     const { structure, floorIndex, editPlan } = floorProps;
@@ -31,6 +32,7 @@ export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
     const floor = floors[floorIndex];
     const isBlank = floors.every(({ tiles }) => tiles === EMPTY_TILES);
     const translate = useTranslate();
+    const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
     const [tool, setTool] = useState<Tool>(isBlank ? 'room' : 'select');
     const [selection, setSelection] = useState(parseCellField(highlightedField));
     const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -43,6 +45,7 @@ export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
     const feature = selectedCells.length > 0 ? findFeature(floor, layout, selectedCells[0]) : undefined;
     const featureCells = feature?.type === 'room' ? feature.cellIndices : selectedCells;
     const selectedProblems = problems.filter(({ cellIndex }) => featureCells.includes(cellIndex));
+    const shownProblem = selectedProblems.at(0) ?? (feature ? undefined : problems.at(0));
 
     function drawStroke(drawingTool: DrawingTool, path: number[]): void {
         const stroke = { floorIndex, ...resolveStroke(drawingTool, path, floor.tiles) };
@@ -86,28 +89,16 @@ export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
                 />
             </CanvasFrame>
             <FloorBar {...floorProps} />
-            <PlanStatus
-                floors={floors}
-                feature={feature}
-                problem={selectedProblems.at(0) ?? (feature ? undefined : problems.at(0))}
-                tool={tool}
-                onOpenFeature={() => setIsSheetOpen(true)}
-            />
-            <ActionBar>
-                <View style={styles.tools}>
-                    <ToolPicker
-                        label={translate('structure.tools')}
-                        tools={TOOLS.map((value) => ({
-                            value,
-                            label: translate(`structure.tool.${value}`),
-                            icon: TOOL_ICONS[value],
-                        }))}
-                        columnCount={5}
-                        value={tool}
-                        onSelect={selectTool}
-                    />
-                </View>
-            </ActionBar>
+            {(!isCompact || isBlank || shownProblem) && (
+                <PlanStatus
+                    floors={floors}
+                    feature={feature}
+                    problem={shownProblem}
+                    tool={tool}
+                    onOpenFeature={() => setIsSheetOpen(true)}
+                />
+            )}
+            <ToolDock tool={tool} isCompact={isCompact} onSelect={selectTool} />
             {isSheetOpen && feature && (
                 <FeatureSheet
                     feature={feature}
@@ -121,7 +112,3 @@ export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    tools: { flex: 1 },
-});

@@ -88,8 +88,7 @@ function FeaturePicture({ feature }: { feature: Feature }) {
 const styles = StyleSheet.create({
     status: {
         minHeight: 58,
-        marginTop: 8,
-        marginBottom: 4,
+        marginVertical: 4,
         marginHorizontal: layout.screenInset,
         justifyContent: 'center',
     },

@@ -1,6 +1,6 @@
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useEffect, useMemo } from 'react';
-import { DoubleSide } from 'three';
+import { DoubleSide, NearestMipmapLinearFilter } from 'three';
 
 import { createOrbitGesture } from '@/components/scene/createOrbitGesture';
 import { createQuadGeometry } from '@/components/scene/createQuadGeometry';
@@ -12,7 +12,7 @@ import { ViewportControls } from '@/components/scene/ViewportControls';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Structure } from '@/core/mod/structure/structureSchema';
 import type { ViewAngles } from '@/core/model/presentation';
-import { calculateBounds } from '@/core/model/quads';
+import { calculateBounds, type Bounds, type Quad } from '@/core/model/quads';
 import { buildBlockVolume } from '@/core/structure/blocks/buildBlockVolume';
 import { getBlockAtlas } from '@/core/structure/mesh/blockAtlas';
 import { listVolumeQuads } from '@/core/structure/mesh/listVolumeQuads';
@@ -24,7 +24,9 @@ type StructureViewportProps = {
     cutFloorIndex?: number;
 };
 
-const INITIAL_VIEW: ViewAngles = { yawDegrees: 30, pitchDegrees: 38 };
+const EXTERIOR_VIEW: ViewAngles = { yawDegrees: 35, pitchDegrees: 22 };
+const CUT_AWAY_VIEW: ViewAngles = { yawDegrees: 20, pitchDegrees: 58 };
+const FRAME_PADDING_PX = 16;
 
 export function StructureViewport({ structure, cutFloorIndex }: StructureViewportProps) {
     const { displayName, theme, roofStyle, floors } = structure;
@@ -35,8 +37,8 @@ export function StructureViewport({ structure, cutFloorIndex }: StructureViewpor
     const volume = useMemo(() => buildBlockVolume({ roofStyle, floors }), [roofStyle, floors]);
     const quads = useMemo(() => listVolumeQuads(volume, cutFloorIndex), [volume, cutFloorIndex]);
     const geometry = useMemo(() => createQuadGeometry(quads, width, height), [quads, width, height]);
-    const bounds = useMemo(() => calculateBounds(quads.flatMap(({ corners }) => corners)), [quads]);
-    const orbitCamera = useOrbitCamera(bounds, INITIAL_VIEW);
+    const bounds = useMemo(() => calculateFrameBounds(quads), [quads]);
+    const orbitCamera = useOrbitCamera(bounds, cutFloorIndex === undefined ? EXTERIOR_VIEW : CUT_AWAY_VIEW);
     const gesture = useMemo(() => createOrbitGesture(orbitCamera), [orbitCamera]);
 
     useEffect(() => () => geometry.dispose(), [geometry]);
@@ -50,7 +52,15 @@ export function StructureViewport({ structure, cutFloorIndex }: StructureViewpor
             >
                 <ModelStage bounds={bounds}>
                     <mesh geometry={geometry}>
-                        <meshLambertMaterial map={texture} side={DoubleSide} alphaTest={0.5} />
+                        {/* A texel is smaller than a pixel here, and would flicker without mipmaps. */}
+                        <meshLambertMaterial
+                            map={texture}
+                            map-generateMipmaps
+                            map-minFilter={NearestMipmapLinearFilter}
+                            key={theme}
+                            side={DoubleSide}
+                            alphaTest={0.5}
+                        />
                     </mesh>
                 </ModelStage>
             </SceneViewport>
@@ -64,4 +74,12 @@ export function StructureViewport({ structure, cutFloorIndex }: StructureViewpor
             </ViewportControls>
         </>
     );
+}
+
+function calculateFrameBounds(quads: Quad[]): Bounds {
+    const { min, max } = calculateBounds(quads.flatMap(({ corners }) => corners));
+    return {
+        min: [min[0] - FRAME_PADDING_PX, min[1], min[2] - FRAME_PADDING_PX],
+        max: [max[0] + FRAME_PADDING_PX, max[1], max[2] + FRAME_PADDING_PX],
+    };
 }

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useIntl } from 'react-intl';
+import { StyleSheet } from 'react-native';
 
 import { MobRow } from '@/components/editor/MobRow';
 import { Card } from '@/components/ui/Card';
@@ -10,7 +11,6 @@ import { useOpenMod } from '@/context/OpenModContext';
 import { getMobName } from '@/core/mod/mob/mobReference';
 import { RESIDENT_COUNT_RANGE, type Floor, type Resident } from '@/core/mod/structure/structureSchema';
 import { useTranslate } from '@/hooks/useTranslate';
-import { StyleSheet } from 'react-native';
 
 import { HeldKeys } from './HeldKeys';
 

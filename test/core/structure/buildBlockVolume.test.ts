@@ -1,8 +1,8 @@
+import { calculateBounds } from '@/core/model/quads';
 import { getBlockIndex } from '@/core/structure/blocks/blockVolume';
 import { buildBlockVolume } from '@/core/structure/blocks/buildBlockVolume';
 import { getCellPosition } from '@/core/structure/grid';
 import { listVolumeQuads } from '@/core/structure/mesh/listVolumeQuads';
-import { calculateBounds } from '@/core/model/quads';
 
 import { createTestStructure, getPlanCell } from '../../support/createTestStructure';
 
