@@ -7,6 +7,7 @@ import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
 import { buildConsumeCommands, compileMarker, getConsumedTag } from '../functions/compileMarker';
 import { formatRawText } from '../functions/rawText';
+import { buildSummonCommands, SOUND_NAMES } from '../mechanic/commands';
 import { resolveMobTypeId } from '../mob/resolveMobTypeId';
 import type { PackContent } from '../packContent';
 import { buildClockCondition, compileClock } from '../script/clock';
@@ -52,12 +53,11 @@ export function compileResidents({ floors }: Structure, scope: StructureScope, c
     ]);
 }
 
-function buildSummonCommands({ mob, count }: Resident, context: CompileContext): string[] {
-    return new Array<string>(count).fill(`summon ${context.resolveReference(mob)} ~ ~ ~`);
-}
-
 function compileResident(resident: Resident, scope: StructureScope, context: CompileContext): PackContent {
-    const commands = [...buildSummonCommands(resident, context), ...buildConsumeCommands(context.namespace)];
+    const commands = [
+        ...buildSummonCommands(resident.mob, resident.count, context),
+        ...buildConsumeCommands(context.namespace),
+    ];
     return {
         behaviorFiles: scope.createFunctionFiles({ [`spawn_mobs_${scope.getLocationIndex(resident.id)}`]: commands }),
     };
@@ -84,7 +84,7 @@ function compileKeyHolder(
         tickCommands: [`execute as ${trackers} at @s run function ${scope.getFunctionPath(`track_key_${index}`)}`],
         behaviorFiles: scope.createFunctionFiles({
             [`spawn_mobs_${index}`]: [
-                ...buildSummonCommands(resident, context),
+                ...buildSummonCommands(resident.mob, resident.count, context),
                 `tag @e[type=${resolveMobTypeId(resident.mob, context)},r=1,c=1] add ${holderTag}`,
                 `tag @s remove ${scope.getResidentTag(resident.id)}`,
                 `tag @s add ${trackerTag}`,
@@ -96,7 +96,7 @@ function compileKeyHolder(
             [`give_key_${index}`]: [
                 ...keyColors.map((color) => `give ${nearestPlayer} ${scope.qualifyName(scope.getKeyName(color))} 1`),
                 `tellraw ${nearestPlayer} ${formatRawText(translate('game.structure.keyFound', { count: keyColors.length }))}`,
-                `playsound random.orb ${nearestPlayer} ~ ~ ~`,
+                `playsound ${SOUND_NAMES.chime} ${nearestPlayer} ~ ~ ~`,
                 ...buildConsumeCommands(namespace),
             ],
         }),
