@@ -218,7 +218,8 @@ describe('structure load', () => {
 
 it.each([
     ['weather rain', 'does not model the command weather'],
-    ['kill @a[family=mob]', 'does not model the selector argument family'],
+    ['kill @a[name=Steve]', 'does not model the selector argument name'],
+    ['kill @a[family=monster]', 'does not model the family monster of a vanilla entity'],
     ['give @a stick 1 2', 'does not model data in give'],
     ['execute anchored eyes run kill @a', 'does not model execute anchored'],
     ['structure load demo:hut 0 0 0 90_degrees', 'rotation 90_degrees'],
