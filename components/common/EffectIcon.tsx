@@ -23,10 +23,10 @@ import Skull from 'lucide-react-native/icons/skull';
 import Snail from 'lucide-react-native/icons/snail';
 import Tornado from 'lucide-react-native/icons/tornado';
 import Zap from 'lucide-react-native/icons/zap';
-import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconSource } from '@/components/ui/Icon';
-import { accentColors, colors, radii } from '@/components/ui/theme';
+import type { IconSource } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { accentColors } from '@/components/ui/theme';
 import type { EffectId } from '@/core/mod/effectSchema';
 
 type EffectIconProps = { effectId: EffectId; size: number };
@@ -62,13 +62,5 @@ const EFFECT_ICONS: Record<EffectId, [icon: IconSource, color: string]> = {
 export function EffectIcon({ effectId, size }: EffectIconProps) {
     const [icon, color] = EFFECT_ICONS[effectId];
 
-    return (
-        <View style={[styles.tile, { width: size, height: size, backgroundColor: color }]}>
-            <Icon source={icon} size={size * 0.6} color={colors.background} />
-        </View>
-    );
+    return <IconTile icon={icon} color={color} size={size} />;
 }
-
-const styles = StyleSheet.create({
-    tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.medium },
-});
