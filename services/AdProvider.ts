@@ -1,4 +1,4 @@
-export type RewardedVideo = {
+type RewardedVideo = {
     /** Resolves when the ad closes, and rejects if it fails while showing. */
     show: () => Promise<void>;
 };
