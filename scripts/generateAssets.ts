@@ -17,8 +17,13 @@ function writeGeneratedFiles(files: GeneratedFile[]): void {
     console.log(`Wrote ${files.length} files.`);
 }
 
-if (process.argv.includes('--list-outdated')) {
-    for (const { path } of listGeneratedFiles().filter(isOutdated)) console.log(path);
-} else {
-    writeGeneratedFiles(listGeneratedFiles());
+async function generateAssets(): Promise<void> {
+    const files = await listGeneratedFiles();
+    if (process.argv.includes('--list-outdated')) {
+        for (const { path } of files.filter(isOutdated)) console.log(path);
+    } else {
+        writeGeneratedFiles(files);
+    }
 }
+
+void generateAssets();

@@ -10,12 +10,17 @@ import { writeExportedFile } from './exportedFiles';
 import { loadCompilerInput } from './loadCompilerInput';
 import { getLastExportedVersionSetting, writeSetting } from './settings';
 
-/** Writes the `.mcaddon` of `mod`, which is the current draft and already has its new version. */
-export async function exportMod(storage: Storage, mod: Mod, translate: Translate): Promise<StorePath> {
+/** Writes the file that `buildFile` makes of `mod`, which is the current draft and already has its new version. */
+export async function exportMod(
+    storage: Storage,
+    mod: Mod,
+    translate: Translate,
+    buildFile = buildAddon,
+): Promise<StorePath> {
     // The game refuses a version that it already has, so the new one is stored before any file leaves.
     await storage.autosaver.flushMod(mod.id);
     await attemptAsync(() => writeSetting(storage.settingsStore, getLastExportedVersionSetting(mod.id), mod.version));
 
-    const addon = buildAddon(await loadCompilerInput(storage.textureStore, mod, translate));
-    return writeExportedFile(storage.fileStore, addon, new Date());
+    const file = buildFile(await loadCompilerInput(storage.textureStore, mod, translate));
+    return writeExportedFile(storage.fileStore, file, new Date());
 }
