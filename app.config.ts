@@ -1,9 +1,15 @@
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 import packageJson from './package.json';
 
 const BACKGROUND_COLOR = '#121212';
 const ICON_BACKGROUND_COLOR = '#3568F0';
+const LOCALE_TAGS = readdirSync(join(__dirname, 'i18n/messages'))
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => basename(fileName, '.json'));
 
 // The development variant has its own identity, so that it installs beside the store app.
 const isDevelopmentVariant = process.env.APP_VARIANT === 'development';
@@ -49,7 +55,7 @@ const config: ExpoConfig = {
         'expo-router',
         ['expo-dev-client', { addGeneratedScheme: isDevelopmentVariant }],
         // No supported language is right-to-left, so the English fallback must not be mirrored.
-        ['expo-localization', { supportsRTL: false }],
+        ['expo-localization', { supportsRTL: false, supportedLocales: LOCALE_TAGS }],
         ['expo-splash-screen', { image: './assets/generated/app/logo.png', backgroundColor: BACKGROUND_COLOR }],
         './plugins/withGameDetection.ts',
     ],

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { partition } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Option } from '@/components/ui/Chip';
@@ -13,8 +12,11 @@ import { PictureCard } from '@/components/ui/PictureCard';
 import { PictureGrid } from '@/components/ui/PictureGrid';
 import { SearchField } from '@/components/ui/SearchField';
 import { layout } from '@/components/ui/theme';
-import { matchesSearch } from '@/core/text/matchesSearch';
+import { useLocale } from '@/context/LocaleContext';
+import { searchEntries } from '@/core/text/searchEntries';
 import { useTranslate } from '@/hooks/useTranslate';
+import { indexEnglishTexts } from '@/i18n/indexEnglishTexts';
+import { loadLocale } from '@/i18n/loadLocale';
 
 export type CatalogEntry<Value> = {
     key: string;
@@ -61,6 +63,12 @@ export function CatalogBrowser<Value>({
     const ownListRef = useRef<FlashListRef<CatalogEntry<Value>>>(null);
     const gridRef = listRef ?? ownListRef;
     const [filter, setFilter] = useState({ query: '', category: ALL_CATEGORIES });
+    const locale = useLocale();
+    const englishTexts = useMemo(() => indexEnglishTexts(loadLocale(locale)), [locale]);
+    const entries =
+        filter.query.trim() === ''
+            ? listCategoryEntries(catalog, filter.category)
+            : searchEntries(catalog.entries, filter.query, englishTexts);
 
     function changeFilter(query: string, category: string): void {
         setFilter({ query, category });
@@ -91,7 +99,7 @@ export function CatalogBrowser<Value>({
             )}
             <PictureGrid
                 listRef={gridRef}
-                items={filterEntries(catalog, filter.query, filter.category)}
+                items={entries}
                 getKey={({ key }) => key}
                 minCardWidth={catalog.isCompact ? 88 : 120}
                 bottomInset={bottomInset}
@@ -127,18 +135,13 @@ function NoSearchResults() {
     );
 }
 
-/** Entries whose label matches come before those that match only by keyword. */
-function filterEntries<Value>(
+function listCategoryEntries<Value>(
     { entries, recentEntries = [] }: Catalog<Value>,
-    query: string,
     category: string,
 ): CatalogEntry<Value>[] {
     if (category === RECENT_CATEGORY) return recentEntries;
     if (category !== ALL_CATEGORIES) return entries.filter(({ categories }) => categories.includes(category));
-    if (query.trim() === '') return entries.filter(({ isSearchOnly }) => !isSearchOnly);
-
-    const matches = entries.filter(({ label, keywords }) => matchesSearch(`${label} ${keywords}`, query));
-    return partition(matches, ({ label }) => matchesSearch(label, query)).flat();
+    return entries.filter(({ isSearchOnly }) => !isSearchOnly);
 }
 
 const styles = StyleSheet.create({

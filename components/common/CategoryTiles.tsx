@@ -40,7 +40,7 @@ export function CategoryTiles({ onSelect }: CategoryTilesProps) {
                 <Touchable
                     key={category}
                     label={translate(`category.${category}`)}
-                    accessibilityHint={translate(`category.${category}.hint`)}
+                    description={translate(`category.${category}.hint`)}
                     onPress={() => onSelect(category)}
                     style={styles.largeTile}
                 >

@@ -27,7 +27,7 @@ export function GuideCarousel({ guides }: GuideCarouselProps) {
                 <Touchable
                     key={id}
                     label={translate(`guide.${id}.title`)}
-                    accessibilityHint={translate(`guide.${id}.summary`)}
+                    description={translate(`guide.${id}.summary`)}
                     onPress={() => router.navigate(getGuideRoute(id))}
                 >
                     <CategoryGradient category={category} style={styles.card}>

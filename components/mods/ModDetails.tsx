@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ModIcon } from '@/components/common/ModIcon';
 import { getPaintRoute } from '@/components/shell/navigation';
+import { joinSpokenTexts } from '@/components/ui/announcements';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -21,6 +22,7 @@ import { StatusBadge } from './StatusBadge';
 export function ModDetails({ onEdit }: { onEdit: () => void }) {
     const translate = useTranslate();
     const mod = useOpenMod();
+    const description = mod.description || translate('mod.description.placeholder');
 
     return (
         <Row gap={16} style={styles.details}>
@@ -32,18 +34,18 @@ export function ModDetails({ onEdit }: { onEdit: () => void }) {
             </Touchable>
             <View style={styles.texts}>
                 <Touchable
-                    label={translate('mod.details.edit', { name: mod.name })}
+                    label={translate('mod.details.edit', { name: joinSpokenTexts(mod.name, description) })}
                     onPress={onEdit}
                     style={styles.editArea}
                 >
                     <Row>
-                        <AppText variant="sectionTitle" numberOfLines={2}>
+                        <AppText variant="sectionTitle" numberOfLines={3}>
                             {mod.name}
                         </AppText>
                         <Icon source={Pencil} size={18} color={colors.link} />
                     </Row>
                     <AppText variant="caption" color={colors.textOnTint} numberOfLines={2}>
-                        {mod.description || translate('mod.description.placeholder')}
+                        {description}
                     </AppText>
                 </Touchable>
                 <Row style={styles.status}>

@@ -17,14 +17,14 @@ type ModListRowProps = { summary: ModSummary; onOpenMenu: (summary: ModSummary) 
 
 export const ModListRow = memo(function ModListRow({ summary, onOpenMenu }: ModListRowProps) {
     const translate = useTranslate();
-    const values = { count: summary.elementCount, time: useRelativeTime(summary.updatedAt) };
+    const time = useRelativeTime(summary.updatedAt);
 
     return (
         <RowGroup>
             <ListRow
                 title={summary.name}
-                subtitle={translate('myMods.rowSubtitle', values)}
-                hint={translate('myMods.rowHint', { ...values, status: translate(`modStatus.${summary.status}`) })}
+                subtitle={translate('myMods.rowSubtitle', { count: summary.elementCount, time })}
+                childrenLabel={translate(`modStatus.${summary.status}`)}
                 // The key keeps a recycled row from showing the previous mod's icon.
                 leading={<ModIcon key={summary.id} summary={summary} size={76} />}
                 trailing={

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { TabList } from '@/components/ui/TabList';
 import { colors, layout, radii } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -23,7 +24,7 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
 
     return (
         <View style={[styles.container, { paddingBottom: insets.bottom + layout.screenInset }]}>
-            <View role="tablist" style={styles.bar}>
+            <TabList style={styles.bar}>
                 {TABS.map(({ routeName, labelId, icon }) => {
                     const isSelected = state.routes[state.index].name === routeName;
                     const color = isSelected ? colors.text : colors.textMuted;
@@ -45,7 +46,7 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
                         </Touchable>
                     );
                 })}
-            </View>
+            </TabList>
         </View>
     );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { joinSpokenTexts, useAnnouncement } from '@/components/ui/announcements';
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/components/ui/theme';
 
@@ -7,8 +8,10 @@ type PageTitleProps = { title: string; description?: string; descriptionColor?: 
 
 /** The usual content of a screen's tinted band. */
 export function PageTitle({ title, description, descriptionColor = colors.textOnTint }: PageTitleProps) {
+    useAnnouncement(joinSpokenTexts(title, description), { skipsInitialText: true });
+
     return (
-        <View aria-live="polite" style={styles.container}>
+        <View style={styles.container}>
             <AppText role="heading" variant="pageTitle">
                 {title}
             </AppText>

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinSpokenTexts } from './announcements';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { colors } from './theme';
@@ -17,8 +18,8 @@ type ListRowProps = {
     trailing?: ReactNode;
     /** Shown under the subtitle. */
     children?: ReactNode;
-    /** Announced after the title. Defaults to `subtitle`. */
-    hint?: string;
+    /** What a screen reader announces for `children`. */
+    childrenLabel?: string;
     isDisabled?: boolean;
     onPress: () => void;
 };
@@ -30,7 +31,7 @@ export function ListRow({
     leading,
     trailing,
     children,
-    hint = subtitle,
+    childrenLabel,
     isDisabled,
     onPress,
 }: ListRowProps) {
@@ -38,14 +39,14 @@ export function ListRow({
         <View style={styles.row}>
             <Touchable
                 label={title}
-                accessibilityHint={hint}
+                description={joinSpokenTexts(subtitle, childrenLabel)}
                 disabled={isDisabled}
                 onPress={onPress}
                 style={styles.touchable}
             >
                 {leading}
                 <View style={styles.texts}>
-                    <AppText variant="rowTitle" color={titleColor} numberOfLines={2}>
+                    <AppText variant="rowTitle" color={titleColor}>
                         {title}
                     </AppText>
                     {subtitle !== undefined && (

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinSpokenTexts, useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { colors } from './theme';
 
 type MessageBlockProps = { illustration: ReactNode; title: string; description?: string };
 
 export function MessageBlock({ illustration, title, description }: MessageBlockProps) {
+    useAnnouncement(joinSpokenTexts(title, description));
+
     return (
-        <View aria-live="polite" style={styles.block}>
+        <View style={styles.block}>
             {illustration}
             <AppText role="heading" variant="title" isCentered>
                 {title}

@@ -3,6 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -15,14 +16,10 @@ type NoticeProps = { tone: keyof typeof NOTICE_ICONS; text: string };
 
 export function Notice({ tone, text }: NoticeProps) {
     const { backgroundColor, color } = TONE_COLORS[tone];
+    useAnnouncement(text, { skipsInitialText: tone === 'info' });
 
     return (
-        <Row
-            accessible
-            role={tone === 'info' ? undefined : 'alert'}
-            aria-live="polite"
-            style={[styles.notice, { backgroundColor }]}
-        >
+        <Row accessible role={tone === 'info' ? undefined : 'alert'} style={[styles.notice, { backgroundColor }]}>
             <Icon source={NOTICE_ICONS[tone]} size={20} color={color} />
             <AppText variant="caption" color={color}>
                 {text}

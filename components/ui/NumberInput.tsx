@@ -17,12 +17,14 @@ type NumberInputProps = {
     /** The value with its unit. */
     valueText: string;
     range: NumberRange;
+    /** Leaves out the padding around the value. */
+    isCompact?: boolean;
     /** Called on every keystroke. While the text is invalid, `value` is the one from before typing began. */
     onChange: (value: number, isValid: boolean) => void;
 };
 
 /** Shows a value, and turns into a text field when it is tapped. */
-export function NumberInput({ label, value, valueText, range, onChange }: NumberInputProps) {
+export function NumberInput({ label, value, valueText, range, isCompact, onChange }: NumberInputProps) {
     const intl = useIntl();
     const translate = useTranslate();
     const [initialValue, setInitialValue] = useState<number | null>(null);
@@ -34,7 +36,7 @@ export function NumberInput({ label, value, valueText, range, onChange }: Number
                 onPress={() => setInitialValue(value)}
                 style={styles.touchArea}
             >
-                <AppText variant="label" style={styles.value}>
+                <AppText variant="label" style={[styles.value, isCompact && styles.compactValue]}>
                     {valueText}
                 </AppText>
             </Touchable>
@@ -45,6 +47,7 @@ export function NumberInput({ label, value, valueText, range, onChange }: Number
         <TextField
             autoFocus
             selectTextOnFocus
+            isCentered
             label={label}
             defaultValue={intl.formatNumber(initialValue, { useGrouping: false })}
             // The decimal pad has no minus sign on iOS.
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
         textAlign: 'center',
         backgroundColor: colors.surfaceRaised,
     },
+    compactValue: { paddingHorizontal: 0 },
     field: { width: 96, flexShrink: 1, height: layout.minTouchSize },
 });

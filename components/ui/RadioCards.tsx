@@ -22,7 +22,7 @@ export function RadioCards<Value extends string>({ label, options, value, onChan
                     key={option.value}
                     role="radio"
                     label={option.label}
-                    accessibilityHint={option.description}
+                    description={option.description}
                     aria-checked={option.value === value}
                     onPress={() => onChange(option.value)}
                     style={[styles.card, option.value === value && styles.selected]}

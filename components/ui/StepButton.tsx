@@ -1,10 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
+import { useIntl } from 'react-intl';
 
 import { snapToRange, type NumberRange } from '@/core/mod/numberRange';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { announceText } from './announcements';
 import { playSelectionHaptic } from './haptics';
 import { IconButton } from './IconButton';
 
@@ -21,6 +23,7 @@ const REPEAT_INTERVAL_MS = 120;
 
 /** Steps once on a tap, and repeatedly while it is held. */
 export function StepButton({ direction, label, range, value, onChange }: StepButtonProps) {
+    const intl = useIntl();
     const translate = useTranslate();
     const nextValue = snapToRange(direction === 'increase' ? value + range.step : value - range.step, range);
     const isAtLimit = nextValue === value;
@@ -30,6 +33,7 @@ export function StepButton({ direction, label, range, value, onChange }: StepBut
     function handlePress(): void {
         playSelectionHaptic();
         onChange(nextValue);
+        if (!isHeld) announceText(intl.formatNumber(nextValue));
     }
 
     // Each step renders the button again, which schedules the next one.

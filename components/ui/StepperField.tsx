@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { NumberRange } from '@/core/mod/numberRange';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { NumberInput } from './NumberInput';
 import { Row } from './Row';
@@ -23,6 +24,8 @@ export function StepperField({ label, range, value, onChange }: StepperFieldProp
     const intl = useIntl();
     const translate = useTranslate();
     const [isInputValid, setIsInputValid] = useState(true);
+    const errorText = isInputValid ? '' : translate('number.outOfRange', range);
+    useAnnouncement(errorText);
 
     function commitValue(nextValue: number, isValid = true): void {
         setIsInputValid(isValid);
@@ -37,6 +40,7 @@ export function StepperField({ label, range, value, onChange }: StepperFieldProp
             <Row gap={0} style={styles.controls}>
                 <StepButton direction="decrease" label={label} range={range} value={value} onChange={commitValue} />
                 <NumberInput
+                    isCompact
                     label={label}
                     value={value}
                     valueText={intl.formatNumber(value)}
@@ -47,7 +51,7 @@ export function StepperField({ label, range, value, onChange }: StepperFieldProp
             </Row>
             {!isInputValid && (
                 <AppText role="alert" variant="caption" color={colors.danger} isCentered>
-                    {translate('number.outOfRange', range)}
+                    {errorText}
                 </AppText>
             )}
         </View>

@@ -27,7 +27,7 @@ export function SwitchRow({ label, description, icon, iconColor, value, onChange
         <Touchable
             role="switch"
             label={label}
-            accessibilityHint={description}
+            description={description}
             aria-checked={value}
             onPress={() => onChange(!value)}
             style={styles.row}

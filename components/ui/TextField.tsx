@@ -11,6 +11,8 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
     leading?: ReactNode;
     trailing?: ReactNode;
     isInvalid?: boolean;
+    /** Centres the text and gives it the whole width, for a narrow field. */
+    isCentered?: boolean;
     style?: StyleProp<ViewStyle>;
 };
 
@@ -19,6 +21,7 @@ export function TextField({
     leading,
     trailing,
     isInvalid,
+    isCentered,
     style,
     autoFocus,
     onBlur,
@@ -34,7 +37,15 @@ export function TextField({
     }, [autoFocus, isSheetOpening]);
 
     return (
-        <Row style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
+        <Row
+            style={[
+                styles.field,
+                isCentered && styles.centeredField,
+                isFocused && styles.focused,
+                isInvalid && styles.invalid,
+                style,
+            ]}
+        >
             {leading}
             <TextInput
                 ref={inputRef}
@@ -48,7 +59,11 @@ export function TextField({
                     setIsFocused(false);
                     onBlur?.(event);
                 }}
-                style={[styles.input, inputProps.multiline && styles.multilineInput]}
+                style={[
+                    styles.input,
+                    isCentered && styles.centeredInput,
+                    inputProps.multiline && styles.multilineInput,
+                ]}
                 {...inputProps}
             />
             {trailing}
@@ -64,6 +79,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.medium,
         backgroundColor: colors.surfaceRaised,
     },
+    centeredField: { paddingLeft: 0 },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.danger },
     input: {
@@ -77,5 +93,6 @@ const styles = StyleSheet.create({
         outlineWidth: 0,
         outlineStyle: 'solid',
     },
+    centeredInput: { paddingLeft: 0, paddingRight: 0, textAlign: 'center' },
     multilineInput: { height: 104, paddingTop: 10, paddingBottom: 10, verticalAlign: 'top' },
 });

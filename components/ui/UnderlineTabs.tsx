@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import type { Option } from './Chip';
+import { TabList } from './TabList';
 import { colors, layout, radii } from './theme';
 import { Touchable } from './Touchable';
 
@@ -13,7 +14,7 @@ type UnderlineTabsProps<Value> = {
 
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: UnderlineTabsProps<Value>) {
     return (
-        <View role="tablist" style={styles.tabs}>
+        <TabList style={styles.tabs}>
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -32,7 +33,7 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
                     </Touchable>
                 );
             })}
-        </View>
+        </TabList>
     );
 }
 

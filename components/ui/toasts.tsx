@@ -1,12 +1,12 @@
-import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { announceText } from './announcements';
 import { Toast } from './Toast';
 
 const UNDO_DURATION_MS = 5000;
 
 export function showToast(text: string, tone: 'success' | 'error' = 'success'): void {
-    AccessibilityInfo.announceForAccessibility(text);
+    announceText(text);
     toast.custom(<Toast text={text} tone={tone} />);
 }
 
@@ -20,7 +20,7 @@ export function showUndoToast(text: string, onUndo: () => void): void {
         onUndo();
     }
 
-    AccessibilityInfo.announceForAccessibility(text);
+    announceText(text);
     const toastId = toast.custom(<Toast text={text} tone="success" onUndo={handleUndo} />, {
         duration: UNDO_DURATION_MS,
     });

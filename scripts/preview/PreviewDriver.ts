@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Locator, Page } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
 
 import type { MobBaseId } from '@/core/catalog/mobs/mobBases';
 import type { MessageId, MessageValues, Translate } from '@/core/text/message';
@@ -18,9 +19,14 @@ export class PreviewDriver {
         readonly translate: Translate,
     ) {}
 
-    /** Returns the topmost match: sheets and later screens come last in the document. */
+    /**
+     * Returns the topmost match: sheets and later screens come last in the document.
+     * `name` leaves out the description that follows a control's label.
+     */
     getByName(role: Role, name: string): Locator {
-        return this.page.getByRole(role, { name, exact: true }).last();
+        return this.page
+            .getByRole(role, { name: new RegExp(`^${escapeRegExp(name).replace(/\s+/g, '\\s+')}(, |$)`) })
+            .last();
     }
 
     getControl(role: Role, messageId: MessageId, values?: MessageValues): Locator {

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
+import { useAnnouncement } from '@/components/ui/announcements';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -30,6 +31,8 @@ export function BackupPreview({ backup, existingMods, onRestore }: BackupPreview
     const items = [...backup.bundles, ...backup.unreadableMods];
     const restoredCount = backup.bundles.length - existingMods.length + replacedModIds.length;
     const startRestore = () => onRestore({ backup, replacedModIds });
+    const title = translate('restore.preview.title', { count: items.length });
+    useAnnouncement(title);
 
     function renderCard(item: ModBundle | UnreadableMod) {
         if ('fault' in item) return <UnreadableModCard unreadableMod={item} />;
@@ -45,9 +48,9 @@ export function BackupPreview({ backup, existingMods, onRestore }: BackupPreview
 
     const header = (
         <View style={styles.item}>
-            <View aria-live="polite" style={styles.heading}>
+            <View style={styles.heading}>
                 <AppText role="heading" variant="title">
-                    {translate('restore.preview.title', { count: items.length })}
+                    {title}
                 </AppText>
                 <AppText color={colors.textMuted}>
                     {translate('restore.preview.createdAt', { createdAt: Date.parse(backup.createdAt) })}

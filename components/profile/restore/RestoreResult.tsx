@@ -3,8 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Package from 'lucide-react-native/icons/package';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
@@ -25,21 +23,18 @@ export function RestoreResult({ report }: RestoreResultProps) {
     const translate = useTranslate();
     const { restoredModIds, skippedCount, unreadableCount, failedCount, isStorageFull } = report;
     const restoredCount = restoredModIds.length;
-    const title = translate('restore.result.title', { count: restoredCount });
     const rows = [
         { messageId: 'restore.result.restored', count: restoredCount, icon: Check, tone: 'success' },
         { messageId: 'restore.result.skipped', count: skippedCount, icon: SkipForward, tone: 'info' },
         { messageId: 'restore.result.unreadable', count: unreadableCount, icon: FileX, tone: 'error' },
     ] as const;
 
-    useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
-
     return (
         <>
             <ScrollingBody>
                 <MessageBlock
                     illustration={<BackupIllustration tone={restoredCount > 0 ? 'success' : 'neutral'} />}
-                    title={title}
+                    title={translate('restore.result.title', { count: restoredCount })}
                 />
                 {failedCount > 0 && (
                     <Notice

@@ -13,6 +13,11 @@ it.each([
     ['Dragón', 'dragon'],
     ['Дракон', 'дра'],
     ['ゾンビ', 'ｿﾞﾝﾋﾞ'],
+    ['ゾンビ', 'ぞんび'],
+    ['좀비', '조'],
+    ['İskelet', 'iskelet'],
+    ['Kılıç', 'KILIC'],
+    ['Süßbeeren', 'suss'],
 ])('finds %j by %j', (text, query) => {
     expect(matchesSearch(text, query)).toBe(true);
 });
