@@ -9,8 +9,8 @@ import { showAdIfAvailable } from '@/services/showAdIfAvailable';
 import { useExportMod } from './mutations/useExportMod';
 import { useRunCheck } from './mutations/useRunCheck';
 
-/** Where the file goes. Sharing needs no game and shows no ad. */
-export type PlayTarget = 'game' | 'share';
+/** `game` sends the game an add-on and `world` a world that contains it. Sharing needs no game and shows no ad. */
+export type PlayTarget = 'game' | 'world' | 'share';
 
 export type PlayFailure = 'gameMissing' | 'storageFull' | 'buildFailed' | 'handOverFailed';
 
@@ -18,7 +18,8 @@ export type PlayState = { target: PlayTarget } & (
     | { step: 'blocked'; errors: Problem[] }
     | { step: 'preparing' | 'building' | 'handingOver' }
     | { step: 'built' | 'sent'; filePath: StorePath }
-    | { step: 'failed'; failure: PlayFailure }
+    // `filePath` is set if the file was built, so that a retry needs neither an ad nor a new version.
+    | { step: 'failed'; failure: PlayFailure; filePath?: StorePath }
 );
 
 export type PlayFlow = {
@@ -47,7 +48,7 @@ export function usePlayFlow(modId: string): PlayFlow {
         const errors = runCheck().filter(isError);
         if (errors.length > 0) return { target, step: 'blocked', errors };
 
-        if (target === 'game') {
+        if (target !== 'share') {
             setState({ target, step: 'preparing' });
             if (!(await services.gameLauncher.isGameInstalled()))
                 return { target, step: 'failed', failure: 'gameMissing' };
@@ -59,7 +60,7 @@ export function usePlayFlow(modId: string): PlayFlow {
         // Compiling is synchronous, so the progress has to render first.
         await delay(0);
         if (signal.aborted) return null;
-        return { target, step: 'built', filePath: await exportMod() };
+        return { target, step: 'built', filePath: await exportMod(target === 'world' ? 'world' : 'addon') };
     }
 
     async function runFlow(target: PlayTarget): Promise<void> {
@@ -81,10 +82,10 @@ export function usePlayFlow(modId: string): PlayFlow {
         isHandingOverRef.current = true;
         setState({ target, step: 'handingOver' });
         const handOver =
-            target === 'game' ? services.gameLauncher.openFile(filePath) : services.fileSharer.shareFile(filePath);
+            target === 'share' ? services.fileSharer.shareFile(filePath) : services.gameLauncher.openFile(filePath);
         handOver.then(
-            () => finishHandOver(target === 'game' ? { target, step: 'sent', filePath } : null),
-            () => finishHandOver({ target, step: 'failed', failure: 'handOverFailed' }),
+            () => finishHandOver(target === 'share' ? null : { target, step: 'sent', filePath }),
+            () => finishHandOver({ target, step: 'failed', failure: 'handOverFailed', filePath }),
         );
     }
 

@@ -1,19 +1,33 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { kebabCase } from 'es-toolkit';
+
+import { EXAMPLE_IDS } from '@/core/catalog/examples/exampleIds';
 import { buildAddon } from '@/core/compiler/buildAddon';
+import { buildWorld } from '@/core/compiler/world/buildWorld';
+import { createExampleSample } from '@/dev/samples/exampleSamples';
+import { createZombieSample } from '@/dev/samples/mobSamples';
 import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
-import { createCompilerInput } from '@/dev/samples/sampleMod';
+import { createCompilerInput, type SampleMod } from '@/dev/samples/sampleMod';
 
 import { exitWithUsage, resolveUserPath } from './commandLine';
 
 async function exportSamples(outputDirectory: string): Promise<void> {
-    mkdirSync(outputDirectory, { recursive: true });
-    for (const [name, createSample] of Object.entries(SAMPLE_FACTORIES)) {
-        const path = join(outputDirectory, `${name}.mcaddon`);
-        writeFileSync(path, buildAddon(await createCompilerInput(createSample())).bytes);
+    async function writeSample(fileName: string, sample: SampleMod, buildFile = buildAddon): Promise<void> {
+        const path = join(outputDirectory, fileName);
+        writeFileSync(path, buildFile(await createCompilerInput(sample)).bytes);
         console.log(path);
     }
+
+    mkdirSync(outputDirectory, { recursive: true });
+    for (const [name, createSample] of Object.entries(SAMPLE_FACTORIES)) {
+        await writeSample(`${name}.mcaddon`, createSample());
+    }
+    for (const exampleId of EXAMPLE_IDS) {
+        await writeSample(`example-${kebabCase(exampleId)}.mcaddon`, createExampleSample(exampleId));
+    }
+    await writeSample('zombie.mcworld', createZombieSample(), (input) => buildWorld(input, new Date()));
 }
 
 void exportSamples(resolveUserPath(process.argv.at(2) ?? exitWithUsage('npm run export:samples -- <outputDirectory>')));

@@ -1,17 +1,14 @@
 import { partition } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
 import { useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ModIllustration } from '@/components/common/ModIllustration';
-import { ActionBar } from '@/components/shell/ActionBar';
+import { PlayActionBar } from '@/components/common/PlayActionBar';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { layout } from '@/components/ui/theme';
 import { TONE_COLORS } from '@/components/ui/toneColors';
@@ -67,17 +64,7 @@ export function CheckScreen() {
                     {warnings.map(renderProblem)}
                 </ScrollView>
             )}
-            <ActionBar>
-                <Button
-                    isFlexible
-                    label={translate('play.game')}
-                    icon={result === 'error' ? Lock : Play}
-                    variant={result === 'error' ? 'secondary' : 'play'}
-                    size="large"
-                    isDisabled={result === 'error'}
-                    onPress={() => playFlow.startFlow('game')}
-                />
-            </ActionBar>
+            <PlayActionBar isLocked={result === 'error'} onPlay={playFlow.startFlow} />
             <PlaySheet flow={playFlow} />
         </Screen>
     );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CategoryTiles } from '@/components/common/CategoryTiles';
 import { BrandHeader } from '@/components/shell/AppHeader';
@@ -13,6 +13,8 @@ import { useModList } from '@/hooks/queries/useModList';
 import { useTranslate } from '@/hooks/useTranslate';
 import { DestinationSheet } from '@/sheets/DestinationSheet';
 
+import { ExampleCarousel } from './ExampleCarousel';
+
 export function CreateScreen() {
     const translate = useTranslate();
     const hasNoMods = useModList().data?.summaries.length === 0;
@@ -21,11 +23,14 @@ export function CreateScreen() {
     return (
         <Screen header={<BrandHeader />}>
             <ScrollView contentContainerStyle={styles.content}>
-                <AppText role="heading" variant="title">
-                    {translate('create.title')}
-                </AppText>
-                {hasNoMods && <Notice tone="info" text={translate('create.firstLaunchHint')} />}
-                <CategoryTiles onSelect={setSelectedCategory} />
+                <View style={styles.categories}>
+                    <AppText role="heading" variant="title">
+                        {translate('create.title')}
+                    </AppText>
+                    {hasNoMods && <Notice tone="info" text={translate('create.firstLaunchHint')} />}
+                    <CategoryTiles onSelect={setSelectedCategory} />
+                </View>
+                <ExampleCarousel />
             </ScrollView>
             {selectedCategory && (
                 <DestinationSheet
@@ -38,5 +43,6 @@ export function CreateScreen() {
 }
 
 const styles = StyleSheet.create({
-    content: { padding: 16, paddingTop: 20, gap: 12 },
+    content: { paddingTop: 20, paddingBottom: 16, gap: 4 },
+    categories: { paddingHorizontal: 16, gap: 12 },
 });

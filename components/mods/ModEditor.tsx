@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gift from 'lucide-react-native/icons/gift';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/components/shell/ActionBar';
+import { PlayActionBar } from '@/components/common/PlayActionBar';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { getCheckRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
@@ -79,16 +78,7 @@ export function ModEditor({ highlightedField }: ModEditorProps) {
                     </View>
                 }
             />
-            <ActionBar>
-                <Button
-                    isFlexible
-                    label={translate('play.game')}
-                    icon={Play}
-                    variant="play"
-                    size="large"
-                    onPress={() => playFlow.startFlow('game')}
-                />
-            </ActionBar>
+            <PlayActionBar onPlay={playFlow.startFlow} />
             {modSheet}
             <PlaySheet flow={playFlow} />
         </Screen>

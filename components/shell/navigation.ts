@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 
+import type { ExampleId } from '@/core/catalog/examples/exampleIds';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';
 
 /** Goes back, or to the first tab if a link opened the current screen directly. */
@@ -33,6 +34,10 @@ export function getRecipeRoute(modId: string, elementId: string): Href {
 
 export function getCheckRoute(modId: string): Href {
     return { pathname: '/mod/[modId]/check', params: { modId } };
+}
+
+export function getExampleRoute(exampleId: ExampleId): Href {
+    return { pathname: '/example/[exampleId]', params: { exampleId } };
 }
 
 /** Without `modId`, the element goes into a new mod. */

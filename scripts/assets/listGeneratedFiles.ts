@@ -9,6 +9,7 @@ import { HEART_SPRITE, LOGO_SPRITE } from '@/core/catalog/sprites/interfaceSprit
 
 import { createAppIcons } from './appIcons';
 import { createCreatureFiles } from './creatureFiles';
+import { createExampleFiles } from './exampleFiles';
 import { createImageSet, type GeneratedFile } from './generatedFile';
 import { createItemFiles } from './itemFiles';
 import { createMechanicFiles } from './mechanicFiles';
@@ -20,13 +21,14 @@ const MOB_IMAGE_SIZE_PX = 320;
 const ITEM_IMAGE_SIZE_PX = 144;
 const LOGO_IMAGE_SIZE_PX = 80;
 
-export function listGeneratedFiles(): GeneratedFile[] {
+export async function listGeneratedFiles(): Promise<GeneratedFile[]> {
     const mobBitmaps = mapValues(MOB_BASES, (base) => renderModelArt(base, MOB_IMAGE_SIZE_PX));
     const itemBitmaps = mapValues(COMMON_ITEM_ICONS, (icon) => renderItemIcon(icon, ITEM_IMAGE_SIZE_PX));
     const oreSprite = DEFAULT_BLOCK_SPRITES.ore.side;
     return [
         ...createAppIcons(),
         ...createCreatureFiles(),
+        ...(await createExampleFiles()),
         ...createItemFiles(),
         ...createMechanicFiles(),
         ...createStructureFiles(),

@@ -1,4 +1,5 @@
 import { CREATURE_SCENARIOS } from './creatureScenarios';
+import { EXAMPLE_SCENARIOS } from './exampleScenarios';
 import { ITEM_SCENARIOS } from './itemScenarios';
 import { MECHANIC_SCENARIOS } from './mechanicScenarios';
 import { MOB_SCENARIOS } from './mobScenarios';
@@ -12,6 +13,7 @@ export const SCENARIOS = [
     ...MOD_SCENARIOS,
     ...MOB_SCENARIOS,
     ...PLAY_SCENARIOS,
+    ...EXAMPLE_SCENARIOS,
     ...PAINT_SCENARIOS,
     ...CREATURE_SCENARIOS,
     ...ITEM_SCENARIOS,

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Earth from 'lucide-react-native/icons/earth';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
@@ -17,7 +18,7 @@ type BlockedStepProps = {
     target: PlayTarget;
     errors: Problem[];
     dismissSheet: SheetController['dismissSheet'];
-    onRetry: () => void;
+    onRetry: (target: PlayTarget) => void;
 };
 
 const MAX_LISTED_ERROR_COUNT = 3;
@@ -28,9 +29,9 @@ export function BlockedStep({ target, errors, dismissSheet, onRetry }: BlockedSt
     const editMod = useEditMod(mod.id);
     const canFixAll = errors.every(({ fix }) => fix);
 
-    function fixErrorsAndRetry(): void {
+    function fixErrorsAndRetry(retryTarget: PlayTarget): void {
         editMod((draft, context) => errors.forEach(({ fix }) => fix?.edit(draft, context)));
-        onRetry();
+        onRetry(retryTarget);
     }
 
     return (
@@ -46,7 +47,14 @@ export function BlockedStep({ target, errors, dismissSheet, onRetry }: BlockedSt
                     label={translate(`play.blocked.fixAll.${target}`)}
                     icon={WandSparkles}
                     variant="play"
-                    onPress={fixErrorsAndRetry}
+                    onPress={() => fixErrorsAndRetry(target)}
+                />
+            )}
+            {canFixAll && target === 'game' && (
+                <Button
+                    label={translate('play.blocked.fixAll.world')}
+                    icon={Earth}
+                    onPress={() => fixErrorsAndRetry('world')}
                 />
             )}
             <Button

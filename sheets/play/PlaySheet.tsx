@@ -4,13 +4,20 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { PlayFlow, PlayState } from '@/hooks/usePlayFlow';
 import { useSheet } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
+import type { StorePath } from '@/services/FileStore';
 
+import { AddonSentStep } from './AddonSentStep';
 import { BlockedStep } from './BlockedStep';
 import { FailedStep } from './FailedStep';
 import { ProgressStep } from './ProgressStep';
 import { SentStep } from './SentStep';
 
 type PlaySheetProps = { flow: PlayFlow };
+
+const WORLD_INSTRUCTIONS = {
+    titleId: 'play.sent.world.title',
+    stepIds: ['play.sent.world.import', 'play.sent.world.open', 'play.sent.world.items'],
+} as const;
 
 /** Shows the running Play or Share flow. It is closed during the hand-over, and reopens afterwards. */
 export function PlaySheet({ flow }: PlaySheetProps) {
@@ -37,6 +44,10 @@ function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
         if (state.step === 'built') dismissSheet(() => flow.handOverFile(state.target, state.filePath));
     }, [state, flow, dismissSheet]);
 
+    function resendFile(filePath: StorePath): void {
+        dismissSheet(() => flow.handOverFile(state.target, filePath));
+    }
+
     function renderStep() {
         switch (state.step) {
             case 'blocked':
@@ -45,7 +56,7 @@ function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
                         target={state.target}
                         errors={state.errors}
                         dismissSheet={dismissSheet}
-                        onRetry={() => flow.startFlow(state.target)}
+                        onRetry={flow.startFlow}
                     />
                 );
             case 'preparing':
@@ -54,17 +65,24 @@ function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
             case 'handingOver':
                 return <ProgressStep target={state.target} step={state.step} onCancel={dismissSheet} />;
             case 'sent':
-                return (
+                return state.target === 'world' ? (
                     <SentStep
-                        onSendAgain={() => dismissSheet(() => flow.handOverFile(state.target, state.filePath))}
+                        instructions={WORLD_INSTRUCTIONS}
+                        onSendAgain={() => resendFile(state.filePath)}
+                        onDone={dismissSheet}
+                    />
+                ) : (
+                    <AddonSentStep
                         dismissSheet={dismissSheet}
+                        onSendAgain={() => resendFile(state.filePath)}
+                        onTryInWorld={() => flow.startFlow('world')}
                     />
                 );
             case 'failed':
                 return (
                     <FailedStep
                         failure={state.failure}
-                        onRetry={() => flow.startFlow(state.target)}
+                        onRetry={() => (state.filePath ? resendFile(state.filePath) : flow.startFlow(state.target))}
                         onClose={dismissSheet}
                     />
                 );

@@ -29,7 +29,11 @@ type ProgressStepProps = { target: PlayTarget; step: keyof typeof STEP_PROGRESS;
 export function ProgressStep({ target, step, onCancel }: ProgressStepProps) {
     const translate = useTranslate();
     const title = translate('play.progress.title', { name: useOpenMod().name });
-    const taskIds: MessageId[] = ['play.task.check', 'play.task.build', `play.task.handOver.${target}`];
+    const taskIds: MessageId[] = [
+        'play.task.check',
+        target === 'world' ? 'play.task.buildWorld' : 'play.task.build',
+        target === 'share' ? 'play.task.handOver.share' : 'play.task.handOver.game',
+    ];
     const { taskIndex, progress } = STEP_PROGRESS[step];
 
     return (

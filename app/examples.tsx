@@ -1,0 +1,5 @@
+import { ExamplesScreen } from '@/components/create/ExamplesScreen';
+
+export default function ExamplesRoute() {
+    return <ExamplesScreen />;
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Earth from 'lucide-react-native/icons/earth';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { StyleSheet, View } from 'react-native';
+
+import { ModLoader } from '@/components/common/ModLoader';
+import { ActionBar } from '@/components/shell/ActionBar';
+import { AppHeader } from '@/components/shell/AppHeader';
+import { getModRoute } from '@/components/shell/navigation';
+import { Screen } from '@/components/shell/Screen';
+import { ScrollingBody } from '@/components/shell/ScrollingBody';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonColumn } from '@/components/ui/ButtonColumn';
+import { colors } from '@/components/ui/theme';
+import { OpenModContext } from '@/context/OpenModContext';
+import type { ExampleId } from '@/core/catalog/examples/exampleIds';
+import { usePlayFlow } from '@/hooks/usePlayFlow';
+import { useTranslate } from '@/hooks/useTranslate';
+import { PlaySheet } from '@/sheets/play/PlaySheet';
+
+import { ExampleContents } from './ExampleContents';
+import { ExampleCover } from './ExampleCover';
+import { useExampleMod } from './useExampleMod';
+
+type ExampleScreenProps = { exampleId: ExampleId };
+
+export function ExampleScreen({ exampleId }: ExampleScreenProps) {
+    const translate = useTranslate();
+    const { mod, saveCopy } = useExampleMod(exampleId);
+    const playFlow = usePlayFlow(mod.id);
+
+    function openCopy(): void {
+        saveCopy();
+        router.replace(getModRoute(mod.id));
+    }
+
+    function playCopy(): void {
+        saveCopy();
+        playFlow.startFlow('world');
+    }
+
+    return (
+        <Screen header={<AppHeader title={translate('example.header')} />}>
+            <ScrollingBody>
+                <ExampleCover exampleId={exampleId} style={styles.cover} />
+                <View style={styles.texts}>
+                    <AppText role="heading" variant="pageTitle">
+                        {mod.name}
+                    </AppText>
+                    <AppText color={colors.textMuted}>{mod.description}</AppText>
+                </View>
+                <OpenModContext value={mod}>
+                    <ExampleContents />
+                </OpenModContext>
+            </ScrollingBody>
+            <ActionBar>
+                <ButtonColumn>
+                    <Button label={translate('example.remix')} icon={Shuffle} variant="primary" onPress={openCopy} />
+                    <Button label={translate('play.world')} icon={Earth} variant="play" onPress={playCopy} />
+                </ButtonColumn>
+            </ActionBar>
+            {/* The sheet shows the saved copy, whose name and version differ from the example's. */}
+            {playFlow.state && (
+                <ModLoader modId={mod.id}>
+                    <PlaySheet flow={playFlow} />
+                </ModLoader>
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    cover: { aspectRatio: 2 },
+    texts: { paddingHorizontal: 8, gap: 2 },
+});

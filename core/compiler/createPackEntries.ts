@@ -1,0 +1,29 @@
+import { strToU8, type Zippable } from 'fflate';
+
+import { getNamespaceSuffix } from '@/core/mod/identifiers';
+
+import type { CompilerInput } from './compileContext';
+import { compileMod } from './compileMod';
+import type { FileContent, PackFiles } from './packContent';
+
+/** Compiles a mod into zip entries, with one directory for each pack. The prefixes precede those directories. */
+export function createPackEntries(input: CompilerInput, { behaviorPrefix = '', resourcePrefix = '' } = {}): Zippable {
+    const { behaviorFiles, resourceFiles } = compileMod(input);
+    // Short directory names keep every path within the 80 characters that consoles allow.
+    const suffix = getNamespaceSuffix(input.mod);
+    return {
+        ...createZipEntries(behaviorFiles, `${behaviorPrefix}${suffix}_bp/`),
+        ...createZipEntries(resourceFiles, `${resourcePrefix}${suffix}_rp/`),
+    };
+}
+
+export function createZipEntries(files: PackFiles, pathPrefix = ''): Zippable {
+    return Object.fromEntries(
+        Object.entries(files).map(([path, content]) => [pathPrefix + path, encodeContent(content)]),
+    );
+}
+
+function encodeContent(content: FileContent): Uint8Array {
+    if (content instanceof Uint8Array) return content;
+    return strToU8(typeof content === 'string' ? content : JSON.stringify(content));
+}
