@@ -125,7 +125,7 @@ module.exports = defineConfig(
                         include: [
                             [
                                 '*',
-                                '{label,*Label,title,*Title,subtitle,text,description,hint,*Hint,placeholder,aria-label}',
+                                '{label,*Label,title,*Title,subtitle,text,description,hint,accessibilityHint,placeholder,aria-label}',
                             ],
                         ],
                     },

@@ -58,7 +58,7 @@ function TemplateCard({ template, onPress }: TemplateCardProps) {
     const description = translate(`mechanic.${template}.description`);
 
     return (
-        <Touchable label={name} accessibilityHint={description} onPress={onPress} style={styles.card}>
+        <Touchable label={name} description={description} onPress={onPress} style={styles.card}>
             <CategoryGradient category={GRADIENT_CATEGORIES[template]} style={styles.art}>
                 <SquareImage source={MECHANIC_IMAGES[template]} size={112} />
             </CategoryGradient>

@@ -26,7 +26,7 @@ export function TemplateCard({ templateId, onPress }: TemplateCardProps) {
     const description = translate(`structure.template.${templateId}.description`);
 
     return (
-        <Touchable label={name} accessibilityHint={description} onPress={onPress} style={styles.card}>
+        <Touchable label={name} description={description} onPress={onPress} style={styles.card}>
             <CategoryGradient category={GRADIENT_CATEGORIES[templateId]} style={styles.picture}>
                 <SquareImage source={STRUCTURE_IMAGES[templateId]} size={imageSize} />
             </CategoryGradient>

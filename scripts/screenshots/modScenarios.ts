@@ -39,7 +39,8 @@ export const MOD_SCENARIOS: Scenario[] = [
         async run(driver, captureState) {
             await driver.openMod('All Bases');
             await captureState('filled');
-            await driver.tapButton('mod.details.edit', { name: 'All Bases' });
+            await driver.tapButton('common.moreActions', { name: 'All Bases' });
+            await driver.tapButton('common.rename');
             await driver.getControl('textbox', 'common.name').fill('');
             await captureState('details-invalid');
             await driver.getControl('textbox', 'common.name').fill('Wonderful Mobs of the Wide World');

@@ -49,7 +49,7 @@ export function PlanStatus({ floors, feature, problem, tool, onOpenFeature }: Pl
             <RowGroup>
                 <ListRow
                     title={getFeatureTitle(feature, translate)}
-                    hint={summary}
+                    childrenLabel={summary}
                     leading={
                         <CategoryGradient category="structure" style={styles.picture}>
                             <FeaturePicture feature={feature} />

@@ -16,7 +16,7 @@ const sample = createZombieSample();
 async function renameModAndOpenFailingScreen() {
     const services = await renderApp({ initialUrl: '/mods', samples: [sample] });
     await pressButton('Zombie');
-    await pressButton('Zombie. Change name and description');
+    await pressButton(/Change name and description$/);
     await typeText('Name', 'Undead');
     await pressButton('Done');
     await pressButton('Check');
