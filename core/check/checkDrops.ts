@@ -2,6 +2,7 @@ import type { Drop } from '@/core/mod/dropSchema';
 import { findElement } from '@/core/mod/elementEdits';
 import type { Mod } from '@/core/mod/modSchema';
 
+import { createError } from './createProblem';
 import type { ElementProblem } from './problem';
 
 export function checkDrops({ id, drops }: { id: string; drops: Drop[] }): ElementProblem[] {
@@ -9,10 +10,7 @@ export function checkDrops({ id, drops }: { id: string; drops: Drop[] }): Elemen
         if (minCount <= maxCount) return [];
         return [
             {
-                severity: 'error',
-                field: `drops.${dropIndex}`,
-                titleId: 'problem.invertedDrop.title',
-                detailId: 'problem.invertedDrop.detail',
+                ...createError('invertedDrop', `drops.${dropIndex}`),
                 values: { minCount, maxCount },
                 fix: { labelId: 'problem.invertedDrop.fix', edit: (mod) => swapDropCounts(mod, id, dropIndex) },
             },

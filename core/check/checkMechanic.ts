@@ -10,18 +10,10 @@ import type { Edit } from '@/core/mod/modEdit';
 import type { Mod } from '@/core/mod/modSchema';
 import { createElementReference, type Reference } from '@/core/mod/reference';
 
+import { createError, createWarning } from './createProblem';
 import type { ElementProblem } from './problem';
 
 type FixableProblemName = 'noPhases' | 'sharedMob' | 'sharedShard' | 'noShardSource' | 'noTrades' | 'emptyKit';
-type ProblemName =
-    | FixableProblemName
-    | 'vanillaMobRole'
-    | 'bossMinion'
-    | 'explodingBoss'
-    | 'shardReward'
-    | 'noHuntTarget'
-    | 'noActions'
-    | 'blankMessage';
 
 export function checkMechanic(mechanic: Mechanic, mod: Mod): ElementProblem[] {
     switch (mechanic.template) {
@@ -107,14 +99,6 @@ function checkActions({ actions }: MechanicOf<'rule'>): ElementProblem[] {
         const isBlankMessage = action.type === 'message' && sanitizeText(action.text) === '';
         return isBlankMessage ? createWarning('blankMessage', `actions.${index}`) : [];
     });
-}
-
-function createError(name: ProblemName, field: string): ElementProblem {
-    return { severity: 'error', field, titleId: `problem.${name}.title`, detailId: `problem.${name}.detail` };
-}
-
-function createWarning(name: ProblemName, field: string): ElementProblem {
-    return { ...createError(name, field), severity: 'warning' };
 }
 
 function createFixableError(name: FixableProblemName, field: string, edit: Edit<Mod>): ElementProblem {

@@ -9,6 +9,7 @@ import { listIngredients } from '@/core/mod/recipe/ingredients';
 import type { Recipe } from '@/core/mod/recipe/recipeSchema';
 import type { MessageId } from '@/core/text/message';
 
+import { createError, createWarning } from './createProblem';
 import type { ElementProblem } from './problem';
 
 export function checkRecipe(element: Craftable, mod: Mod): ElementProblem[] {
@@ -23,10 +24,7 @@ export function checkRecipe(element: Craftable, mod: Mod): ElementProblem[] {
     }
     return [
         {
-            severity: 'error',
-            field: 'recipe',
-            titleId: 'problem.emptyRecipe.title',
-            detailId: 'problem.emptyRecipe.detail',
+            ...createError('emptyRecipe', 'recipe'),
             fix: createFix(element, 'recipe.remove', null),
         },
     ];
@@ -41,10 +39,7 @@ function checkResultCount(element: Craftable, recipe: Recipe): ElementProblem[] 
     if (recipe.resultCount <= maxStackSize) return [];
     return [
         {
-            severity: 'error',
-            field: 'recipe',
-            titleId: 'problem.resultCount.title',
-            detailId: 'problem.resultCount.detail',
+            ...createError('resultCount', 'recipe'),
             values: { count: recipe.resultCount, max: maxStackSize },
             fix: createFix(element, 'problem.resultCount.fix', { ...recipe, resultCount: maxStackSize }),
         },
@@ -59,10 +54,7 @@ function checkDuplicate(element: Craftable, recipe: Recipe, mod: Mod): ElementPr
     if (!duplicate) return [];
     return [
         {
-            severity: 'error',
-            field: 'recipe',
-            titleId: 'problem.duplicateRecipe.title',
-            detailId: 'problem.duplicateRecipe.detail',
+            ...createError('duplicateRecipe', 'recipe'),
             values: { otherName: duplicate.displayName },
         },
     ];
@@ -70,12 +62,5 @@ function checkDuplicate(element: Craftable, recipe: Recipe, mod: Mod): ElementPr
 
 function checkVanillaConflict(recipe: Recipe): ElementProblem[] {
     if (!VANILLA_RECIPES.some((vanillaRecipe) => haveSameInput(recipe, vanillaRecipe))) return [];
-    return [
-        {
-            severity: 'warning',
-            field: 'recipe',
-            titleId: 'problem.vanillaRecipe.title',
-            detailId: 'problem.vanillaRecipe.detail',
-        },
-    ];
+    return [createWarning('vanillaRecipe', 'recipe')];
 }

@@ -27,6 +27,33 @@ export const VANILLA_FOOD_IDS: ReadonlySet<string> = new Set(
     ].map(addNamespace),
 );
 
+/** The last words of the identifiers of items that do not stack. No published data lists stack sizes. */
+const UNSTACKABLE_SUFFIXES = [
+    ...['sword', 'spear', 'mace', 'trident', 'bow', 'crossbow', 'shield', 'totem_of_undying'],
+    ...['pickaxe', 'axe', 'shovel', 'hoe', 'shears', 'brush', 'spyglass', 'fishing_rod', 'flint_and_steel'],
+    ...['helmet', 'chestplate', 'leggings', 'boots', 'elytra', 'armor', 'saddle', 'harness', 'on_a_stick'],
+    ...['boat', 'raft', 'minecart', 'shulker_box', 'bundle', 'stew', 'soup'],
+];
+const UNSTACKABLE_ID_PATTERN = new RegExp(`[:_](${UNSTACKABLE_SUFFIXES.join('|')})$|_bucket$|:music_disc_`);
+
+const LIGHTABLE_BLOCK_IDS = [
+    'redstone_ore',
+    'deepslate_redstone_ore',
+    'redstone_lamp',
+    'furnace',
+    'blast_furnace',
+    'smoker',
+].map(addNamespace);
+
+export function isUnstackableVanillaItem(itemId: string): boolean {
+    return UNSTACKABLE_ID_PATTERN.test(itemId);
+}
+
+/** Lists the identifiers that a placed block can have. Redstone ore becomes its lit form as soon as it is touched. */
+export function listPlacedBlockIds(blockId: string): string[] {
+    return LIGHTABLE_BLOCK_IDS.includes(blockId) ? [blockId, blockId.replace(':', ':lit_')] : [blockId];
+}
+
 /** Derives an English name for an item that the message catalog does not name. */
 export function formatVanillaItemId(itemId: string): string {
     return itemId.replace('minecraft:', '').split('_').map(upperFirst).join(' ');

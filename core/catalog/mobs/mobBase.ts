@@ -7,7 +7,7 @@ import type { PixelGrid } from '@/core/paint/pixelGrid';
 
 export const MOB_CATEGORIES = ['monster', 'animal', 'flying', 'water', 'people', 'fantasy'] as const;
 
-export type MobCategory = (typeof MOB_CATEGORIES)[number];
+type MobCategory = (typeof MOB_CATEGORIES)[number];
 
 /** A stripe around a box, parallel to the face `from`. */
 export type Band = {

@@ -12,7 +12,7 @@ import { getElementNames } from '../item/getElementNames';
 import type { PackContent } from '../packContent';
 import { compileRecipe } from '../recipe/compileRecipe';
 
-const JOIN_BLOCK_COUNT = 64;
+const JOIN_BLOCK_COUNT = 16;
 const EXPLOSION_RESISTANCE_PER_HARDNESS = 5;
 const MATERIAL_INSTANCE_NAMES: Record<BlockFace, string> = { top: 'up', side: '*', bottom: 'down' };
 

@@ -1,3 +1,5 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+
 import { MAX_VERSION_COMPONENT } from '@/core/mod/modSchema';
 
 import { combinePackContents } from '../combinePackContents';
@@ -40,11 +42,17 @@ export function compileJoinItems(elementContents: PackContent[], context: Compil
     ]);
 }
 
-/** Above the limit, keeps the stacks of the last elements, which are the newest unless the user reordered them. */
+/**
+ * Selects the largest stack of each item. Above the limit, it keeps the stacks of the last elements, which are the
+ * newest unless the user reordered them.
+ */
 function selectJoinStacks(elementContents: PackContent[]): Set<JoinStack> {
     const excludedItemIds = new Set(elementContents.flatMap(({ rewardItemIds = [] }) => rewardItemIds));
-    const stacks = elementContents.flatMap(({ joinStacks = [] }) => joinStacks);
-    return new Set(stacks.filter(({ itemId }) => !excludedItemIds.has(itemId)).slice(-MAX_JOIN_STACK_COUNT));
+    const stacks = elementContents
+        .flatMap(({ joinStacks = [] }) => joinStacks)
+        .filter(({ itemId }) => !excludedItemIds.has(itemId));
+    const largestStacks = new Set(uniqBy(orderBy(stacks, ['count'], ['desc']), ({ itemId }) => itemId));
+    return new Set(stacks.filter((stack) => largestStacks.has(stack)).slice(-MAX_JOIN_STACK_COUNT));
 }
 
 function buildRefillCommand(itemId: string, count: number): string {

@@ -7,7 +7,8 @@ import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
 import { FORMAT_VERSIONS } from '../formatVersions';
 import { compileClientEntity } from '../mob/appearance/compileClientEntity';
-import { buildEntityFile, createSelfTrigger, type Components } from '../mob/entityFragment';
+import { buildDespawnFragment, buildLifetimeFragment, getDespawnEvent } from '../mob/despawnFragments';
+import { buildEntityFile, type Components } from '../mob/entityFragment';
 import type { PackContent } from '../packContent';
 import { createFunctionScope } from './functionScope';
 
@@ -33,20 +34,9 @@ const getTransparentPng = once(() => encodePng(createBitmap(TEXTURE_SIZE_PX, TEX
 
 /** Compiles an invisible entity that marks a position for commands. Several elements may compile the same marker. */
 export function compileMarker({ name, isPersistent, components }: Marker, { namespace }: CompileContext): PackContent {
-    const despawnEvent = getDespawnEvent(namespace);
-    const despawnGroup = `${namespace}:despawning`;
-    const timer = { time: LIFETIME_SECONDS, looping: false, time_down_event: createSelfTrigger(despawnEvent) };
     const entityFile = buildEntityFile({ identifier: `${namespace}:${name}`, hasSpawnEgg: false }, [
-        {
-            components: MARKER_COMPONENTS,
-            componentGroups: { [despawnGroup]: { 'minecraft:instant_despawn': {} } },
-            events: { [despawnEvent]: { add: { component_groups: [despawnGroup] } } },
-        },
-        {
-            components: isPersistent
-                ? { 'minecraft:persistent': {} }
-                : { 'minecraft:transient': {}, 'minecraft:timer': timer },
-        },
+        { components: { ...MARKER_COMPONENTS, ...(isPersistent && { 'minecraft:persistent': {} }) } },
+        isPersistent ? buildDespawnFragment(namespace) : buildLifetimeFragment(LIFETIME_SECONDS, namespace),
         { components },
     ]);
     return combinePackContents([
@@ -63,10 +53,6 @@ export function getConsumedTag(namespace: string): string {
 /** Returns the commands that tag the executing marker as consumed and remove it. */
 export function buildConsumeCommands(namespace: string): string[] {
     return [`tag @s add ${getConsumedTag(namespace)}`, `event entity @s ${getDespawnEvent(namespace)}`];
-}
-
-function getDespawnEvent(namespace: string): string {
-    return `${namespace}:despawn`;
 }
 
 function buildEmptyGeometry(identifier: string): object {

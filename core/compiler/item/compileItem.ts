@@ -13,8 +13,6 @@ import { getElementNames } from './getElementNames';
 import { buildRuleItemComponents } from '../mechanic/buildRuleItemComponents';
 import { compileRecipe } from '../recipe/compileRecipe';
 
-const JOIN_ITEM_COUNT = 8;
-
 export function compileItem(item: Item, context: CompileContext): PackContent {
     const { name, identifier } = getElementNames(item, context);
     return combinePackContents([
@@ -28,7 +26,7 @@ export function compileItem(item: Item, context: CompileContext): PackContent {
             },
             context.namespace,
         ),
-        { joinStacks: [{ itemId: identifier, count: Math.min(JOIN_ITEM_COUNT, getMaxStackSize(item)) }] },
+        { joinStacks: [{ itemId: identifier, count: 1 }] },
         compileCustomComponentData(item),
         compileRecipe(item, context),
         item.kind === 'armor' ? compileArmorAttachable(item, context) : {},

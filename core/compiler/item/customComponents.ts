@@ -2,11 +2,10 @@ import { isInstantEffect, type Effect } from '@/core/mod/effectSchema';
 import type { Item } from '@/core/mod/item/itemSchema';
 import type { FoodEffectParameters, ItemComponentName, ScriptEffect } from '@/pack-script/items/itemScriptData';
 
+import { TICKS_PER_SECOND } from '../functions/compileScheduler';
 import type { PackContent } from '../packContent';
 
 type CustomComponent = { name: ItemComponentName; parameters?: FoodEffectParameters };
-
-const TICKS_PER_SECOND = 20;
 
 /** Returns the components of `item` that the pack script implements. */
 export function buildCustomComponents(item: Item, namespace: string): Record<string, object> {

@@ -8,6 +8,7 @@ import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
 import { getProjectileStyle } from '../mob/behavior/attack';
 import { buildMovementFragment } from '../mob/behavior/movement';
+import { buildPersistenceFragment } from '../mob/behavior/persistence';
 import { compileMob } from '../mob/compileMob';
 import { compileProjectile } from '../mob/compileProjectile';
 import { createSelfTrigger, type Components, type EntityFragment } from '../mob/entityFragment';
@@ -23,18 +24,22 @@ export function getPhaseProperty(namespace: string): string {
     return `${namespace}:phase`;
 }
 
-/** Compiles `mob` as a hostile boss that drops the reward, and that has an equal share of its health in each phase. */
+/** Compiles `mob` as a hostile, unrideable boss that drops the reward. Each phase has an equal share of its health. */
 export function compileBossMob(mob: Mob, boss: MechanicOf<'necromancer'>, context: CompileContext): PackContent {
     const { item, count } = boss.reward;
     const rewardDrop = { item, minCount: count, maxCount: count, chancePercent: 100 };
-    const bossMob: Mob = { ...mob, behavior: 'hostile', drops: [...mob.drops, rewardDrop] };
+    const bossMob: Mob = { ...mob, behavior: 'hostile', isRideable: false, drops: [...mob.drops, rewardDrop] };
     const laterPhases = range(2, boss.phaseCount + 1).map((phase) => {
         const { components, projectile } = compilePhaseAttack(bossMob, phase, context);
         const phaseComponents = { ...components, ...buildPhaseSpeed(bossMob, phase) };
         const maxHealth = calculatePhaseHealth(bossMob, phase, boss.phaseCount);
         return { projectile, fragment: buildPhaseFragment(phase, maxHealth, phaseComponents, context.namespace) };
     });
-    const fragments = [buildBossFragment(bossMob, context), ...laterPhases.map(({ fragment }) => fragment)];
+    const fragments = [
+        buildBossFragment(bossMob, context),
+        buildPersistenceFragment(bossMob),
+        ...laterPhases.map(({ fragment }) => fragment),
+    ];
     return combinePackContents([
         compileMob(bossMob, context, fragments),
         ...laterPhases.map(({ projectile = {} }) => projectile),
@@ -47,7 +52,6 @@ function buildBossFragment(mob: Mob, { namespace, getDisplayName }: CompileConte
         properties: { [getPhaseProperty(namespace)]: { type: 'int', range: [1, MAX_PHASE_COUNT], default: 1 } },
         components: {
             'minecraft:boss': { name: getDisplayName(mob), hud_range: BOSS_RANGE_BLOCKS, should_darken_sky: true },
-            'minecraft:persistent': {},
             // Without the filter, a stray hit would turn the boss against its minions.
             'minecraft:behavior.hurt_by_target': {
                 entity_types: { filters: { test: 'is_family', subject: 'other', value: 'player' }, max_dist: 64 },

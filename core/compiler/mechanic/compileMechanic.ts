@@ -1,29 +1,28 @@
 import { getStartHint } from '@/core/mod/mechanic/describeMechanic';
-import { getUsedItem } from '@/core/mod/mechanic/getUsedItem';
 import type { Mechanic } from '@/core/mod/mechanic/mechanicSchema';
 import { reduceToRule } from '@/core/mod/mechanic/reduceToRule';
 
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
+import { createJoinStack } from '../functions/createJoinStack';
 import type { PackContent } from '../packContent';
 import { compileBossPhases } from './compileBossPhases';
 import { compileHunt } from './compileHunt';
 import { compileNightWaves } from './compileNightWaves';
 import { compileRule } from './compileRule';
 import { compileShardQuest } from './compileShardQuest';
-import { listVanillaJoinStacks } from './listVanillaJoinStacks';
+import { listMechanicJoinStacks } from './listMechanicJoinStacks';
 import { createMechanicContext, type MechanicContext } from './mechanicContext';
 
 /** What a mechanic adds to one of the mod's mobs is compiled with that mob, by `compileMobWithMechanics`. */
 export function compileMechanic(mechanic: Mechanic, context: CompileContext): PackContent {
     const rewardItem = 'reward' in mechanic ? mechanic.reward.item : null;
-    const singleItem = mechanic.template === 'shards' ? mechanic.shard : getUsedItem(mechanic);
     return combinePackContents([
         compileTemplate(mechanic, createMechanicContext(mechanic, context)),
         {
-            joinStacks: listVanillaJoinStacks(mechanic),
+            joinStacks: listMechanicJoinStacks(mechanic).map((stack) => createJoinStack(stack, context)),
             rewardItemIds: rewardItem?.source === 'mod' ? [context.resolveReference(rewardItem)] : [],
-            singleItemIds: singleItem ? [context.resolveReference(singleItem)] : [],
+            singleItemIds: mechanic.template === 'shards' ? [context.resolveReference(mechanic.shard)] : [],
             startHints: [getStartHint(mechanic, context.mod, context.translate)],
         },
     ]);

@@ -6,6 +6,7 @@ import { snapToRange } from '@/core/mod/numberRange';
 
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
+import { buildPersistenceFragment } from '../mob/behavior/persistence';
 import { compileMob } from '../mob/compileMob';
 import type { EntityFragment } from '../mob/entityFragment';
 import type { PackContent } from '../packContent';
@@ -17,7 +18,7 @@ export function compileTraderMob(mob: Mob, { trades }: MechanicOf<'trader'>, con
     const tablePath = `trading/${context.namespace}/${context.getName(mob.id)}.json`;
     const traderMob: Mob = { ...mob, behavior: 'peaceful', isRideable: false };
     return combinePackContents([
-        compileMob(traderMob, context, [buildTradingFragment(mob, tablePath, context)]),
+        compileMob(traderMob, context, [buildTradingFragment(mob, tablePath, context), buildPersistenceFragment(mob)]),
         { behaviorFiles: { [tablePath]: buildTradeTable(trades, context) } },
     ]);
 }
@@ -27,7 +28,6 @@ function buildTradingFragment(mob: Mob, tablePath: string, { namespace, getName 
     const group = `${namespace}:trading`;
     const nameKey = `entity.${namespace}:${getName(mob.id)}.name`;
     return {
-        components: { 'minecraft:persistent': {} },
         componentGroups: {
             [group]: {
                 'minecraft:economy_trade_table': { table: tablePath, display_name: nameKey, new_screen: true },

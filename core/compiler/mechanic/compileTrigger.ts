@@ -1,8 +1,10 @@
+import { listPlacedBlockIds } from '@/core/catalog/items/vanillaItems';
 import type { Trigger } from '@/core/mod/mechanic/ruleSchema';
 import type { ScriptTrigger } from '@/pack-script/scriptData';
 
 import { combinePackContents } from '../combinePackContents';
 import { buildJoinDelayCommands } from '../functions/buildJoinDelayCommands';
+import { compileStepPoll } from '../functions/compileStepPoll';
 import { resolveMobTypeId } from '../mob/resolveMobTypeId';
 import type { PackContent } from '../packContent';
 import type { MechanicContext } from './mechanicContext';
@@ -20,12 +22,17 @@ function compileDetection(trigger: Trigger, functionPath: string, context: Mecha
         case 'itemUsed':
         case 'mobHit':
         case 'foodEaten':
-        case 'blockBroken':
             return compileScriptTrigger(trigger.event, context.resolveReference(trigger.subject), functionPath);
         case 'mobDefeated':
             return compileScriptTrigger(trigger.event, resolveMobTypeId(trigger.subject, context), functionPath);
-        case 'blockSteppedOn':
-            return compileStepPoll(context.resolveReference(trigger.subject), functionPath, context);
+        case 'blockBroken': {
+            const blockIds = listPlacedBlockIds(context.resolveReference(trigger.subject));
+            return combinePackContents(blockIds.map((id) => compileScriptTrigger('blockBroken', id, functionPath)));
+        }
+        case 'blockSteppedOn': {
+            const blockId = context.resolveReference(trigger.subject);
+            return compileStepPoll({ name: 'block', blockId, commands: [`function ${functionPath}`] }, context);
+        }
         case 'playerJoined':
             return compileJoinPoll(trigger.isFirstJoinOnly, functionPath, context);
     }
@@ -33,21 +40,6 @@ function compileDetection(trigger: Trigger, functionPath: string, context: Mecha
 
 function compileScriptTrigger(event: ScriptTrigger['event'], typeId: string | null, functionPath: string): PackContent {
     return { scriptData: { triggers: [{ event, typeId, functionPath }] } };
-}
-
-/** A tag marks the players who are on the block, so that standing still fires only once. */
-function compileStepPoll(blockId: string, functionPath: string, context: MechanicContext): PackContent {
-    const onBlockTag = context.getStateName('on_block');
-    const blockTest = `block ~ ~-0.1 ~ ${blockId}`;
-    return {
-        tickCommands: [
-            `execute as @a[tag=${onBlockTag}] at @s unless ${blockTest} run tag @s remove ${onBlockTag}`,
-            `execute as @a[tag=!${onBlockTag}] at @s if ${blockTest} run function ${context.getFunctionPath('enter_block')}`,
-        ],
-        behaviorFiles: context.createFunctionFiles({
-            enter_block: [`tag @s add ${onBlockTag}`, `function ${functionPath}`],
-        }),
-    };
 }
 
 /** Fires for each player who lacks a tag. To fire on every join, the script removes that tag when a player joins. */

@@ -1,13 +1,15 @@
 import { deriveName } from '@/core/mod/identifiers';
+import { getItemName } from '@/core/mod/item/getItemName';
 import type { Mob } from '@/core/mod/mob/mobSchema';
 import { buildAnimations } from '@/core/model/animation/buildAnimations';
 
 import { buildLootTable, getLootTablePath } from '../buildLootTable';
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
+import { createJoinStack } from '../functions/createJoinStack';
 import type { PackContent, PackFiles } from '../packContent';
 import { compileAppearance } from './appearance/compileAppearance';
-import { getProjectileStyle } from './behavior/attack';
+import { getProjectileNames, getProjectileStyle } from './behavior/attack';
 import { buildMobFragments } from './behavior/buildMobFragments';
 import { buildSoundsFile } from './buildSoundsFile';
 import { buildSpawnRules, hasSpawnRules } from './buildSpawnRules';
@@ -16,6 +18,7 @@ import { buildEntityFile, type EntityFragment } from './entityFragment';
 import { measureModel } from './measureModel';
 
 const JOIN_SPAWN_EGG_COUNT = 4;
+const JOIN_TAME_ITEM_COUNT = 32;
 
 /** `extraFragments` are merged after the mob's own, so their values win. */
 export function compileMob(mob: Mob, context: CompileContext, extraFragments: EntityFragment[] = []): PackContent {
@@ -43,7 +46,8 @@ export function compileMob(mob: Mob, context: CompileContext, extraFragments: En
             joinStacks: [{ itemId: deriveName(identifier, 'spawn_egg'), count: JOIN_SPAWN_EGG_COUNT }],
         },
         appearance,
-        compileMobProjectile(mob, context),
+        compileMobProjectiles(mob, context),
+        compileTamingJoinItems(mob, context),
     ]);
 }
 
@@ -63,14 +67,30 @@ function buildBehaviorFiles(mob: Mob, fragments: EntityFragment[], context: Comp
     };
 }
 
-function compileMobProjectile(mob: Mob, context: CompileContext): PackContent {
+function compileMobProjectiles(mob: Mob, context: CompileContext): PackContent {
     const style = getProjectileStyle(mob);
     if (style === null) return {};
-    const name = deriveName(context.getName(mob.id), 'projectile');
-    return compileProjectile(
-        { name, displayName: context.getDisplayName(mob), style, damage: mob.attackDamage },
-        context,
-    );
+
+    const { wildName, tamedName } = getProjectileNames(context.getName(mob.id));
+    const projectile = { displayName: context.getDisplayName(mob), style, damage: mob.attackDamage };
+    return combinePackContents([
+        compileProjectile({ ...projectile, name: wildName }, context),
+        // A pet shoots at the mob that its owner is fighting, so the owner is usually in the line of fire.
+        mob.behavior === 'tameable'
+            ? compileProjectile({ ...projectile, name: tamedName, ignoresPlayers: true }, context)
+            : {},
+    ]);
+}
+
+function compileTamingJoinItems(mob: Mob, context: CompileContext): PackContent {
+    if (mob.behavior !== 'tameable') return {};
+
+    const { mod, translate, getDisplayName } = context;
+    const item = getItemName(mob.tameItem, mod, translate);
+    return {
+        joinStacks: [createJoinStack({ item: mob.tameItem, count: JOIN_TAME_ITEM_COUNT }, context)],
+        startHints: [translate('game.tameHint', { name: getDisplayName(mob), item })],
+    };
 }
 
 function buildLangEntries(mob: Mob, identifier: string, context: CompileContext): Record<string, string> {

@@ -8,6 +8,7 @@ import { encodePng } from '@/core/paint/png';
 import type { CompileContext } from '../compileContext';
 import type { PackContent } from '../packContent';
 import { compileAppearance } from './appearance/compileAppearance';
+import { buildLifetimeFragment } from './despawnFragments';
 import { buildEntityFile, type Components } from './entityFragment';
 import { measureModel } from './measureModel';
 import { PROJECTILE_ART, type ProjectileStyle } from './projectileArt';
@@ -19,7 +20,13 @@ type Projectile = {
     displayName: string;
     style: ProjectileStyle;
     damage: number;
+    ignoresPlayers?: boolean;
 };
+
+// A fireball that misses never falls, so it would fly on for ever.
+const LIFETIME_SECONDS = 10;
+// Run as a mob, a projectile can be hit, has a shadow and knocks its victim in the wrong direction.
+const RUNTIME_IDENTIFIER = 'minecraft:snowball';
 
 const BALLISTICS: Record<ProjectileStyle, object> = {
     arrow: { power: 1.6, gravity: 0.05 },
@@ -43,8 +50,9 @@ const getProjectileAssets = memoize((style: ProjectileStyle) => {
 export function compileProjectile(projectile: Projectile, context: CompileContext): PackContent {
     const { name, displayName, style } = projectile;
     const identifier = `${context.namespace}:${name}`;
-    const entityFile = buildEntityFile({ identifier, hasSpawnEgg: false }, [
+    const entityFile = buildEntityFile({ identifier, hasSpawnEgg: false, runtimeIdentifier: RUNTIME_IDENTIFIER }, [
         { components: buildProjectileComponents(projectile) },
+        buildLifetimeFragment(LIFETIME_SECONDS, context.namespace),
     ]);
     return {
         ...compileAppearance(
@@ -56,7 +64,7 @@ export function compileProjectile(projectile: Projectile, context: CompileContex
     };
 }
 
-function buildProjectileComponents({ style, damage }: Projectile): Components {
+function buildProjectileComponents({ style, damage, ignoresPlayers }: Projectile): Components {
     return {
         'minecraft:collision_box': { width: 0.25, height: 0.25 },
         'minecraft:physics': {},
@@ -66,6 +74,7 @@ function buildProjectileComponents({ style, damage }: Projectile): Components {
             // Anchor 1 is the shooter's eye height.
             anchor: 1,
             offset: [0, -0.1, 0],
+            ...(ignoresPlayers && { ignored_entities: ['player'] }),
             on_hit: {
                 impact_damage: {
                     damage,

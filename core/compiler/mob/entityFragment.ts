@@ -12,18 +12,32 @@ export type EntityFragment = {
     properties?: Record<string, object>;
 };
 
-type EntityDescription = { identifier: string; hasSpawnEgg: boolean };
+type EntityDescription = {
+    identifier: string;
+    hasSpawnEgg: boolean;
+    /** The vanilla entity whose built-in code runs this one. Without it, the game runs it as a mob. */
+    runtimeIdentifier?: string;
+};
 
 /**
  * Builds an entity file by deep-merging `fragments`. A later scalar replaces an earlier one and arrays are
  * concatenated, so several fragments can add families, sensor triggers, or groups to the same event.
  */
-export function buildEntityFile({ identifier, hasSpawnEgg }: EntityDescription, fragments: EntityFragment[]): object {
+export function buildEntityFile(
+    { identifier, hasSpawnEgg, runtimeIdentifier }: EntityDescription,
+    fragments: EntityFragment[],
+): object {
     const { components, componentGroups, events, properties } = mergeFragments(fragments);
     return {
         format_version: FORMAT_VERSIONS.behaviorEntity,
         'minecraft:entity': {
-            description: { identifier, is_spawnable: hasSpawnEgg, is_summonable: true, properties },
+            description: {
+                identifier,
+                runtime_identifier: runtimeIdentifier,
+                is_spawnable: hasSpawnEgg,
+                is_summonable: true,
+                properties,
+            },
             component_groups: componentGroups,
             components,
             events,

@@ -1,15 +1,11 @@
-import { findElement } from '@/core/mod/elementEdits';
+import { getItemStackSize } from '@/core/mod/item/getItemStackSize';
 import type { Mod } from '@/core/mod/modSchema';
 import type { NumberRange } from '@/core/mod/numberRange';
-import { getMaxStackSize, isCraftable } from '@/core/mod/recipe/craftable';
 import type { Reference } from '@/core/mod/reference';
 
 import { STACK_COUNT_RANGE } from './stackSchema';
 
-/** Each side of a trade is one inventory slot. Only the stack sizes of the mod's own items are known. */
+/** Each side of a trade is one inventory slot. */
 export function getTradeCountRange(item: Reference, mod: Mod): NumberRange {
-    const element = findElement(mod, item.id);
-    return element && isCraftable(element)
-        ? { ...STACK_COUNT_RANGE, max: getMaxStackSize(element) }
-        : STACK_COUNT_RANGE;
+    return { ...STACK_COUNT_RANGE, max: getItemStackSize(item, mod) };
 }

@@ -4,7 +4,7 @@ import type { ModElement } from '@/core/mod/elementSchema';
 import { isItem } from '@/core/mod/item/isItem';
 import type { Item } from '@/core/mod/item/itemSchema';
 
-const FULL_STACK_SIZE = 64;
+export const FULL_STACK_SIZE = 64;
 
 /** An element that an inventory can hold, and that can therefore be an ingredient and have a recipe. */
 export type Craftable = Item | Block;

@@ -7,6 +7,7 @@ import type { Mob, MobSettings } from '@/core/mod/mob/mobSchema';
 import { createSelfTrigger, type EntityFragment } from '../entityFragment';
 import type { ProjectileStyle } from '../projectileArt';
 import { calculateGoalMultiplier } from './speed';
+import { getTamedGroupName } from './targeting';
 
 // The blast's volume grows with `attackDamage`, and the creeper's damage gives the creeper's power.
 const CREEPER_POWER = 3;
@@ -19,6 +20,11 @@ const FUSE_ESCAPE_BLOCKS = 3.5;
 /** Returns what the mob shoots, or null if it never shoots. */
 export function getProjectileStyle({ behavior, attackStyle }: MobSettings): ProjectileStyle | null {
     return behavior === 'peaceful' || attackStyle === 'melee' || attackStyle === 'explode' ? null : attackStyle;
+}
+
+/** Names the projectiles of the mob `mobName` before and after it is tamed. */
+export function getProjectileNames(mobName: string): { wildName: string; tamedName: string } {
+    return { wildName: deriveName(mobName, 'projectile'), tamedName: deriveName(mobName, 'projectile', 1) };
 }
 
 /** `widthBlocks` is the width of the collision box after scaling. */
@@ -46,9 +52,12 @@ function buildMeleeFragment(mob: Mob): EntityFragment {
 }
 
 function buildRangedFragment(mob: Mob, { namespace, getName }: CompileContext): EntityFragment {
+    const { wildName, tamedName } = getProjectileNames(getName(mob.id));
+    const tamedComponents = { 'minecraft:shooter': { def: `${namespace}:${tamedName}` } };
     return {
+        ...(mob.behavior === 'tameable' && { componentGroups: { [getTamedGroupName(namespace)]: tamedComponents } }),
         components: {
-            'minecraft:shooter': { def: `${namespace}:${deriveName(getName(mob.id), 'projectile')}` },
+            'minecraft:shooter': { def: `${namespace}:${wildName}` },
             'minecraft:behavior.ranged_attack': {
                 ...buildAttackGoal(mob),
                 attack_interval_min: 1,

@@ -42,6 +42,7 @@ function buildCommonFragment(mob: Mob, collisionBox: CollisionBox, context: Comp
             'minecraft:physics': {},
             'minecraft:pushable': { is_pushable: true, is_pushable_by_piston: true },
             'minecraft:nameable': {},
+            ...(mob.behavior !== 'hostile' && { 'minecraft:leashable': {} }),
             'minecraft:breathable': { total_supply: 15, suffocate_time: 0 },
             'minecraft:follow_range': { value: 32, max: 32 },
             'minecraft:ambient_sound_interval': { value: 8, range: 16, event_name: 'ambient' },

@@ -10,6 +10,9 @@ const GROUND_CONTROLS: Components = {
     'minecraft:input_ground_controlled': {},
     // The default step is half a block, at which a mount stops at every hill.
     'minecraft:variable_max_auto_step': { base_value: 1.0625, controlled_value: 1.0625 },
+    'minecraft:can_power_jump': {},
+    // The middle of the range of the game's horses.
+    'minecraft:horse.jump_strength': { value: 0.7 },
 };
 
 export function buildRidingFragments(mob: MobSettings, metrics: ModelMetrics, namespace: string): EntityFragment[] {

@@ -7,6 +7,7 @@ import { createGroupSwap, createSelfTrigger, type Components, type EntityFragmen
 import { calculateGoalMultiplier } from './speed';
 
 const PANIC_MULTIPLIER = 1.25;
+const TEMPT_RADIUS_BLOCKS = 16;
 
 const NEUTRAL_COMPONENTS: Components = { 'minecraft:behavior.hurt_by_target': { priority: 3 } };
 const HOSTILE_COMPONENTS: Components = {
@@ -18,6 +19,11 @@ const HOSTILE_COMPONENTS: Components = {
         reselect_targets: true,
         entity_types: [{ filters: { test: 'is_family', subject: 'other', value: 'player' }, max_dist: 24 }],
     },
+};
+
+const OWNER_DEFENSE_GOALS: Components = {
+    'minecraft:behavior.owner_hurt_by_target': { priority: 1 },
+    'minecraft:behavior.owner_hurt_target': { priority: 2 },
 };
 
 export function getTamedGroupName(namespace: string): string {
@@ -44,16 +50,17 @@ function buildTamingFragment(mob: MobSettings, { namespace, resolveReference }: 
     const wildGroup = `${namespace}:wild`;
     const tamedGroup = getTamedGroupName(namespace);
     const tameEvent = `${namespace}:on_tame`;
+    const tameItemId = resolveReference(mob.tameItem);
     const wildComponents = {
         'minecraft:tameable': {
             probability: 0.33,
-            tame_items: [resolveReference(mob.tameItem)],
+            tame_items: [tameItemId],
             tame_event: createSelfTrigger(tameEvent),
         },
     };
     return {
         // The base repeats `wildComponents`, because a custom spawn event replaces `entity_spawned`.
-        components: { ...NEUTRAL_COMPONENTS, ...wildComponents },
+        components: { ...NEUTRAL_COMPONENTS, ...wildComponents, ...buildTemptGoal(mob, tameItemId) },
         componentGroups: { [wildGroup]: wildComponents, [tamedGroup]: buildTamedComponents(mob) },
         events: {
             'minecraft:entity_spawned': { add: { component_groups: [wildGroup] } },
@@ -62,12 +69,25 @@ function buildTamingFragment(mob: MobSettings, { namespace, resolveReference }: 
     };
 }
 
+/** Without this goal, a fast or flying mob does not stay within reach for long enough to be fed or mounted. */
+function buildTemptGoal(mob: MobSettings, itemId: string): Components {
+    return {
+        'minecraft:behavior.tempt': {
+            priority: 5,
+            speed_multiplier: calculateGoalMultiplier(mob),
+            within_radius: TEMPT_RADIUS_BLOCKS,
+            can_tempt_vertically: true,
+            items: [itemId],
+        },
+    };
+}
+
 function buildTamedComponents(mob: MobSettings): Components {
     return {
         'minecraft:is_tamed': {},
         'minecraft:persistent': {},
-        'minecraft:behavior.owner_hurt_by_target': { priority: 1 },
-        'minecraft:behavior.owner_hurt_target': { priority: 2 },
+        // A harmless pet would only die in its owner's fights.
+        ...(mob.attackDamage > 0 && OWNER_DEFENSE_GOALS),
         'minecraft:behavior.follow_owner': {
             priority: 5,
             speed_multiplier: calculateGoalMultiplier(mob),

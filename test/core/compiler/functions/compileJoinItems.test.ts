@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 
+import { createTexturedBlock } from '@/core/mod/block/blockEdits';
 import { createTexturedItem } from '@/core/mod/item/itemEdits';
-import { createElementReference } from '@/core/mod/reference';
+import { createElementReference, createVanillaReference } from '@/core/mod/reference';
+import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 
 import { buildElementsAddon, buildMechanicAddon, createTestMechanic, joinWorld } from '../mechanic/mechanicWorld';
 
@@ -85,4 +87,51 @@ it('hands out the last 27 of 30 stacks', async () => {
     const itemIds = Object.keys(world.getInventory(player));
     expect(itemIds).toHaveLength(27);
     expect(itemIds).toContain('test_000000:flame_blade_30');
+});
+
+it('hands out one of each item and 16 of each block', async () => {
+    const createElements = (context) => [
+        { ...createTexturedItem('food', 'burger', context), displayName: 'Snack' },
+        { ...createTexturedBlock('ore', context), displayName: 'Rock' },
+    ];
+
+    const { world, player } = joinAndWait(await buildElementsAddon(createElements, JOIN_ITEMS_ON));
+
+    expect(world.getInventory(player)).toEqual({ 'test_000000:snack': 1, 'test_000000:rock': 16 });
+});
+
+it("hands out enough of the mod's own item for the first trade", async () => {
+    const addon = await buildElementsAddon((context) => {
+        const coin = { ...createTexturedItem('token', 'coin', context), displayName: 'Coin' };
+        const cost = { item: createElementReference(coin.id), count: 5 };
+        const trades = [{ costs: [cost], result: { item: createVanillaReference('cake'), count: 1 } }];
+        return [coin, ...createTestMechanic('trader', context, { trades })];
+    }, JOIN_ITEMS_ON);
+
+    const { world, player } = joinAndWait(addon);
+
+    expect(world.getInventory(player)['test_000000:coin']).toBe(5);
+});
+
+describe('a tameable mob', () => {
+    function buildDragonAddon(fields = {}) {
+        return buildElementsAddon((context) => [createPaintedMob('dragon', context, fields)], JOIN_ITEMS_ON);
+    }
+
+    it.each([
+        ['cooked_beef', 32],
+        ['diamond_sword', 1],
+    ])('comes with one slot of its tame item %s', async (itemName, expectedCount) => {
+        const { world, player } = joinAndWait(await buildDragonAddon({ tameItem: createVanillaReference(itemName) }));
+
+        expect(world.getInventory(player)[`minecraft:${itemName}`]).toBe(expectedCount);
+    });
+
+    it('comes with a chat line on how to tame it', async () => {
+        const { world, player } = joinAndWait(await buildDragonAddon({ tameItem: createVanillaReference('apple') }));
+
+        expect(world.getMessages(player, 'chat')).toContain(
+            'Dragon: feed it Apple until you see hearts, and it’s yours.',
+        );
+    });
 });

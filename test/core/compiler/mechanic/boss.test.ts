@@ -101,6 +101,21 @@ it('makes a peaceful mob attack players', async () => {
     expect(Object.keys(boss.components)).toContain('minecraft:behavior.nearest_attackable_target');
 });
 
+it('cannot be tamed or ridden', async () => {
+    const { boss } = await startCustomFight({ behavior: 'tameable', isRideable: true });
+
+    expect(Object.keys(boss.components).filter((name) => /tame|rideable/.test(name))).toEqual([]);
+});
+
+it.each([
+    [false, ['minecraft:persistent']],
+    [true, ['minecraft:despawn']],
+])('with spawnsNaturally %s has %j', async (spawnsNaturally, expectedNames) => {
+    const { boss } = await startCustomFight({ spawnsNaturally });
+
+    expect(Object.keys(boss.components).filter((name) => /persistent|despawn/.test(name))).toEqual(expectedNames);
+});
+
 it('drops the reward and summons nothing more when it dies', async () => {
     const { world, boss } = await startFight();
 

@@ -71,6 +71,24 @@ it('fires at the broken block', async () => {
     expect(listEventPositions(world)).toEqual([[4.5, 63, 4.5]]);
 });
 
+it('fires for redstone ore, which is lit by the time it breaks', async () => {
+    const { world, player } = await joinSubjectWorld('blockBroken', 'redstone_ore');
+    world.setBlock([4, 63, 4], 'minecraft:lit_redstone_ore');
+
+    world.breakBlock(player, [4, 63, 4]);
+
+    expect(listEventPositions(world)).toEqual([[4.5, 63, 4.5]]);
+});
+
+it('fires for a pressure plate, which the player stands inside', async () => {
+    const { world, player } = await joinSubjectWorld('blockSteppedOn', 'stone_pressure_plate');
+    world.setBlock([4, 64, 4], 'minecraft:stone_pressure_plate');
+
+    world.stepOnBlock(player, [4, 63, 4]);
+
+    expect(listEventPositions(world)).toEqual([[4.5, 64, 4.5]]);
+});
+
 describe('stepping on a block', () => {
     async function stepOnGold() {
         const { world, player } = await joinSubjectWorld('blockSteppedOn', 'gold_block');

@@ -26,6 +26,21 @@ describe('a tameable mob', () => {
         expect(components['minecraft:tameable'].tame_items).toEqual(['minecraft:apple']);
     });
 
+    it('approaches a player who holds its tame item', () => {
+        const { components } = compileTestEntity({ behavior: 'tameable' });
+
+        expect(components['minecraft:behavior.tempt'].items).toEqual(['minecraft:bone']);
+    });
+
+    it.each([
+        [3, true],
+        [0, false],
+    ])("with attackDamage %d joins its owner's fights: %s", (attackDamage, expectedResult) => {
+        const entity = compileTestEntity({ behavior: 'tameable', attackDamage });
+
+        expect('minecraft:behavior.owner_hurt_target' in entity.component_groups['ns:tamed']).toBe(expectedResult);
+    });
+
     it('swaps the wild group for the tamed group when tamed', () => {
         expect(compileTestEntity({ behavior: 'tameable' }).events['ns:on_tame']).toEqual({
             remove: { component_groups: ['ns:wild'] },

@@ -5,7 +5,7 @@ import { isAlive } from '../entities';
 import { countItems, getEquipment, listStacks } from '../inventory';
 import { getRandomInteger, isPlayer, throwUnsupported } from '../worldState';
 
-const BASE_IDS_OUTSIDE_MOB_FAMILY = ['cod', 'goat', 'piglinBrute', 'pufferfish', 'salmon', 'tropicalFish'];
+const BASE_IDS_OUTSIDE_MOB_FAMILY = ['cod', 'goat', 'panda', 'piglinBrute', 'pufferfish', 'salmon', 'tropicalFish'];
 const EQUIPMENT_SLOTS = {
     'slot.weapon.mainhand': 'Mainhand',
     'slot.weapon.offhand': 'Offhand',

@@ -1,0 +1,53 @@
+import { createVanillaReference } from '@/core/mod/reference';
+
+import { activateItem, hitZombie, joinMechanicWorld } from './mechanicWorld';
+
+const STAFF_ID = 'test_000000:magic_staff';
+
+it('strikes lightning ahead of a player who looks at the ground', async () => {
+    const { world, player } = await joinMechanicWorld('rule');
+    world.setRotation(player, 0, 80);
+
+    activateItem(world, player, STAFF_ID);
+
+    expect(world.getEntities()).toMatchObject([{ typeId: 'minecraft:lightning_bolt', position: [0.5, 64, 8.5] }]);
+});
+
+it('casts each explosion with its own settings, beyond its blast radius', async () => {
+    const actions = [
+        { type: 'explosion', power: 2, breaksBlocks: false },
+        { type: 'explosion', power: 6, breaksBlocks: true },
+    ];
+    const { world, player } = await joinMechanicWorld('rule', { actions });
+
+    activateItem(world, player, STAFF_ID);
+    world.runSeconds(1);
+
+    expect(world.getExplosions()).toEqual([
+        { position: [0.5, 64, 8.5], power: 2, breaksBlocks: false },
+        { position: [0.5, 64, 12.5], power: 6, breaksBlocks: true },
+    ]);
+});
+
+it('protects a player from the lightning of their own hit', async () => {
+    const trigger = { event: 'mobHit', subject: createVanillaReference('stick') };
+    const { world, player } = await joinMechanicWorld('rule', { trigger, actions: [{ type: 'lightning' }] });
+
+    hitZombie(world, player, 'minecraft:stick');
+
+    expect(world.getEffects(player)).toEqual([
+        { name: 'resistance', seconds: 1, amplifier: 4 },
+        { name: 'fire_resistance', seconds: 10, amplifier: 0 },
+    ]);
+});
+
+it('does not protect a player from the lightning of a food', async () => {
+    const trigger = { event: 'foodEaten', subject: createVanillaReference('apple') };
+    const { world, player } = await joinMechanicWorld('rule', { trigger, actions: [{ type: 'lightning' }] });
+    world.hold(player, 'minecraft:apple');
+
+    world.eat(player);
+
+    expect(world.getEntities('minecraft:lightning_bolt')).toHaveLength(1);
+    expect(world.getEffects(player)).toEqual([]);
+});
