@@ -2,7 +2,7 @@ import { attemptAsync } from 'es-toolkit';
 import { z } from 'zod';
 
 import { modSchema, type Mod } from '@/core/mod/modSchema';
-import { hashModIcon } from '@/core/thumbnail/modIcon';
+import { hashModIcon } from '@/core/thumbnail/appearanceHash';
 import type { SettingsStore } from '@/services/SettingsStore';
 
 import { readSetting, writeSetting, type Setting } from './settings';

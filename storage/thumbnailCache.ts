@@ -4,6 +4,8 @@ import type { FileStore, StorePath } from '@/services/FileStore';
 
 import { THUMBNAILS_DIRECTORY } from './paths';
 
+export const THUMBNAIL_SIZE_PX = 192;
+
 const MAX_THUMBNAIL_COUNT = 2000;
 
 /** Returns the URI of the thumbnail stored under `key`, calling `renderThumbnail` only if there is none. */
