@@ -20,7 +20,7 @@ export function ExampleCard({ exampleId, hasDescription, style }: ExampleCardPro
     return (
         <Touchable
             label={name}
-            accessibilityHint={description}
+            description={description}
             onPress={() => router.navigate(getExampleRoute(exampleId))}
             style={style}
         >

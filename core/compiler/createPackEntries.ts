@@ -9,7 +9,7 @@ import type { FileContent, PackFiles } from './packContent';
 /** Compiles a mod into zip entries, with one directory for each pack. The prefixes precede those directories. */
 export function createPackEntries(input: CompilerInput, { behaviorPrefix = '', resourcePrefix = '' } = {}): Zippable {
     const { behaviorFiles, resourceFiles } = compileMod(input);
-    // Short directory names keep every path within the 80 characters that consoles allow.
+    // Short directory names keep every path of an add-on within the 80 characters that consoles allow.
     const suffix = getNamespaceSuffix(input.mod);
     return {
         ...createZipEntries(behaviorFiles, `${behaviorPrefix}${suffix}_bp/`),

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, type PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ModIllustration } from '@/components/common/ModIllustration';
 import { Button } from '@/components/ui/Button';
@@ -22,16 +23,23 @@ type SentStepProps = PropsWithChildren<{
     onDone: () => void;
 }>;
 
+// In a shorter window the illustration would push the buttons out of view.
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
+
 export function SentStep({ instructions, onSendAgain, onDone, children }: SentStepProps) {
     const translate = useTranslate();
     const mod = useOpenMod();
+    const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
     const stepValues = { name: mod.name, version: formatVersion(mod.version) };
 
     useEffect(() => playSuccessHaptic(), []);
 
     return (
         <>
-            <MessageBlock illustration={<ModIllustration size={96} />} title={translate(instructions.titleId)} />
+            <MessageBlock
+                illustration={hasIllustration && <ModIllustration size={96} />}
+                title={translate(instructions.titleId)}
+            />
             <ShareSheetHint />
             <NumberedSteps steps={instructions.stepIds.map((stepId) => translate(stepId, stepValues))} />
             {children}
