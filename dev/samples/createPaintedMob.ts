@@ -1,10 +1,8 @@
 import type { MobBaseId } from '@/core/catalog/mobs/mobBases';
-import { applyDefaultSkin, createMob } from '@/core/mod/mob/mobEdits';
+import { createTexturedMob } from '@/core/mod/mob/createTexturedMob';
 import type { Mob } from '@/core/mod/mob/mobSchema';
 import type { EditContext } from '@/core/mod/modEdit';
 
 export function createPaintedMob(baseId: MobBaseId, context: EditContext, overrides: Partial<Mob> = {}): Mob {
-    const mob = createMob(baseId, context);
-    applyDefaultSkin(mob, context);
-    return { ...mob, ...overrides };
+    return { ...createTexturedMob(baseId, context), ...overrides };
 }

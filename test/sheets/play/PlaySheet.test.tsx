@@ -145,6 +145,7 @@ describe('the hand-over', () => {
         expect(screen.UNSAFE_queryByType(TrueSheet)).toBeNull();
 
         await advanceTime(1000);
+        await flushUpdates();
 
         expect(screen.UNSAFE_getByType(TrueSheet).instance.present).toHaveBeenCalledTimes(1);
         expect(screen.getByText('Now turn it on')).toBeOnTheScreen();
