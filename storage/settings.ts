@@ -9,6 +9,7 @@ export type Setting<Value> = { key: string; schema: z.ZodType<Value> };
 
 export const LANGUAGE_SETTING: Setting<string> = { key: 'language', schema: z.string() };
 export const LAST_BACKUP_SETTING: Setting<string> = { key: 'lastBackupAt', schema: z.iso.datetime() };
+export const RECENT_ITEM_IDS_SETTING: Setting<string[]> = { key: 'recentItemIds', schema: z.array(z.string()) };
 
 export function getLastExportedVersionSetting(modId: string): Setting<ModVersion> {
     return { key: `lastExportedVersion:${modId}`, schema: modSchema.shape.version };
