@@ -2,12 +2,14 @@ import { attemptAsync } from 'es-toolkit';
 import { z } from 'zod';
 
 import { modSchema, type ModVersion } from '@/core/mod/modSchema';
+import type { Color } from '@/core/paint/color';
 import type { SettingsStore } from '@/services/SettingsStore';
 
 /** One JSON value in the settings store. */
 export type Setting<Value> = { key: string; schema: z.ZodType<Value> };
 
 export const LANGUAGE_SETTING: Setting<string> = { key: 'language', schema: z.string() };
+export const RECENT_COLORS_SETTING: Setting<Color[]> = { key: 'recentColors', schema: z.array(z.uint32()) };
 export const LAST_BACKUP_SETTING: Setting<string> = { key: 'lastBackupAt', schema: z.iso.datetime() };
 export const RECENT_ITEM_IDS_SETTING: Setting<string[]> = { key: 'recentItemIds', schema: z.array(z.string()) };
 

@@ -40,11 +40,12 @@ export class PaintDocument {
     constructor(
         bitmap: Bitmap,
         readonly model: Model | null,
+        recentColors: Color[] = [],
     ) {
         this.liveBitmap = cloneBitmap(bitmap);
         this.regions = listRegions(bitmap, model);
         const history = createHistory(createSnapshot(bitmap));
-        this.state = { bitmap, history, settings: DEFAULT_PAINT_SETTINGS, recentColors: [] };
+        this.state = { bitmap, history, settings: DEFAULT_PAINT_SETTINGS, recentColors };
     }
 
     getState(): PaintState {
@@ -144,6 +145,7 @@ export class PaintDocument {
     }
 
     private addRecentColor(color: Color): void {
+        if (color === this.state.recentColors.at(0)) return;
         const otherColors = this.state.recentColors.filter((recentColor) => recentColor !== color);
         this.updateState({ recentColors: [color, ...otherColors].slice(0, MAX_RECENT_COLOR_COUNT) });
     }
