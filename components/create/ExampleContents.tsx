@@ -10,7 +10,7 @@ import { useOpenMod } from '@/context/OpenModContext';
 import { getElementCategory } from '@/core/thumbnail/elementCategory';
 import { useTranslate } from '@/hooks/useTranslate';
 
-/** Lists the elements of the open mod, without controls. */
+/** Lists the elements of the open mod. The rows take focus so that a keyboard can scroll to them. */
 export function ExampleContents() {
     const translate = useTranslate();
     const { elements } = useOpenMod();
@@ -19,7 +19,7 @@ export function ExampleContents() {
         <TitledSection title={translate('mod.elements.title')}>
             <RowGroup>
                 {elements.map((element) => (
-                    <Row key={element.id} accessible gap={12} style={styles.row}>
+                    <Row key={element.id} accessible tabIndex={0} gap={12} style={styles.row}>
                         <ElementThumbnail element={element} size={52} />
                         <View style={styles.texts}>
                             <AppText variant="rowTitle">{element.displayName}</AppText>
