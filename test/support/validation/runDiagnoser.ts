@@ -2,7 +2,11 @@ import { Diagnoser, DiagnosticSeverity } from 'bc-minecraft-bedrock-diagnoser';
 import { MinecraftData, ProjectData } from 'bc-minecraft-bedrock-project';
 import { MCProject } from 'bc-minecraft-project';
 
+import { VANILLA_BLOCK_IDS, VANILLA_ITEM_IDS } from './vanillaData';
+
 const BINARY_FILE_PATTERN = /\.(png|mcstructure)$/;
+const MISSING_DEFINITION_PATTERN = /^Cannot find behaviorpack (\w+) definition: "?([^"]+)"?$/;
+const VANILLA_IDS = { items: VANILLA_ITEM_IDS, blocks: VANILLA_BLOCK_IDS };
 
 /** Runs Blockception's diagnoser. It indexes a pack only when the directory's name contains `BP` or `RP`. */
 export function runDiagnoser(addon) {
@@ -45,6 +49,11 @@ function createDocument(uri, text) {
 function isAllowlisted(code, message) {
     // Reported for every `structure load`, even when the file is in the pack.
     if (code === 'behaviorpack.structures.missing') return true;
+    // The diagnoser's lists of vanilla identifiers are older than Mojang's metadata.
+    const [, category, id] = MISSING_DEFINITION_PATTERN.exec(message) ?? [];
+    if (VANILLA_IDS[category]?.has(id)) return true;
+    // For an entity in a command it does not print the identifier, which `checkFunctions` checks instead.
+    if (category === 'entities' && id === '[object Object]') return true;
     // The pack script creates `<ns>.target` with `addTag`, and the diagnoser does not read scripts.
     return code === 'minecraft.tag.missing' && message.endsWith('.target');
 }
