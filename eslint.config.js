@@ -154,8 +154,11 @@ module.exports = defineConfig(
     },
     // A service marks a synchronous call `async` to turn its exception into a rejection.
     { files: ['services/device/**', 'dev/services/**'], rules: { '@typescript-eslint/require-await': 'off' } },
-    // `require` defers a language's modules until it is chosen, and unlike `import()` it is synchronous.
-    { files: ['i18n/locales.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+    // `require` keeps a module out of start-up, and unlike `import()` it is synchronous.
+    {
+        files: ['hooks/queries/useModIconUri.ts', 'i18n/locales.ts'],
+        rules: { '@typescript-eslint/no-require-imports': 'off' },
+    },
     // The rule knows only DOM attributes; tsc checks the props of three.js elements.
     { files: ['**/*.tsx'], rules: { 'react/no-unknown-property': 'off' } },
 );

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import { useState } from 'react';
 
-import type { ProgressListener } from '@/core/backup/progressListener';
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 const RENDER_INTERVAL_MS = 100;
 

@@ -16,7 +16,8 @@ import { exitWithUsage, resolveUserPath } from './commandLine';
 async function exportSamples(outputDirectory: string): Promise<void> {
     async function writeSample(fileName: string, sample: SampleMod, buildFile = buildAddon): Promise<void> {
         const path = join(outputDirectory, fileName);
-        writeFileSync(path, buildFile(await createCompilerInput(sample)).bytes);
+        const { bytes } = await buildFile(await createCompilerInput(sample));
+        writeFileSync(path, bytes);
         console.log(path);
     }
 

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { useStorage } from '@/context/StorageContext';
 import type { ModElement } from '@/core/mod/elementSchema';
-import { hashElementAppearance, renderElementThumbnail } from '@/core/thumbnail/elementThumbnail';
+import { hashElementAppearance } from '@/core/thumbnail/appearanceHash';
+import { renderElementThumbnail } from '@/core/thumbnail/elementThumbnail';
 
 import { useThumbnailUri } from './useThumbnailUri';
 

@@ -4,11 +4,9 @@ import { useIsFocused } from 'expo-router';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Bitmap } from '@/core/paint/bitmap';
-import { getThumbnailUri } from '@/storage/thumbnailCache';
+import { getThumbnailUri, THUMBNAIL_SIZE_PX } from '@/storage/thumbnailCache';
 
 import { queryKeys } from './queryKeys';
-
-const THUMBNAIL_SIZE_PX = 192;
 
 const renderMutex = new Mutex();
 

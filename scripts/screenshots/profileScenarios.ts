@@ -87,7 +87,7 @@ export const PROFILE_SCENARIOS: Scenario[] = [
         path: '/profile',
         async run(driver, captureState) {
             const storedSamples = [createMobSample('Dragon Rider', 'dragon'), createMobSample('Pet Picnic', 'fox')];
-            const firstBackup = buildBackup(storedSamples, new Date());
+            const firstBackup = await buildBackup(storedSamples, new Date());
             await driver.tapButton('restore.title');
             await captureState('start');
             await pickBackupFile(driver, firstBackup.slice(0, 1000));
@@ -101,7 +101,7 @@ export const PROFILE_SCENARIOS: Scenario[] = [
             const newSample = createMobSample('Haunted Tower', 'necromancer');
             const damagedSample: SampleMod = { ...createMobSample('Frost Zombies', 'zombie'), texturePngs: new Map() };
             await driver.tapButton('restore.title');
-            await pickBackupFile(driver, buildBackup([newSample, ...storedSamples, damagedSample], new Date()));
+            await pickBackupFile(driver, await buildBackup([newSample, ...storedSamples, damagedSample], new Date()));
             await driver.getControl('switch', 'restore.replace', { name: 'Dragon Rider' }).tap();
             await captureState('preview');
             await driver.tapButton('restore.start', { count: 2 });
@@ -118,7 +118,7 @@ export const PROFILE_SCENARIOS: Scenario[] = [
         name: 'profile-disk-full',
         path: '/restore?disk=full',
         async run(driver, captureState) {
-            await pickBackupFile(driver, buildBackup([createMobSample('Pet Picnic', 'fox')], new Date()));
+            await pickBackupFile(driver, await buildBackup([createMobSample('Pet Picnic', 'fox')], new Date()));
             await driver.tapButton('restore.start', { count: 1 });
             await driver.getControl('button', 'notFound.action').waitFor();
             await captureState('result');

@@ -130,7 +130,10 @@ describe('restore', () => {
     });
 
     it('skips an existing mod by default', async () => {
-        mockPickedFile(await renderApp({ samples: [petSample] }), buildBackup([petSample, monsterSample], new Date()));
+        mockPickedFile(
+            await renderApp({ samples: [petSample] }),
+            await buildBackup([petSample, monsterSample], new Date()),
+        );
 
         await pickBackup();
         await pressButton('Restore 1 mod');

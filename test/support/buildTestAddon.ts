@@ -10,5 +10,6 @@ export function createTestSample(createElements, modOverrides = {}) {
 
 /** Returns the `.mcaddon` bytes of `sample`. */
 export async function buildSampleAddon(sample) {
-    return buildAddon(await createCompilerInput(sample)).bytes;
+    const { bytes } = await buildAddon(await createCompilerInput(sample));
+    return bytes;
 }

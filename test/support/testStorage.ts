@@ -35,7 +35,7 @@ export async function saveEditedMod({ autosaver, textureStore }, mod) {
 /** Restores `samples` from a backup archive, at the time at which the first one was created. */
 export async function restoreSamples(storage, samples, replacedModIds = []) {
     const now = new Date(samples[0].mod.createdAt);
-    return restoreMods(storage, { backup: await readBackup(buildBackup(samples, now)), replacedModIds }, now);
+    return restoreMods(storage, { backup: await readBackup(await buildBackup(samples, now)), replacedModIds }, now);
 }
 
 /** Fails every write until the returned mock is restored. */

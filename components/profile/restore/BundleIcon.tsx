@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { ModIconFrame } from '@/components/common/ModIcon';
 import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
 import { decodePng } from '@/core/paint/png';
-import { hashModIcon, renderModIcon } from '@/core/thumbnail/modIcon';
+import { hashModIcon } from '@/core/thumbnail/appearanceHash';
+import { renderModIcon } from '@/core/thumbnail/modIcon';
 import { useThumbnailUri } from '@/hooks/queries/useThumbnailUri';
 
 export const BUNDLE_ICON_SIZE = 72;

@@ -1,4 +1,9 @@
-import { buildAddon } from '@/core/compiler/buildAddon';
+import { zipSync } from 'fflate';
+
+import { createCompileContext } from '@/core/compiler/compileContext';
+import { createZipEntries } from '@/core/compiler/createPackEntries';
+import { mergePackContents } from '@/core/compiler/mergePackContents';
+import { compileMob } from '@/core/compiler/mob/compileMob';
 import { DEFAULT_MOB_SETTINGS } from '@/core/mod/mob/mobEdits';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
@@ -17,7 +22,10 @@ export function createTestMobInput(overrides = {}) {
 }
 
 export function compileTestMob(overrides = {}) {
-    return readAddon(buildAddon(createTestMobInput(overrides)).bytes);
+    const input = createTestMobInput(overrides);
+    const content = compileMob(input.mod.elements[0], createCompileContext(input));
+    const { behaviorFiles, resourceFiles } = mergePackContents([content]);
+    return readAddon(zipSync({ ns_bp: createZipEntries(behaviorFiles), ns_rp: createZipEntries(resourceFiles) }));
 }
 
 export function compileTestEntity(overrides = {}) {
