@@ -3,18 +3,19 @@ import { join } from 'node:path';
 
 import { kebabCase } from 'es-toolkit';
 
+import type { ModBundle } from '@/core/backup/backupFormat';
 import { EXAMPLE_IDS } from '@/core/catalog/examples/exampleIds';
 import { buildAddon } from '@/core/compiler/buildAddon';
 import { buildWorld } from '@/core/compiler/world/buildWorld';
 import { createExampleSample } from '@/dev/samples/exampleSamples';
 import { createZombieSample } from '@/dev/samples/mobSamples';
 import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
-import { createCompilerInput, type SampleMod } from '@/dev/samples/sampleMod';
+import { createCompilerInput } from '@/dev/samples/sampleMod';
 
 import { exitWithUsage, resolveUserPath } from './commandLine';
 
 async function exportSamples(outputDirectory: string): Promise<void> {
-    async function writeSample(fileName: string, sample: SampleMod, buildFile = buildAddon): Promise<void> {
+    async function writeSample(fileName: string, sample: ModBundle, buildFile = buildAddon): Promise<void> {
         const path = join(outputDirectory, fileName);
         const { bytes } = await buildFile(await createCompilerInput(sample));
         writeFileSync(path, bytes);

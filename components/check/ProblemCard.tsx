@@ -3,6 +3,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { StyleSheet, View } from 'react-native';
 
 import { ElementThumbnail } from '@/components/common/ElementThumbnail';
+import { ItemImage } from '@/components/common/ItemImage';
 import { getElementRoute, getModRoute } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -18,8 +19,10 @@ import { findElement } from '@/core/mod/elementEdits';
 import { useEditMod } from '@/hooks/mutations/useEditMod';
 import { useTranslate } from '@/hooks/useTranslate';
 
+const PICTURE_SIZE = 52;
+
 export function ProblemCard({ problem }: { problem: Problem }) {
-    const { severity, elementId, field, titleId, detailId, values, fix } = problem;
+    const { severity, elementId, field, titleId, detailId, values, item, fix } = problem;
     const translate = useTranslate();
     const mod = useOpenMod();
     const editMod = useEditMod(mod.id);
@@ -33,7 +36,8 @@ export function ProblemCard({ problem }: { problem: Problem }) {
     return (
         <Card>
             <Row gap={12} style={styles.summary}>
-                {element && <ElementThumbnail element={element} size={52} />}
+                {item && <ItemImage item={item} size={PICTURE_SIZE} />}
+                {!item && element && <ElementThumbnail element={element} size={PICTURE_SIZE} />}
                 <View style={styles.texts}>
                     <Row gap={6}>
                         <Icon source={NOTICE_ICONS[severity]} size={20} color={TONE_COLORS[severity].color} />

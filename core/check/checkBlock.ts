@@ -2,12 +2,10 @@ import { applyDefaultBlockTextures } from '@/core/mod/block/blockEdits';
 import type { Block } from '@/core/mod/block/blockSchema';
 import { getFaceField } from '@/core/mod/block/blockTextures';
 import { isBlock } from '@/core/mod/block/isBlock';
-import { listBlockReferences } from '@/core/mod/block/listBlockReferences';
 import { createElementEdit } from '@/core/mod/elementEdits';
 import type { Mod } from '@/core/mod/modSchema';
 
 import { checkDrops } from './checkDrops';
-import { checkItemReferences } from './checkItemReferences';
 import { checkRecipe } from './checkRecipe';
 import { checkTexture } from './checkTexture';
 import type { ElementProblem } from './problem';
@@ -17,7 +15,6 @@ export function checkBlock(block: Block, mod: Mod): ElementProblem[] {
     return [
         ...checkTexture(block.textures.side, getFaceField('side'), applyDefault),
         ...(block.dropsItself ? [] : checkDrops(block)),
-        ...checkItemReferences(listBlockReferences(block), mod),
         ...checkRecipe(block, mod),
     ];
 }

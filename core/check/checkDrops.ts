@@ -6,12 +6,13 @@ import { createError } from './createProblem';
 import type { ElementProblem } from './problem';
 
 export function checkDrops({ id, drops }: { id: string; drops: Drop[] }): ElementProblem[] {
-    return drops.flatMap(({ minCount, maxCount }, dropIndex): ElementProblem[] => {
+    return drops.flatMap(({ item, minCount, maxCount }, dropIndex): ElementProblem[] => {
         if (minCount <= maxCount) return [];
         return [
             {
                 ...createError('invertedDrop', `drops.${dropIndex}`),
                 values: { minCount, maxCount },
+                item,
                 fix: { labelId: 'problem.invertedDrop.fix', edit: (mod) => swapDropCounts(mod, id, dropIndex) },
             },
         ];

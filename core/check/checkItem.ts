@@ -2,10 +2,8 @@ import { createElementEdit } from '@/core/mod/elementEdits';
 import { isArmor, isItem } from '@/core/mod/item/isItem';
 import { applyDefaultItemTexture } from '@/core/mod/item/itemEdits';
 import type { Item } from '@/core/mod/item/itemSchema';
-import { listItemReferences } from '@/core/mod/item/listItemReferences';
 import type { Mod } from '@/core/mod/modSchema';
 
-import { checkItemReferences } from './checkItemReferences';
 import { checkRecipe } from './checkRecipe';
 import { checkTexture } from './checkTexture';
 import type { ElementProblem } from './problem';
@@ -14,7 +12,6 @@ export function checkItem(item: Item, mod: Mod): ElementProblem[] {
     return [
         ...checkTexture(item.texture, 'texture', createElementEdit(item.id, isItem, applyDefaultItemTexture)),
         ...checkWornTexture(item),
-        ...checkItemReferences(listItemReferences(item), mod),
         ...checkRecipe(item, mod),
     ];
 }

@@ -7,6 +7,7 @@ import { checkItem } from './checkItem';
 import { checkMechanic } from './checkMechanic';
 import { checkMob } from './checkMob';
 import { checkReferences } from './checkReferences';
+import { checkReferenceTypes } from './checkReferenceTypes';
 import { checkStructure } from './checkStructure';
 import type { ElementProblem, Problem } from './problem';
 
@@ -25,13 +26,16 @@ export function checkMod(mod: Mod): Problem[] {
 }
 
 export function checkElement(element: ModElement, mod: Mod): Problem[] {
-    return [...checkIdentifier(element, mod), ...checkReferences(element, mod), ...checkKindRules(element, mod)].map(
-        (problem) => ({
-            ...problem,
-            elementId: element.id,
-            values: { name: element.displayName, ...problem.values },
-        }),
-    );
+    return [
+        ...checkIdentifier(element, mod),
+        ...checkReferences(element, mod),
+        ...checkReferenceTypes(element, mod),
+        ...checkKindRules(element, mod),
+    ].map((problem) => ({
+        ...problem,
+        elementId: element.id,
+        values: { name: element.displayName, ...problem.values },
+    }));
 }
 
 function checkKindRules(element: ModElement, mod: Mod): ElementProblem[] {

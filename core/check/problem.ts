@@ -1,5 +1,6 @@
 import type { Edit } from '@/core/mod/modEdit';
 import type { Mod } from '@/core/mod/modSchema';
+import type { Reference } from '@/core/mod/reference';
 import type { MessageId, MessageValues } from '@/core/text/message';
 
 export type Problem = {
@@ -13,6 +14,8 @@ export type Problem = {
     detailId: MessageId;
     /** Values for all of the problem's messages. `name`, the element's display name, is always available. */
     values?: MessageValues;
+    /** The item that the problem is about, which Check pictures instead of the element. */
+    item?: Reference;
     fix?: { labelId: MessageId; edit: Edit<Mod> };
 };
 

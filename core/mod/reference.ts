@@ -8,8 +8,11 @@ export const referenceSchema = z.discriminatedUnion('source', [
 
 export type Reference = z.infer<typeof referenceSchema>;
 
+/** What a field must name. A block also counts as an item. */
+export type ReferenceType = 'item' | 'block' | 'mob';
+
 /** A reference together with the path of the form field that holds it. */
-export type FieldReference = { field: string; reference: Reference };
+export type FieldReference = { field: string; reference: Reference; expectedType: ReferenceType };
 
 /** `name` is the identifier without its `minecraft:` prefix. */
 export function createVanillaReference(name: string): Reference {

@@ -1,9 +1,10 @@
+import type { ModBundle } from '@/core/backup/backupFormat';
 import { applyBodyEdit, type BodyEdit, type BuilderState } from '@/core/mod/creature/applyBodyEdit';
 import type { Body } from '@/core/mod/creature/body';
 import { createDefaultSkin } from '@/core/mod/mob/createDefaultSkin';
 import { createMob } from '@/core/mod/mob/mobEdits';
 
-import { createSampleMod, type SampleMod } from './sampleMod';
+import { createSampleMod } from './sampleMod';
 
 export const CREATURE_SAMPLES = { creature: createCreatureSample };
 
@@ -36,7 +37,7 @@ const HYDRA_EDITS: [partId: string, edits: BodyEdit[]][] = [
     ['tail', [...ADD_TAIL_SEGMENT, ...ADD_SPIKE_PAIR]],
 ];
 
-export function createCreatureSample(): SampleMod {
+export function createCreatureSample(): ModBundle {
     return createSampleMod('Hydra', (mod, context) => {
         const dragon = createMob('dragon', context);
         const { model, skin } = HYDRA_EDITS.reduce((body, [partId, edits]) => applyBodyEdits(body, partId, edits), {

@@ -1,9 +1,10 @@
+import type { ModBundle } from '@/core/backup/backupFormat';
 import { createModFromExample } from '@/core/catalog/examples/createModFromExample';
 import type { ExampleId } from '@/core/catalog/examples/exampleIds';
 
-import { createSampleContext, type SampleMod } from './sampleMod';
+import { createSampleContext } from './sampleMod';
 
-export function createExampleSample(exampleId: ExampleId): SampleMod {
+export function createExampleSample(exampleId: ExampleId): ModBundle {
     const texturePngs = new Map<string, Uint8Array>();
     const mod = createModFromExample(exampleId, new Date(), createSampleContext(exampleId, texturePngs));
     return { mod, texturePngs };

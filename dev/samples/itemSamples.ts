@@ -1,3 +1,4 @@
+import type { ModBundle } from '@/core/backup/backupFormat';
 import { createTexturedBlock } from '@/core/mod/block/blockEdits';
 import type { Block } from '@/core/mod/block/blockSchema';
 import { createArmorSet, createTexturedItem } from '@/core/mod/item/itemEdits';
@@ -6,11 +7,11 @@ import type { EditContext } from '@/core/mod/modEdit';
 import { createFurnaceRecipe, createShapedRecipe, createShapelessRecipe } from '@/core/mod/recipe/createRecipe';
 import { createElementReference, createVanillaReference, type Reference } from '@/core/mod/reference';
 
-import { createSampleMod, type SampleMod } from './sampleMod';
+import { createSampleMod } from './sampleMod';
 
 export const ITEM_SAMPLES = { 'all-items': createAllItemsSample };
 
-function createAllItemsSample(): SampleMod {
+function createAllItemsSample(): ModBundle {
     return createSampleMod('All Items', (mod, context) => {
         const shard = createTexturedItem('shard', 'dragonShard', context);
         const shardReference = createElementReference(shard.id);

@@ -1,18 +1,16 @@
+import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
 import type { CompilerInput } from '@/core/compiler/compileContext';
 import { createMod } from '@/core/mod/createMod';
 import { deriveUuid } from '@/core/mod/deriveUuid';
 import { describeTexture } from '@/core/mod/describeTexture';
 import { applyEdit, type Edit, type EditContext } from '@/core/mod/modEdit';
 import type { Mod } from '@/core/mod/modSchema';
-import type { Texture } from '@/core/mod/textureSchema';
 import { decodePng, encodePng } from '@/core/paint/png';
 import type { Translate } from '@/core/text/message';
 import { renderModIcon } from '@/core/thumbnail/modIcon';
 import englishMessages from '@/i18n/messages/en.json';
 import { createIntl } from 'react-intl';
 import { NIL as NIL_UUID } from 'uuid';
-
-export type SampleMod = { mod: Mod; texturePngs: Map<string, Uint8Array> };
 
 const englishIntl = createIntl({ locale: 'en', messages: englishMessages });
 
@@ -34,22 +32,16 @@ export function createSampleContext(seed: string, texturePngs = new Map<string, 
 }
 
 /** Builds a mod by applying `edit` to an empty one, as the editors do. */
-export function createSampleMod(name: string, edit: Edit<Mod>): SampleMod {
+export function createSampleMod(name: string, edit: Edit<Mod>): ModBundle {
     const texturePngs = new Map<string, Uint8Array>();
     const context = createSampleContext(name, texturePngs);
     const createdAt = new Date();
     return { mod: applyEdit(createMod(name, createdAt, context.generateId), edit, context, createdAt), texturePngs };
 }
 
-export function getSamplePng({ texturePngs }: SampleMod, texture: Texture): Uint8Array {
-    const png = texturePngs.get(texture.id);
-    if (!png) throw new Error(`texturePngs has no PNG for texture ${texture.id}`);
-    return png;
-}
-
-export async function createCompilerInput(sample: SampleMod): Promise<CompilerInput> {
+export async function createCompilerInput(sample: ModBundle): Promise<CompilerInput> {
     const icon = await renderModIcon(sample.mod, (texture) =>
-        Promise.resolve(decodePng(getSamplePng(sample, texture))),
+        Promise.resolve(decodePng(getBundlePng(sample, texture))),
     );
     return { ...sample, iconPng: encodePng(icon), translate: translateToEnglish };
 }

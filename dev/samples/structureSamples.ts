@@ -1,3 +1,4 @@
+import type { ModBundle } from '@/core/backup/backupFormat';
 import { buildTemplatePlan, type StructureTemplate } from '@/core/catalog/structures/structureTemplate';
 import { STRUCTURE_TEMPLATE_IDS } from '@/core/catalog/structures/structureTemplates';
 import { insertElement } from '@/core/mod/elementEdits';
@@ -8,7 +9,7 @@ import { createVanillaLootEntry } from '@/core/mod/structure/loot';
 import { MAX_FLOOR_COUNT, type Structure } from '@/core/mod/structure/structureSchema';
 import { range } from 'es-toolkit';
 
-import { createSampleMod, type SampleMod } from './sampleMod';
+import { createSampleMod } from './sampleMod';
 
 export const STRUCTURE_SAMPLES = { structures: createStructuresSample };
 
@@ -28,7 +29,7 @@ const ROOM_ROW = `
 `;
 const CORRIDOR = '#..............................#';
 
-export function createStructuresSample(): SampleMod {
+export function createStructuresSample(): ModBundle {
     return createSampleMod('Structures', (mod, context) => {
         mod.description = 'The three ready structures and a building of the largest size.';
         const templateElements = STRUCTURE_TEMPLATE_IDS.flatMap((templateId) =>

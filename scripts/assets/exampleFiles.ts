@@ -1,3 +1,4 @@
+import { getBundlePng } from '@/core/backup/backupFormat';
 import { EXAMPLE_IDS, type ExampleId } from '@/core/catalog/examples/exampleIds';
 import { isItem } from '@/core/mod/item/isItem';
 import type { TextureLoader } from '@/core/mod/textureSchema';
@@ -7,7 +8,6 @@ import { decodePng } from '@/core/paint/png';
 import { downsampleBitmap } from '@/core/paint/resizeBitmap';
 import { renderElementThumbnail } from '@/core/thumbnail/elementThumbnail';
 import { createExampleSample } from '@/dev/samples/exampleSamples';
-import { getSamplePng } from '@/dev/samples/sampleMod';
 
 import { createImageSet, type GeneratedFile } from './generatedFile';
 
@@ -32,7 +32,7 @@ export async function createExampleFiles(): Promise<GeneratedFile[]> {
 
 async function renderCover(exampleId: ExampleId): Promise<Bitmap> {
     const sample = createExampleSample(exampleId);
-    const loadTexture: TextureLoader = (texture) => Promise.resolve(decodePng(getSamplePng(sample, texture)));
+    const loadTexture: TextureLoader = (texture) => Promise.resolve(decodePng(getBundlePng(sample, texture)));
     const cover = createBitmap(COVER_WIDTH_PX, COVER_HEIGHT_PX);
     for (const [index, { x, y }] of ELEMENT_CENTERS.entries()) {
         const element = sample.mod.elements[index];

@@ -1,8 +1,9 @@
+import type { ModBundle } from '@/core/backup/backupFormat';
 import type { GuideId } from '@/components/shell/guideRoute';
 import { buildBackup } from '@/core/backup/buildBackup';
 import type { MobBaseId } from '@/core/catalog/mobs/mobBases';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
-import { createSampleMod, type SampleMod } from '@/dev/samples/sampleMod';
+import { createSampleMod } from '@/dev/samples/sampleMod';
 
 import type { Scenario } from './scenario';
 import { pickBackupFile } from '../preview/pickBackupFile';
@@ -10,7 +11,7 @@ import { pickBackupFile } from '../preview/pickBackupFile';
 const GUIDE_IDS: GuideId[] = ['firstMod', 'activate', 'findElements', 'update', 'share', 'backup', 'troubleshoot'];
 const GUIDE_PAGE_COUNT = 3;
 
-function createMobSample(name: string, baseId: MobBaseId): SampleMod {
+function createMobSample(name: string, baseId: MobBaseId): ModBundle {
     return createSampleMod(name, (mod, context) => {
         mod.elements = [createPaintedMob(baseId, context)];
     });
@@ -99,7 +100,7 @@ export const PROFILE_SCENARIOS: Scenario[] = [
             await driver.tapTab('tab.profile');
 
             const newSample = createMobSample('Haunted Tower', 'necromancer');
-            const damagedSample: SampleMod = { ...createMobSample('Frost Zombies', 'zombie'), texturePngs: new Map() };
+            const damagedSample: ModBundle = { ...createMobSample('Frost Zombies', 'zombie'), texturePngs: new Map() };
             await driver.tapButton('restore.title');
             await pickBackupFile(driver, await buildBackup([newSample, ...storedSamples, damagedSample], new Date()));
             await driver.getControl('switch', 'restore.replace', { name: 'Dragon Rider' }).tap();

@@ -24,7 +24,7 @@ export function listIngredients(recipe: Recipe | null): Reference[] {
 }
 
 export function listRecipeReferences(recipe: Recipe | null): FieldReference[] {
-    return listIngredients(recipe).map((reference) => ({ field: 'recipe', reference }));
+    return listIngredients(recipe).map((reference) => ({ field: 'recipe', reference, expectedType: 'item' }));
 }
 
 /** Returns the rows of the smallest rectangle that holds every filled cell of `grid`. */

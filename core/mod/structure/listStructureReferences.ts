@@ -5,14 +5,16 @@ import type { Structure } from './structureSchema';
 
 export function listStructureReferences({ floors }: Structure): FieldReference[] {
     return floors.flatMap(({ residents, chests }, floorIndex) => [
-        ...residents.map(({ cellIndex, mob }) => ({
+        ...residents.map(({ cellIndex, mob }): FieldReference => ({
             field: formatCellField({ floorIndex, cellIndex }),
             reference: mob,
+            expectedType: 'mob',
         })),
         ...chests.flatMap(({ cellIndex, lootEntries }) =>
-            lootEntries.map(({ item }, entryIndex) => ({
+            lootEntries.map(({ item }, entryIndex): FieldReference => ({
                 field: formatCellField({ floorIndex, cellIndex }, entryIndex),
                 reference: item,
+                expectedType: 'item',
             })),
         ),
     ]);
