@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -25,6 +24,8 @@ export type PlayState = { target: PlayTarget } & (
 export type PlayFlow = {
     /** Null while no flow is running. */
     state: PlayState | null;
+    /** The finished share of the `building` step, from 0 to 1. */
+    buildProgress: number;
     /** Runs the steps up to `built`. A call during those steps or the hand-over is ignored. */
     startFlow: (target: PlayTarget) => void;
     /** Continues from `built`, or repeats the hand-over. The caller dismisses its sheet first. */
@@ -35,7 +36,7 @@ export type PlayFlow = {
 export function usePlayFlow(modId: string): PlayFlow {
     const services = useServices();
     const runCheck = useRunCheck(modId);
-    const { mutateAsync: exportMod } = useExportMod(modId);
+    const { mutateAsync: exportMod, progress: buildProgress } = useExportMod(modId);
     const [state, setState] = useState<PlayState | null>(null);
     const activeRunRef = useRef<AbortController>(null);
     // No sheet covers the Play button during the hand-over.
@@ -57,9 +58,6 @@ export function usePlayFlow(modId: string): PlayFlow {
         }
 
         setState({ target, step: 'building' });
-        // Compiling is synchronous, so the progress has to render first.
-        await delay(0);
-        if (signal.aborted) return null;
         return { target, step: 'built', filePath: await exportMod(target === 'world' ? 'world' : 'addon') };
     }
 
@@ -100,5 +98,5 @@ export function usePlayFlow(modId: string): PlayFlow {
         setState(null);
     }
 
-    return { state, startFlow: (target) => void runFlow(target), handOverFile, closeFlow };
+    return { state, buildProgress, startFlow: (target) => void runFlow(target), handOverFile, closeFlow };
 }

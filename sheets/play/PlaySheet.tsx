@@ -63,7 +63,14 @@ function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
             case 'building':
             case 'built':
             case 'handingOver':
-                return <ProgressStep target={state.target} step={state.step} onCancel={dismissSheet} />;
+                return (
+                    <ProgressStep
+                        target={state.target}
+                        step={state.step}
+                        buildProgress={flow.buildProgress}
+                        onCancel={dismissSheet}
+                    />
+                );
             case 'sent':
                 return state.target === 'world' ? (
                     <SentStep

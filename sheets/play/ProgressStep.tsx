@@ -17,16 +17,22 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { ShareSheetHint } from './ShareSheetHint';
 
 const STEP_PROGRESS = {
-    preparing: { taskIndex: 1, progress: 0.3 },
-    building: { taskIndex: 1, progress: 0.65 },
-    built: { taskIndex: 2, progress: 1 },
-    handingOver: { taskIndex: 2, progress: 1 },
+    preparing: { taskIndex: 1, initialProgress: 0.3 },
+    building: { taskIndex: 1, initialProgress: 0.3 },
+    built: { taskIndex: 2, initialProgress: 1 },
+    handingOver: { taskIndex: 2, initialProgress: 1 },
 };
+const BUILD_PROGRESS_SHARE = 0.6;
 const TASK_MARKER_SIZE = 30;
 
-type ProgressStepProps = { target: PlayTarget; step: keyof typeof STEP_PROGRESS; onCancel: () => void };
+type ProgressStepProps = {
+    target: PlayTarget;
+    step: keyof typeof STEP_PROGRESS;
+    buildProgress: number;
+    onCancel: () => void;
+};
 
-export function ProgressStep({ target, step, onCancel }: ProgressStepProps) {
+export function ProgressStep({ target, step, buildProgress, onCancel }: ProgressStepProps) {
     const translate = useTranslate();
     const title = translate('play.progress.title', { name: useOpenMod().name });
     const taskIds: MessageId[] = [
@@ -34,7 +40,8 @@ export function ProgressStep({ target, step, onCancel }: ProgressStepProps) {
         target === 'world' ? 'play.task.buildWorld' : 'play.task.build',
         target === 'share' ? 'play.task.handOver.share' : 'play.task.handOver.game',
     ];
-    const { taskIndex, progress } = STEP_PROGRESS[step];
+    const { taskIndex, initialProgress } = STEP_PROGRESS[step];
+    const progress = initialProgress + (step === 'building' ? BUILD_PROGRESS_SHARE * buildProgress : 0);
 
     return (
         <>
