@@ -6,7 +6,7 @@ import { StorageFullError } from '@/services/FileStore';
 const SAVE_DELAY_MS = 400;
 const RETRY_DELAY_MS = 3000;
 
-export type SaveFailure = 'storageFull' | 'unknown';
+type SaveFailure = 'storageFull' | 'unknown';
 
 export type Autosaver = {
     /** Saves `mod` shortly. A later draft of the same mod replaces one that is still waiting. */

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 import { findElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';
 import type { Mod } from '@/core/mod/modSchema';
@@ -11,6 +13,9 @@ import { checkReferenceTypes } from './checkReferenceTypes';
 import { checkStructure } from './checkStructure';
 import type { ElementProblem, Problem } from './problem';
 
+/** For each `exportedName`, the first element that has it. */
+type FirstOwners = Map<string | null, ModElement>;
+
 const EMPTY_MOD_PROBLEM: Problem = {
     severity: 'error',
     elementId: null,
@@ -22,12 +27,13 @@ const EMPTY_MOD_PROBLEM: Problem = {
 export function checkMod(mod: Mod): Problem[] {
     if (mod.elements.length === 0) return [EMPTY_MOD_PROBLEM];
 
-    return mod.elements.flatMap((element) => checkElement(element, mod));
+    const firstOwners = mapFirstOwners(mod);
+    return mod.elements.flatMap((element) => checkElement(element, mod, firstOwners));
 }
 
-export function checkElement(element: ModElement, mod: Mod): Problem[] {
+export function checkElement(element: ModElement, mod: Mod, firstOwners = mapFirstOwners(mod)): Problem[] {
     return [
-        ...checkIdentifier(element, mod),
+        ...checkIdentifier(element, firstOwners),
         ...checkReferences(element, mod),
         ...checkReferenceTypes(element, mod),
         ...checkKindRules(element, mod),
@@ -59,10 +65,15 @@ function checkKindRules(element: ModElement, mod: Mod): ElementProblem[] {
     }
 }
 
+function mapFirstOwners({ elements }: Mod): FirstOwners {
+    const owners = uniqBy(elements, ({ exportedName }) => exportedName);
+    return new Map(owners.map((owner) => [owner.exportedName, owner]));
+}
+
 /** Identifiers that still follow a name are unique by construction, so only frozen ones can repeat. */
-function checkIdentifier(element: ModElement, mod: Mod): ElementProblem[] {
+function checkIdentifier(element: ModElement, firstOwners: FirstOwners): ElementProblem[] {
     if (element.exportedName === null) return [];
-    const firstOwner = mod.elements.find(({ exportedName }) => exportedName === element.exportedName);
+    const firstOwner = firstOwners.get(element.exportedName);
     if (!firstOwner || firstOwner === element) return [];
 
     function releaseIdentifier(draft: Mod): void {

@@ -2,7 +2,9 @@ import type { Rect } from '@/core/paint/bitmap';
 
 import type { Part, Vector3 } from './modelSchema';
 
-export type FaceName = 'right' | 'left' | 'top' | 'bottom' | 'back' | 'front';
+export const FACE_NAMES = ['right', 'left', 'top', 'bottom', 'back', 'front'] as const;
+
+export type FaceName = (typeof FACE_NAMES)[number];
 
 /** One side of a box, and the mapping between its texels and points measured from the box's origin. */
 export type Face = {

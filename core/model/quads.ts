@@ -46,12 +46,16 @@ export function listPosedQuads(parts: Part[], pose: Pose = REST_POSE): Quad[] {
 /** Returns the axis-aligned bounds of `points`, or an empty box at the origin if there are none. */
 export function calculateBounds(points: Vector3[]): Bounds {
     const firstPoint = points.at(0) ?? [0, 0, 0];
-    const bounds: Bounds = { min: [...firstPoint], max: [...firstPoint] };
+    const min: Vector3 = [...firstPoint];
+    const max: Vector3 = [...firstPoint];
     for (const point of points) {
-        vec3.min(bounds.min, bounds.min, point);
-        vec3.max(bounds.max, bounds.max, point);
+        for (let axis = 0; axis < 3; axis++) {
+            const coordinate = point[axis];
+            if (coordinate < min[axis]) min[axis] = coordinate;
+            else if (coordinate > max[axis]) max[axis] = coordinate;
+        }
     }
-    return bounds;
+    return { min, max };
 }
 
 export function calculateModelBounds(parts: Part[]): Bounds {

@@ -40,13 +40,18 @@ function createScreenMatrix(viewQuads: Quad[], sizePx: number): mat4 {
     return mat4.translate(matrix, matrix, [-(min[0] + max[0]) / 2, -(min[1] + max[1]) / 2, 0]);
 }
 
+/** `matrix` must be affine. Reading it once is several times faster than `vec3.transformMat4` on each corner. */
 function transformQuads(quads: Quad[], matrix: mat4): Quad[] {
-    function transformPoint(point: Vector3): Vector3 {
-        const result: Vector3 = [0, 0, 0];
-        vec3.transformMat4(result, point, matrix);
-        return result;
-    }
-    return quads.map(({ face, corners }) => ({ face, corners: corners.map(transformPoint) }));
+    const [xToX, xToY, xToZ, , yToX, yToY, yToZ, , zToX, zToY, zToZ, , offsetX, offsetY, offsetZ] = matrix;
+    const transformPoint = (x: number, y: number, z: number): Vector3 => [
+        x * xToX + y * yToX + z * zToX + offsetX,
+        x * xToY + y * yToY + z * zToY + offsetY,
+        x * xToZ + y * yToZ + z * zToZ + offsetZ,
+    ];
+    return quads.map(({ face, corners }) => ({
+        face,
+        corners: corners.map((corner) => transformPoint(corner[0], corner[1], corner[2])),
+    }));
 }
 
 function getEdges({ corners: [topLeft, topRight, bottomLeft] }: Quad): [vec3, vec3] {
@@ -74,8 +79,9 @@ function rasterizeQuad({ image, depths }: RenderTarget, quad: Quad, texture: Bit
         for (let x = Math.floor(min[0]); x < max[0]; x++) {
             const offsetX = x + 0.5 - cornerX;
             const u = (offsetX * vEdgeY - offsetY * vEdgeX) / determinant;
+            if (u < 0 || u >= 1) continue;
             const v = (offsetY * uEdgeX - offsetX * uEdgeY) / determinant;
-            if (u < 0 || u >= 1 || v < 0 || v >= 1) continue;
+            if (v < 0 || v >= 1) continue;
 
             const index = y * image.width + x;
             const depth = cornerZ + u * uEdgeZ + v * vEdgeZ;

@@ -7,8 +7,11 @@ import { concatBytes, createDataView, encodeUint32, readPngChunks, writePngChunk
 import { INDEXED_COLOR_TYPE, readPngHeader } from './pngHeader';
 import { readScanlines } from './pngScanlines';
 
-// Bit depth 8, colour type 6 (RGBA), deflate compression, standard filters, no interlacing.
-const RGBA8_FORMAT = Uint8Array.of(8, 6, 0, 0, 0);
+type SampleFormat = Pick<UPNG.Image, 'depth' | 'ctype' | 'tabs'>;
+
+const RGBA_COLOR_TYPE = 6;
+// Bit depth 8, RGBA, deflate compression, standard filters, no interlacing.
+const RGBA8_FORMAT = Uint8Array.of(8, RGBA_COLOR_TYPE, 0, 0, 0);
 
 /**
  * Encodes unfiltered RGBA8 rows with fflate. The upng-js encoder is unsuitable: above 256 colours it deflates
@@ -41,9 +44,7 @@ export function decodePng(bytes: Uint8Array): Bitmap {
 
     const bitmap = createBitmap(header.width, header.height);
     for (const { samples, pixelCount, y, startX, stepX } of readScanlines(header, compressedData)) {
-        // One row per call, because upng-js ignores the padding at the end of a greyscale row.
-        const [rgbaBuffer] = UPNG.toRGBA8({ ...format, width: pixelCount, height: 1, frames: [], data: samples });
-        const colors = new Uint32Array(rgbaBuffer);
+        const colors = convertSamples(samples, pixelCount, format);
         for (let index = 0; index < pixelCount; index++) {
             bitmap.pixels[y * header.width + startX + index * stepX] = colors[index];
         }
@@ -53,6 +54,13 @@ export function decodePng(bytes: Uint8Array): Bitmap {
 
 export function createPngDataUri(png: Uint8Array): string {
     return `data:image/png;base64,${btoa(strFromU8(png, true))}`;
+}
+
+/** Converts one row at a time, because upng-js ignores the padding at the end of a greyscale row. */
+function convertSamples(samples: Uint8Array, pixelCount: number, format: SampleFormat): Uint32Array {
+    if (format.ctype === RGBA_COLOR_TYPE && format.depth === 8) return new Uint32Array(samples.slice().buffer);
+    const [rgbaBuffer] = UPNG.toRGBA8({ ...format, width: pixelCount, height: 1, frames: [], data: samples });
+    return new Uint32Array(rgbaBuffer);
 }
 
 /** tRNS holds one alpha byte per palette entry, or else the 16-bit samples of the one transparent colour. */

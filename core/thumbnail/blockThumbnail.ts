@@ -9,7 +9,3 @@ export async function renderBlockThumbnail(block: Block, loadTexture: TextureLoa
     const [top, side, bottom] = await Promise.all([loadFace('top'), loadFace('side'), loadFace('bottom')]);
     return renderCube({ top, side, bottom }, sizePx);
 }
-
-export function listBlockAppearanceFields({ spriteId, hasSeparateFaces, textures }: Block): unknown[] {
-    return [spriteId, hasSeparateFaces, textures];
-}

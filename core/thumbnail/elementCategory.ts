@@ -1,20 +1,17 @@
 import type { ModElement } from '@/core/mod/elementSchema';
 
-export const ELEMENT_CATEGORIES = [
-    'mob',
-    'creature',
-    'weapon',
-    'armor',
-    'questItem',
-    'food',
-    'block',
-    'mechanic',
-    'structure',
-    'customStructure',
-] as const;
-
 /** One tile of the Create tab. */
-export type ElementCategory = (typeof ELEMENT_CATEGORIES)[number];
+export type ElementCategory =
+    | 'mob'
+    | 'creature'
+    | 'weapon'
+    | 'armor'
+    | 'questItem'
+    | 'food'
+    | 'block'
+    | 'mechanic'
+    | 'structure'
+    | 'customStructure';
 
 /** The background of tiles, thumbnails and rendered pack icons, from top to bottom. */
 export const CATEGORY_GRADIENTS: Record<ElementCategory, [string, string]> = {

@@ -8,7 +8,3 @@ export async function renderItemThumbnail(item: Item, loadTexture: TextureLoader
     const icon = item.texture ? await loadTexture(item.texture) : createDefaultItemBitmap(item);
     return resizeNearest(icon, sizePx, sizePx);
 }
-
-export function listItemAppearanceFields({ itemType, spriteId, texture }: Item): unknown[] {
-    return [itemType, spriteId, texture?.id];
-}

@@ -81,10 +81,6 @@ export function renderMechanicThumbnail({ template }: Pick<Mechanic, 'template'>
     return thumbnail;
 }
 
-export function listMechanicAppearanceFields({ template }: Mechanic): unknown[] {
-    return [template];
-}
-
 function renderArt(art: Art, sizePx: number): Bitmap {
     if ('parts' in art) return renderModel(buildBaseModel(art).parts, paintBaseSkin(art), sizePx);
     return renderItemIcon('shape' in art ? art : { shape: 'flat', sprite: art }, sizePx);

@@ -6,7 +6,7 @@ import { drawBitmap } from '@/core/paint/drawBitmap';
 import { resizeNearest } from '@/core/paint/resizeBitmap';
 
 import { CATEGORY_GRADIENTS, getElementCategory, type ElementCategory } from './elementCategory';
-import { hashElementAppearance, renderElementThumbnail } from './elementThumbnail';
+import { renderElementThumbnail } from './elementThumbnail';
 
 const EMPTY_MOD_CATEGORY: ElementCategory = 'structure';
 const ICON_MARGIN_RATIO = 1 / 8;
@@ -27,12 +27,6 @@ export async function renderModIcon(mod: Mod, loadTexture: TextureLoader, sizePx
         marginPx,
     );
     return icon;
-}
-
-/** Returns a hash that changes whenever the result of `renderModIcon` does, or null if it is only a gradient. */
-export function hashModIcon(mod: Mod): string | null {
-    const firstElement = mod.elements.at(0);
-    return mod.icon?.id ?? (firstElement ? hashElementAppearance(firstElement) : null);
 }
 
 function renderGradient(category: ElementCategory, sizePx: number): Bitmap {

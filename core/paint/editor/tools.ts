@@ -96,24 +96,23 @@ function createFill(bitmaps: StrokeBitmaps, getColor: Shader): ToolOperation {
 function floodFill({ source, target }: StrokeBitmaps, seed: Point, rect: Rect, getColor: Shader): void {
     const seedColor = getPixel(source, seed);
     const matchesSeed = memoize((color: Color) => areSimilarColors(color, seedColor));
-    const visitedFlags = new Uint8Array(rect.width * rect.height);
-    const pendingTexels: Point[] = [];
+    const { width, pixels } = source;
+    const visitedFlags = new Uint8Array(pixels.length);
+    const pendingIndices: number[] = [];
 
-    function visitTexel(x: number, y: number): void {
-        const index = (y - rect.y) * rect.width + x - rect.x;
-        if (visitedFlags[index] === 1) return;
-        const texel = { x, y };
-        if (!containsPoint(rect, texel)) return;
+    function visitPixel(index: number): void {
         visitedFlags[index] = 1;
-        if (matchesSeed(getPixel(source, texel))) pendingTexels.push(texel);
+        if (matchesSeed(pixels[index])) pendingIndices.push(index);
     }
 
-    visitTexel(seed.x, seed.y);
-    for (let texel = pendingTexels.pop(); texel; texel = pendingTexels.pop()) {
-        setPixel(target, texel, getColor(texel));
-        visitTexel(texel.x - 1, texel.y);
-        visitTexel(texel.x + 1, texel.y);
-        visitTexel(texel.x, texel.y - 1);
-        visitTexel(texel.x, texel.y + 1);
+    visitPixel(seed.y * width + seed.x);
+    for (let index = pendingIndices.pop(); index !== undefined; index = pendingIndices.pop()) {
+        const x = index % width;
+        const y = (index - x) / width;
+        target.pixels[index] = getColor({ x, y });
+        if (x > rect.x && !visitedFlags[index - 1]) visitPixel(index - 1);
+        if (x < rect.x + rect.width - 1 && !visitedFlags[index + 1]) visitPixel(index + 1);
+        if (y > rect.y && !visitedFlags[index - width]) visitPixel(index - width);
+        if (y < rect.y + rect.height - 1 && !visitedFlags[index + width]) visitPixel(index + width);
     }
 }

@@ -2,7 +2,7 @@ import type { RoofStyle } from '@/core/mod/structure/structureSchema';
 
 import { getBlockIndex, setColumn, type BlockVolume, type StructureBlock } from './blockVolume';
 import { DIRECTIONS, offsetPosition, reverseDirection, type Direction, type Position } from '../direction';
-import { calculateCellBounds, getCellPosition, getCentralCell } from '../grid';
+import { calculateCellBounds, getCellPosition, getCentralCell, GRID_SIZE } from '../grid';
 import { isOutdoorSide } from '../orientation';
 import { NO_ROOM, type FloorLayout } from '../rooms';
 import { isBarrier, TILES } from '../tiles';
@@ -32,17 +32,19 @@ export function placeSlopedRoof(volume: BlockVolume, { cellIndices, ceilingY }: 
     const { minX, maxX, minZ, maxZ } = calculateCellBounds(cellIndices);
     const gableSides: Direction[] = maxX - minX >= maxZ - minZ ? ['north', 'south'] : ['east', 'west'];
     const eaveSides = style === 'gable' ? gableSides : DIRECTIONS;
-    const getKey = (position: Position) => `${position.x},${position.z}`;
     const positions = cellIndices.map(getCellPosition);
-    const areaKeys = new Set(positions.map(getKey));
+    const areaKeys = new Set(positions.map(getPositionKey));
     const roofPositions = new Map(
-        positions.flatMap(listSurroundingPositions).map((position) => [getKey(position), position]),
+        positions.flatMap(listSurroundingPositions).map((position) => [getPositionKey(position), position]),
     );
-    const chimneyKey = style === 'gable' ? getKey({ x: maxX - 2, z: maxZ - 2 }) : undefined;
+    const chimneyKey = style === 'gable' ? getPositionKey({ x: maxX - 2, z: maxZ - 2 }) : undefined;
 
     function measureEaveDistance(position: Position, side: Direction): number {
         let distance = 0;
-        while (distance < MAX_SLOPE_HEIGHT && roofPositions.has(getKey(offsetPosition(position, side, distance + 1))))
+        while (
+            distance < MAX_SLOPE_HEIGHT &&
+            roofPositions.has(getPositionKey(offsetPosition(position, side, distance + 1)))
+        )
             distance++;
         return distance;
     }
@@ -88,6 +90,11 @@ function fillColumn(volume: BlockVolume, position: Position, bottomY: number, bl
     blocks.forEach((block, offset) => {
         volume.blocks[getBlockIndex(volume, position, bottomY + offset)] ??= block;
     });
+}
+
+/** Unlike a cell index, the key is also unique for the eaves outside the grid. */
+function getPositionKey({ x, z }: Position): number {
+    return z * 2 * GRID_SIZE + x;
 }
 
 function listSurroundingPositions({ x, z }: Position): Position[] {

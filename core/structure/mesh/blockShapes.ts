@@ -32,7 +32,7 @@ const WEB_PLANES: Box[] = [
     { origin: [8, 0, 0], size: [0, 16, 16] },
 ];
 
-const FACE_NAMES: Record<Direction, FaceName> = { north: 'back', east: 'left', south: 'front', west: 'right' };
+const FACES_BY_DIRECTION: Record<Direction, FaceName> = { north: 'back', east: 'left', south: 'front', west: 'right' };
 const NORMAL_AXES: Record<FaceName, number> = { right: 0, left: 0, top: 1, bottom: 1, front: 2, back: 2 };
 
 export const GROUND_SHAPE = createShape([CUBE], 'grassSide', { top: 'grassTop' });
@@ -64,7 +64,7 @@ export function createBlockShape(block: StructureBlock): BlockShape {
         case 'ladder':
             return createShape([orientBox(LADDER, block.direction)], 'ladder');
         case 'chest':
-            return createShape([CHEST], 'chestTop', { [FACE_NAMES[block.direction]]: 'chestFront' });
+            return createShape([CHEST], 'chestTop', { [FACES_BY_DIRECTION[block.direction]]: 'chestFront' });
         case 'pressurePlate':
             return createShape([PRESSURE_PLATE], 'stone');
         case 'lantern':

@@ -1,12 +1,14 @@
 import { memoize } from 'es-toolkit';
 
-import type { FaceName } from '@/core/model/faces';
+import { FACE_NAMES, type FaceName } from '@/core/model/faces';
 import type { Vector3 } from '@/core/model/modelSchema';
 import type { Quad } from '@/core/model/quads';
 
 import { BLOCK_SIZE_PX } from './blockAtlas';
 import { createBlockShape, GROUND_SHAPE, type BlockShape } from './blockShapes';
 import { FLOOR_HEIGHT, getBlockCoordinates, type BlockVolume, type StructureBlock } from '../blocks/blockVolume';
+
+export const NO_CUT = Infinity;
 
 /** A cut-away keeps the layers of doors and windows. */
 const CUT_WALL_HEIGHT = 2;
@@ -25,11 +27,16 @@ const NEIGHBOR_OFFSETS: Record<FaceName, Vector3> = {
 
 /**
  * Lists the visible faces of `volume` on a patch of grass, in model space with the south side as the front.
- * With `cutFloorIndex`, that floor is open and everything above it is left out.
+ * With `cutFloorIndex`, that floor is open and everything above it is left out. A view from one fixed
+ * direction needs only the three `faceNames` that it shows.
  */
-export function listVolumeQuads(volume: BlockVolume, cutFloorIndex = Infinity): Quad[] {
+export function listVolumeQuads(
+    volume: BlockVolume,
+    cutFloorIndex = NO_CUT,
+    faceNames: readonly FaceName[] = FACE_NAMES,
+): Quad[] {
     const { sizeX, sizeY, sizeZ } = volume;
-    const shapes = listShapes(volume, cutFloorIndex * FLOOR_HEIGHT);
+    const shapes = listShapes(volume, cutFloorIndex * FLOOR_HEIGHT, faceNames);
     const quads: Quad[] = [];
 
     function isOccluding(x: number, y: number, z: number): boolean {
@@ -55,16 +62,24 @@ export function listVolumeQuads(volume: BlockVolume, cutFloorIndex = Infinity): 
     return quads;
 }
 
-function listShapes({ blocks, sizeY, sizeZ }: BlockVolume, cutFloorY: number): (BlockShape | null)[] {
-    const getShapeByValue = memoize(createBlockShape, { getCacheKey: (block) => JSON.stringify(block) });
+function listShapes(volume: BlockVolume, cutFloorY: number, faceNames: readonly FaceName[]): (BlockShape | null)[] {
+    const { blocks, sizeY, sizeZ } = volume;
+    const groundShape = selectFaces(GROUND_SHAPE, faceNames);
+    const getShapeByValue = memoize((block: StructureBlock) => selectFaces(createBlockShape(block), faceNames), {
+        getCacheKey: (block) => JSON.stringify(block),
+    });
     // Most blocks are shared objects, for which the cache by identity avoids the serialisation.
     const getShape = memoize((block: StructureBlock) => getShapeByValue(block));
 
     return blocks.map((block, index) => {
         const y = Math.floor(index / sizeZ) % sizeY;
         if (y > cutFloorY + CUT_WALL_HEIGHT) return null;
-        if (block === null) return y === 0 ? GROUND_SHAPE : null;
+        if (block === null) return y === 0 ? groundShape : null;
         const isRoomSpace = block.type === 'lantern' || (block.type === 'air' && block.isIndoors);
         return isRoomSpace && y < cutFloorY ? CLOSED_ROOM_SHAPE : getShape(block);
     });
+}
+
+function selectFaces(shape: BlockShape, faceNames: readonly FaceName[]): BlockShape {
+    return { ...shape, quads: shape.quads.filter(({ face }) => faceNames.includes(face.name)) };
 }
