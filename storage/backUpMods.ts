@@ -1,7 +1,7 @@
 import { attemptAsync } from 'es-toolkit';
 
 import { buildBackup } from '@/core/backup/buildBackup';
-import type { ProgressListener } from '@/core/backup/progressListener';
+import type { ProgressListener } from '@/core/progress/progressListener';
 import type { FileDialog } from '@/services/FileDialog';
 
 import type { Storage } from './createStorage';
@@ -18,11 +18,12 @@ export async function backUpMods(
     now: Date,
     onProgress?: ProgressListener,
 ): Promise<BackupReport | null> {
-    const { bundles, damagedCount } = await loadModBundles(storage, onProgress);
+    const { bundles, damagedCount } = await loadModBundles(storage, async (progress) => onProgress?.(progress / 2));
     // An empty archive could overwrite an earlier backup.
     if (bundles.length === 0) return { savedCount: 0, damagedCount };
 
-    const file = { fileName: `mobsmith-backup-${formatLocalDate(now)}.zip`, bytes: buildBackup(bundles, now) };
+    const bytes = await buildBackup(bundles, now, async (progress) => onProgress?.(0.5 + progress / 2));
+    const file = { fileName: `mobsmith-backup-${formatLocalDate(now)}.zip`, bytes };
     const path = await writeExportedFile(storage.fileStore, file, now);
     await onProgress?.(1);
     try {

@@ -21,6 +21,6 @@ export async function exportMod(
     await storage.autosaver.flushMod(mod.id);
     await attemptAsync(() => writeSetting(storage.settingsStore, getLastExportedVersionSetting(mod.id), mod.version));
 
-    const file = buildFile(await loadCompilerInput(storage.textureStore, mod, translate));
+    const file = await buildFile(await loadCompilerInput(storage.textureStore, mod, translate));
     return writeExportedFile(storage.fileStore, file, new Date());
 }

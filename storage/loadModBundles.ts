@@ -2,7 +2,7 @@ import { attemptAsync, union } from 'es-toolkit';
 
 import type { ModBundle } from '@/core/backup/backupFormat';
 import { findTextureFault } from '@/core/backup/findTextureFault';
-import type { ProgressListener } from '@/core/backup/progressListener';
+import type { ProgressListener } from '@/core/progress/progressListener';
 import { listModTextures } from '@/core/mod/listTextures';
 
 import type { Storage } from './createStorage';

@@ -27,14 +27,15 @@ export function getBundlePng({ texturePngs }: ModBundle, texture: Texture): Uint
     return png;
 }
 
-export function getModEntryPrefix(modId: string): string {
-    return `mods/${modId}/`;
-}
-
 export function getDocumentEntryPath(modId: string): string {
-    return `${getModEntryPrefix(modId)}mod.json`;
+    return `mods/${modId}/mod.json`;
 }
 
 export function getTextureEntryPath(modId: string, textureId: string): string {
-    return `${getModEntryPrefix(modId)}textures/${textureId}.png`;
+    return `mods/${modId}/textures/${textureId}.png`;
+}
+
+/** Returns the `modId` of a document or texture path, or an empty string for a path outside any directory. */
+export function getEntryModId(path: string): string {
+    return path.split('/').at(1) ?? '';
 }

@@ -1,40 +1,42 @@
 import { sumBy } from 'es-toolkit';
-import { strToU8, zipSync, type ZipOptions } from 'fflate';
+import { Zip, ZipDeflate, type DeflateOptions } from 'fflate';
 
-import {
-    BACKUP_FORMAT_VERSION,
-    getDocumentEntryPath,
-    getTextureEntryPath,
-    INDEX_FILE_NAME,
-    type BackupIndex,
-    type ModBundle,
-} from './backupFormat';
+import { concatBytes } from '@/core/paint/pngChunks';
+import type { ProgressListener } from '@/core/progress/progressListener';
+
+import type { ModBundle } from './backupFormat';
 import { assertContentSize, assertEntryCount, assertFileSize } from './backupLimits';
+import { createBackupFiles } from './createBackupFiles';
 
-const JSON_OPTIONS: ZipOptions = { level: 1 };
+// Without `mem`, each stream allocates a hash table of 2 MB.
+const JSON_OPTIONS: DeflateOptions = { level: 1, mem: 4 };
 // A PNG is already deflated.
-const PNG_OPTIONS: ZipOptions = { level: 0 };
+const PNG_OPTIONS: DeflateOptions = { level: 0 };
 
-/** Zips `bundles` with an index. Throws `BackupError` instead of building an archive that `readBackup` would refuse. */
-export function buildBackup(bundles: ModBundle[], createdAt: Date): Uint8Array {
-    const index: BackupIndex = {
-        formatVersion: BACKUP_FORMAT_VERSION,
-        createdAt: createdAt.toISOString(),
-        mods: bundles.map(({ mod }) => ({ id: mod.id, name: mod.name })),
-    };
-    const entries: Record<string, [Uint8Array, ZipOptions]> = {
-        [INDEX_FILE_NAME]: [strToU8(JSON.stringify(index, null, 2)), JSON_OPTIONS],
-    };
-    for (const { mod, texturePngs } of bundles) {
-        entries[getDocumentEntryPath(mod.id)] = [strToU8(JSON.stringify(mod)), JSON_OPTIONS];
-        for (const [textureId, png] of texturePngs) {
-            entries[getTextureEntryPath(mod.id, textureId)] = [png, PNG_OPTIONS];
-        }
+/** Zips `bundles` with an index. Rejects with `BackupError` instead of building an archive that `readBackup` refuses. */
+export async function buildBackup(
+    bundles: ModBundle[],
+    createdAt: Date,
+    onProgress?: ProgressListener,
+): Promise<Uint8Array> {
+    const files = Object.entries(createBackupFiles(bundles, createdAt));
+    assertEntryCount(files.length);
+    assertContentSize(sumBy(files, ([, content]) => content.length));
+
+    const chunks: Uint8Array[] = [];
+    const zip = new Zip((error, chunk) => {
+        if (error) throw error;
+        chunks.push(chunk);
+    });
+    for (const [index, [path, content]] of files.entries()) {
+        await onProgress?.(index / files.length);
+        const entry = new ZipDeflate(path, path.endsWith('.png') ? PNG_OPTIONS : JSON_OPTIONS);
+        zip.add(entry);
+        entry.push(content, true);
     }
+    zip.end();
 
-    assertEntryCount(Object.keys(entries).length);
-    assertContentSize(sumBy(Object.values(entries), ([content]) => content.length));
-    const zipBytes = zipSync(entries);
+    const zipBytes = concatBytes(chunks);
     assertFileSize(zipBytes.length);
     return zipBytes;
 }

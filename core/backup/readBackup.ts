@@ -1,21 +1,24 @@
-import { uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
+
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 import { BackupError } from './BackupError';
 import {
     BACKUP_FORMAT_VERSION,
     backupIndexSchema,
-    getModEntryPrefix,
+    getEntryModId,
     INDEX_FILE_NAME,
     type BackupIndex,
     type IndexEntry,
     type ModBundle,
 } from './backupFormat';
 import { parseVersionedJson } from './parseVersionedJson';
-import type { ProgressListener } from './progressListener';
 import { readModBundle, type ModFault } from './readModBundle';
-import { extractZipEntries, listZipEntries, type ZipEntry } from './zipEntries';
+import { extractZipEntries, listZipEntries, type ExtractedFiles, type ZipEntry } from './zipEntries';
 
 const ADDON_PATH_PATTERN = /\/manifest\.json$|\.mcpack$/;
+// Each extraction scans the whole central directory, so a fixed count keeps the time linear.
+const MAX_BATCH_COUNT = 20;
 
 export type UnreadableMod = IndexEntry & { fault: ModFault };
 
@@ -24,23 +27,28 @@ export type Backup = { createdAt: string; bundles: ModBundle[]; unreadableMods: 
 /** Validates a backup and returns its mods. Rejects with `BackupError` if the archive as a whole is unusable. */
 export async function readBackup(zipBytes: Uint8Array, onProgress?: ProgressListener): Promise<Backup> {
     const entries = selectBackupEntries(listZipEntries(zipBytes));
-    const extractFiles = (pathPrefix: string) =>
-        extractZipEntries(
-            zipBytes,
-            entries.filter(({ path }) => path.startsWith(pathPrefix)),
-        );
+    const indexEntries = entries.filter(({ path }) => path === INDEX_FILE_NAME);
+    const { createdAt, mods } = parseIndex(extractZipEntries(zipBytes, indexEntries)?.get(INDEX_FILE_NAME));
 
-    const { createdAt, mods } = parseIndex(extractFiles(INDEX_FILE_NAME)?.get(INDEX_FILE_NAME));
-    const allFiles = extractFiles('');
+    function extractModFiles(modIds: string[]): ExtractedFiles | null {
+        const selectedIds = new Set(modIds);
+        return extractZipEntries(
+            zipBytes,
+            entries.filter(({ path }) => selectedIds.has(getEntryModId(path))),
+        );
+    }
 
     const backup: Backup = { createdAt, bundles: [], unreadableMods: [] };
-    for (const [modIndex, { id, name }] of mods.entries()) {
-        await onProgress?.(modIndex / mods.length);
-        // One corrupt entry fails a whole extraction. Extracting mod by mod is slower, but confines the failure.
-        const files = allFiles ?? extractFiles(getModEntryPrefix(id));
-        const result = files ? readModBundle(files, id) : 'damagedDocument';
-        if (typeof result === 'string') backup.unreadableMods.push({ id, name, fault: result });
-        else backup.bundles.push(result);
+    for (const batch of chunk(mods, Math.floor(mods.length / MAX_BATCH_COUNT) + 1)) {
+        const batchFiles = extractModFiles(batch.map(({ id }) => id));
+        for (const { id, name } of batch) {
+            await onProgress?.((backup.bundles.length + backup.unreadableMods.length) / mods.length);
+            // One corrupt entry fails a whole extraction. Extracting mod by mod is slower, but confines the failure.
+            const files = batchFiles ?? extractModFiles([id]);
+            const result = files ? readModBundle(files, id) : 'damagedDocument';
+            if (typeof result === 'string') backup.unreadableMods.push({ id, name, fault: result });
+            else backup.bundles.push(result);
+        }
     }
     return backup;
 }

@@ -1,4 +1,5 @@
 import type { ModElement } from '@/core/mod/elementSchema';
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 import { compileBlock } from './block/compileBlock';
 import { combinePackContents } from './combinePackContents';
@@ -14,10 +15,16 @@ import type { PackContent } from './packContent';
 import { compileScript } from './script/compileScript';
 import { compileStructure } from './structure/compileStructure';
 
-export function compileMod(input: CompilerInput): CompiledPacks {
+export async function compileMod(input: CompilerInput, onProgress?: ProgressListener): Promise<CompiledPacks> {
     const context = createCompileContext(input);
     const iconFiles = { 'pack_icon.png': input.iconPng };
-    const elementContents = input.mod.elements.map((element) => compileElement(element, context));
+    const elementContents: PackContent[] = [];
+    for (const element of input.mod.elements) {
+        await onProgress?.(elementContents.length / input.mod.elements.length);
+        elementContents.push(compileElement(element, context));
+    }
+    await onProgress?.(1);
+
     const joinContent = input.mod.givesItemsOnJoin ? compileJoinItems(elementContents, context) : {};
     const content = combinePackContents([...elementContents, joinContent]);
     return mergePackContents([

@@ -1,14 +1,20 @@
 import { strToU8, type Zippable } from 'fflate';
 
 import { getNamespaceSuffix } from '@/core/mod/identifiers';
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 import type { CompilerInput } from './compileContext';
 import { compileMod } from './compileMod';
 import type { FileContent, PackFiles } from './packContent';
 
+type PackEntryOptions = { behaviorPrefix?: string; resourcePrefix?: string; onProgress?: ProgressListener };
+
 /** Compiles a mod into zip entries, with one directory for each pack. The prefixes precede those directories. */
-export function createPackEntries(input: CompilerInput, { behaviorPrefix = '', resourcePrefix = '' } = {}): Zippable {
-    const { behaviorFiles, resourceFiles } = compileMod(input);
+export async function createPackEntries(
+    input: CompilerInput,
+    { behaviorPrefix = '', resourcePrefix = '', onProgress }: PackEntryOptions,
+): Promise<Zippable> {
+    const { behaviorFiles, resourceFiles } = await compileMod(input, onProgress);
     // Short directory names keep every path of an add-on within the 80 characters that consoles allow.
     const suffix = getNamespaceSuffix(input.mod);
     return {

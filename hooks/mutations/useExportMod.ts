@@ -5,6 +5,7 @@ import { buildAddon } from '@/core/compiler/buildAddon';
 import { buildWorld } from '@/core/compiler/world/buildWorld';
 import { freezeIdentifiers } from '@/core/mod/identifiers';
 import { incrementVersion } from '@/core/mod/version';
+import { useProgress } from '@/hooks/useProgress';
 import { useTranslate } from '@/hooks/useTranslate';
 import { exportMod } from '@/storage/exportMod';
 
@@ -15,15 +16,19 @@ export function useExportMod(modId: string) {
     const storage = useStorage();
     const { getDraft, setDraft } = useModDrafts();
     const translate = useTranslate();
+    const { progress, startProgress } = useProgress();
 
-    return useMutation({
+    const mutation = useMutation({
         async mutationFn(format: 'addon' | 'world') {
+            const onProgress = startProgress();
             const draft = getDraft(modId);
             const mod = { ...freezeIdentifiers(draft), version: incrementVersion(draft.version) };
             setDraft(mod);
+            await onProgress(0);
             return exportMod(storage, mod, translate, (input) =>
-                format === 'world' ? buildWorld(input, new Date()) : buildAddon(input),
+                format === 'world' ? buildWorld(input, new Date(), onProgress) : buildAddon(input, onProgress),
             );
         },
     });
+    return { ...mutation, progress };
 }

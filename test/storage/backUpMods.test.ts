@@ -37,12 +37,12 @@ it('includes an edit that is still waiting to be saved', async () => {
     expect((await readBackup(savedBytes)).bundles.map(({ mod }) => mod.name)).toEqual(['Unsaved', 'Second']);
 });
 
-it('reports progress', async () => {
+it('reports progress for each mod that it loads and each file that it zips', async () => {
     const onProgress = jest.fn();
 
     await backUpMods(storage, fileDialog, NOW, onProgress);
 
-    expect(onProgress.mock.calls).toEqual([[0], [0.5], [1]]);
+    expect(onProgress.mock.calls.flat()).toEqual([0, 0.25, 0.5, 0.6, 0.7, 0.8, 0.9, 1]);
 });
 
 it.each([

@@ -3,6 +3,7 @@ import { zipSync } from 'fflate';
 import { getNamespace } from '@/core/mod/identifiers';
 import type { Mod } from '@/core/mod/modSchema';
 import { formatVersion } from '@/core/mod/version';
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 import { getExportFileName, type ExportedFile } from '../buildAddon';
 import type { CompilerInput } from '../compileContext';
@@ -14,11 +15,19 @@ import { encodeLevelDat } from './encodeLevelDat';
 const UNENCODABLE_PATTERN = /[\uD800-\uDFFF]|\u200D|\uFE0F/g;
 
 /** Zips a flat world that has both packs of a mod embedded and active. The game generates its chunks on first load. */
-export function buildWorld(input: CompilerInput, exportedAt: Date): ExportedFile {
+export async function buildWorld(
+    input: CompilerInput,
+    exportedAt: Date,
+    onProgress?: ProgressListener,
+): Promise<ExportedFile> {
     // In Survival the player has no other way to get the mod's items.
     const mod = { ...input.mod, givesItemsOnJoin: true };
     const levelName = getLevelName(mod);
     const levelDat = encodeLevelDat(levelName, exportedAt);
+    const packEntries = await createPackEntries(
+        { ...input, mod },
+        { behaviorPrefix: 'behavior_packs/', resourcePrefix: 'resource_packs/', onProgress },
+    );
     return {
         fileName: getExportFileName(mod, 'mcworld'),
         bytes: zipSync({
@@ -29,10 +38,7 @@ export function buildWorld(input: CompilerInput, exportedAt: Date): ExportedFile
                 'world_behavior_packs.json': [{ pack_id: mod.behaviorPackUuid, version: mod.version }],
                 'world_resource_packs.json': [{ pack_id: mod.resourcePackUuid, version: mod.version }],
             }),
-            ...createPackEntries(
-                { ...input, mod },
-                { behaviorPrefix: 'behavior_packs/', resourcePrefix: 'resource_packs/' },
-            ),
+            ...packEntries,
         }),
     };
 }

@@ -1,7 +1,8 @@
 import { mapKeys, mapValues, omit, range } from 'es-toolkit';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 
 import { buildBackup } from '@/core/backup/buildBackup';
+import { createBackupFiles } from '@/core/backup/createBackupFiles';
 import { readBackup } from '@/core/backup/readBackup';
 import { buildAddon } from '@/core/compiler/buildAddon';
 import { createBitmap } from '@/core/paint/bitmap';
@@ -12,8 +13,8 @@ import { createIconSample } from '../../support/testStorage';
 
 const firstSample = createIconSample('Drachenhöhle 龍');
 const secondSample = createIconSample('Second');
-const ZIP_BYTES = buildBackup([firstSample, secondSample], new Date('2027-01-08T12:00:00Z'));
-const FILES = unzipSync(ZIP_BYTES);
+const FILES = createBackupFiles([firstSample, secondSample], new Date('2027-01-08T12:00:00Z'));
+const ZIP_BYTES = zipSync(FILES);
 const INDEX_PATH = 'mobsmith-backup.json';
 const DOCUMENT_PATH = `mods/${firstSample.mod.id}/mod.json`;
 const TEXTURE_PATH = `mods/${firstSample.mod.id}/textures/${firstSample.mod.icon.id}.png`;
@@ -91,7 +92,7 @@ it.each([
 });
 
 it('refuses an exported add-on', async () => {
-    const { bytes } = buildAddon(await createCompilerInput(secondSample));
+    const { bytes } = await buildAddon(await createCompilerInput(secondSample));
 
     await expect(readBackup(bytes)).rejects.toMatchObject({ code: 'addon' });
 });
@@ -118,8 +119,17 @@ it.each([
     expect(bundles).toEqual([secondSample]);
 });
 
-it('does not build a backup that it would refuse', () => {
+it('confines a corrupt deflate stream to one of the mods that are extracted together', async () => {
+    const otherSamples = range(20).map((index) => createIconSample(`Mod ${index}`));
+    const zipBytes = await buildBackup([firstSample, ...otherSamples], new Date());
+
+    const { bundles } = await readBackup(overwriteByte(zipBytes, DOCUMENT_PATH, 0xff));
+
+    expect(bundles).toEqual(otherSamples);
+});
+
+it('does not build a backup that it would refuse', async () => {
     const oversizedBundle = { mod: firstSample.mod, texturePngs: new Map([['a', new Uint8Array(200_000_001)]]) };
 
-    expect(() => buildBackup([oversizedBundle], new Date())).toThrow('inflated size must be at most 200 MB');
+    await expect(buildBackup([oversizedBundle], new Date())).rejects.toThrow('inflated size must be at most 200 MB');
 });

@@ -78,7 +78,7 @@ it('reads back any mods exactly as they were backed up', async () => {
     const bundlesArbitrary = fc.uniqueArray(bundleArbitrary, { maxLength: 4, selector: ({ mod }) => mod.id });
 
     const roundTripProperty = fc.asyncProperty(bundlesArbitrary, async (bundles) => {
-        const backup = await readBackup(buildBackup(bundles, new Date()));
+        const backup = await readBackup(await buildBackup(bundles, new Date()));
 
         expect(convertToComparable(backup.bundles)).toEqual(convertToComparable(bundles));
     });

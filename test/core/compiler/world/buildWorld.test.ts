@@ -19,7 +19,8 @@ async function buildTestWorld(modOverrides = {}) {
         version: [1, 0, 7],
         ...modOverrides,
     });
-    return readWorld(buildWorld(await createCompilerInput(sample), new Date('2026-01-01T00:00:00Z')).bytes);
+    const { bytes } = await buildWorld(await createCompilerInput(sample), new Date('2026-01-01T00:00:00Z'));
+    return readWorld(bytes);
 }
 
 describe('level.dat', () => {
