@@ -4,6 +4,7 @@ import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
 import { MOB_IMAGES } from '@/assets/generated/mobImages';
 import { STRUCTURE_IMAGES } from '@/assets/generated/structureImages';
 import { AppText } from '@/components/ui/AppText';
+import { FittedText } from '@/components/ui/FittedText';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { radii } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -46,7 +47,7 @@ export function CategoryTiles({ onSelect }: CategoryTilesProps) {
                 >
                     <CategoryGradient category={category} style={styles.largeGradient}>
                         <SquareImage source={image} size={104} style={styles.largeImage} />
-                        <AppText variant="headerTitle">{translate(`category.${category}`)}</AppText>
+                        <FittedText variant="headerTitle">{translate(`category.${category}`)}</FittedText>
                         <AppText variant="caption">{translate(`category.${category}.hint`)}</AppText>
                     </CategoryGradient>
                 </Touchable>
@@ -61,9 +62,9 @@ export function CategoryTiles({ onSelect }: CategoryTilesProps) {
                     <CategoryGradient category={category} style={styles.smallGradient}>
                         <SquareImage source={image} size={60} />
                     </CategoryGradient>
-                    <AppText variant="iconLabel" isCentered>
+                    <FittedText variant="iconLabel" isCentered>
                         {translate(`category.${category}`)}
-                    </AppText>
+                    </FittedText>
                 </Touchable>
             ))}
         </View>

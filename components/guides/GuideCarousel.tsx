@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { CategoryGradient } from '@/components/common/CategoryGradient';
 import { getGuideRoute } from '@/components/shell/guideRoute';
 import { AppText } from '@/components/ui/AppText';
+import { FittedText } from '@/components/ui/FittedText';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { layout, radii } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -32,7 +33,7 @@ export function GuideCarousel({ guides }: GuideCarouselProps) {
                 >
                     <CategoryGradient category={category} style={styles.card}>
                         <SquareImage source={image} size={104} style={styles.image} />
-                        <AppText variant="headerTitle">{translate(`guide.${id}.title`)}</AppText>
+                        <FittedText variant="headerTitle">{translate(`guide.${id}.title`)}</FittedText>
                         <AppText variant="caption">{translate(`guide.${id}.summary`)}</AppText>
                     </CategoryGradient>
                 </Touchable>

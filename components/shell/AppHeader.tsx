@@ -8,6 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { colors, layout, radii } from '@/components/ui/theme';
+import { useFittingFontSize } from '@/components/ui/useFittingFontSize';
+import { estimateTextWidthEm } from '@/core/text/estimateTextWidth';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { navigateBack } from './navigation';
@@ -18,13 +20,24 @@ type AppHeaderProps = {
     action?: ReactNode;
 };
 
+/** A title that does not fit one line at this size wraps. */
+const MIN_TITLE_FONT_SIZE = 14;
+
 export function AppHeader({ title, action }: AppHeaderProps) {
     const translate = useTranslate();
+    const { fontSize, handleLayout } = useFittingFontSize('headerTitle', estimateTextWidthEm(title));
 
     return (
         <Row gap={0} style={styles.header}>
             <IconButton label={translate('common.back')} icon={ArrowLeft} onPress={navigateBack} />
-            <AppText role="heading" variant="headerTitle" numberOfLines={1} isCentered style={styles.title}>
+            <AppText
+                role="heading"
+                variant="headerTitle"
+                numberOfLines={2}
+                isCentered
+                onLayout={handleLayout}
+                style={[styles.title, fontSize < MIN_TITLE_FONT_SIZE ? styles.wrappedTitle : { fontSize }]}
+            >
                 {title}
             </AppText>
             <View style={styles.action}>{action}</View>
@@ -54,5 +67,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.primary,
     },
     title: { flex: 1 },
+    wrappedTitle: { fontSize: MIN_TITLE_FONT_SIZE, lineHeight: 19 },
     action: { minWidth: layout.minTouchSize },
 });

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { TabList } from '@/components/ui/TabList';
 import { colors, layout, radii } from '@/components/ui/theme';
@@ -40,9 +40,9 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
                             <View style={[styles.iconArea, isSelected && styles.selectedIconArea]}>
                                 <Icon source={icon} size={20} color={color} />
                             </View>
-                            <AppText variant="iconLabel" color={color} numberOfLines={1}>
+                            <FittedText variant="iconLabel" color={color} isSingleLine isCentered>
                                 {translate(labelId)}
-                            </AppText>
+                            </FittedText>
                         </Touchable>
                     );
                 })}

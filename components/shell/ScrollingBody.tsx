@@ -6,10 +6,14 @@ import { layout } from '@/components/ui/theme';
 
 const SECTION_GAP = 12;
 
-/** The scrolling column of cards and sections under a screen's header. */
+/** The scrolling column of cards and sections under a screen's header. It takes focus, so that a keyboard can scroll it. */
 export function ScrollingBody({ children }: PropsWithChildren) {
     const paddingBottom = useSafeAreaInsets().bottom + SECTION_GAP;
-    return <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>{children}</ScrollView>;
+    return (
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom }]}>
+            {children}
+        </ScrollView>
+    );
 }
 
 const styles = StyleSheet.create({

@@ -32,7 +32,7 @@ export function AppText({ variant = 'body', color = colors.text, isCentered, sty
     );
 }
 
-const variantStyles = StyleSheet.create({
+export const variantStyles = StyleSheet.create({
     pageTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 26, lineHeight: 34 },
     title: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 22, lineHeight: 29 },
     sectionTitle: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 19, lineHeight: 26 },

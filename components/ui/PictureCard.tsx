@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { RadialGlow } from './RadialGlow';
 import { colors, radii } from './theme';
 import { Touchable } from './Touchable';
@@ -26,9 +26,9 @@ export function PictureCard({ label, isSelected = false, isCompact, onPress, chi
             {!isCompact && <RadialGlow color={colors.cardGlow} />}
             {children}
             <View style={styles.labelArea}>
-                <AppText variant={isCompact ? 'iconLabel' : 'smallLabel'} numberOfLines={3} isCentered>
+                <FittedText variant={isCompact ? 'iconLabel' : 'smallLabel'} isCentered>
                     {label}
-                </AppText>
+                </FittedText>
             </View>
         </Touchable>
     );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import type { Option } from './Chip';
+import { FittedText } from './FittedText';
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './Icon';
 import { colors, radii } from './theme';
@@ -38,9 +38,9 @@ export function ToolPicker<Tool extends string>({ label, tools, columnCount, val
                     ]}
                 >
                     <Icon source={tool.icon} />
-                    <AppText variant="iconLabel" numberOfLines={1} adjustsFontSizeToFit>
+                    <FittedText variant="iconLabel" isSingleLine isCentered>
                         {tool.label}
-                    </AppText>
+                    </FittedText>
                 </Touchable>
             ))}
         </View>
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     tool: {
         flexGrow: 1,
         height: 52,
+        paddingHorizontal: 1,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,

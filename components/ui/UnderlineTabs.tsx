@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { estimateTextWidthEm } from '@/core/text/estimateTextWidth';
+
 import type { Option } from './Chip';
+import { FittedText } from './FittedText';
 import { TabList } from './TabList';
 import { colors, layout, radii } from './theme';
 import { Touchable } from './Touchable';
@@ -11,6 +13,8 @@ type UnderlineTabsProps<Value> = {
     value: Value;
     onChange: (value: Value) => void;
 };
+
+const TAB_PADDING_EM = 1;
 
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: UnderlineTabsProps<Value>) {
     return (
@@ -24,11 +28,16 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
                         label={option.label}
                         aria-selected={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={styles.tab}
+                        style={[styles.tab, { flexGrow: estimateTextWidthEm(option.label) + TAB_PADDING_EM }]}
                     >
-                        <AppText variant="label" color={isSelected ? colors.text : colors.textOnTint} numberOfLines={1}>
+                        <FittedText
+                            variant="label"
+                            color={isSelected ? colors.text : colors.textOnTint}
+                            isSingleLine
+                            isCentered
+                        >
                             {option.label}
-                        </AppText>
+                        </FittedText>
                         {isSelected && <View style={styles.underline} />}
                     </Touchable>
                 );
@@ -40,8 +49,8 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
 const styles = StyleSheet.create({
     tabs: { flexDirection: 'row', paddingHorizontal: 4 },
     tab: {
-        flexGrow: 1,
-        flexShrink: 1,
+        flexBasis: 0,
+        minWidth: layout.minTouchSize,
         minHeight: layout.minTouchSize,
         paddingHorizontal: 4,
         alignItems: 'center',

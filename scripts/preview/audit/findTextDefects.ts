@@ -26,10 +26,19 @@ function listTruncatedTexts(elements: HTMLElement[]): string[] {
     const glyphOverhangPx = 4;
     return elements
         .filter((element) => ['hidden', 'clip'].includes(getComputedStyle(element).overflowX))
-        .filter(
-            ({ scrollWidth, clientWidth, scrollHeight, clientHeight }) =>
-                scrollWidth > clientWidth || scrollHeight > clientHeight + glyphOverhangPx,
-        )
+        .filter((element) => {
+            // `scrollWidth` is rounded, and a fraction of a pixel is enough for an ellipsis.
+            const contents = new Range();
+            contents.selectNodeContents(element);
+            const hasEllipsis =
+                getComputedStyle(element).whiteSpace === 'nowrap' &&
+                contents.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.05;
+            return (
+                hasEllipsis ||
+                element.scrollWidth > element.clientWidth ||
+                element.scrollHeight > element.clientHeight + glyphOverhangPx
+            );
+        })
         .map((element) => (element instanceof HTMLInputElement ? element.value : element.innerText));
 }
 
