@@ -2,9 +2,9 @@ import { deriveName } from '@/core/mod/identifiers';
 import type { ActionOf, Trigger } from '@/core/mod/mechanic/ruleSchema';
 
 import { combinePackContents } from '../combinePackContents';
-import { compileMarker } from '../functions/compileMarker';
 import type { CompiledAction } from './compiledAction';
 import type { MechanicContext } from './mechanicContext';
+import { compileMarker } from '../functions/compileMarker';
 
 const MIN_CAST_DISTANCE_BLOCKS = 8;
 const BLAST_RADIUS_BLOCKS_PER_POWER = 2;
