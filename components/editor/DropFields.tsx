@@ -1,12 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { MAX_DROP_COUNT, type Drop } from '@/core/mod/dropSchema';
 import { useTranslate } from '@/hooks/useTranslate';
-import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
 
+import { AddItemButton } from './AddItemButton';
 import { DropCard } from './DropCard';
 import { FormField } from './EditorForm';
 
@@ -14,7 +10,6 @@ type DropFieldsProps = { drops: Drop[]; emptyText: string; onChange: (drops: Dro
 
 export function DropFields({ drops, emptyText, onChange }: DropFieldsProps) {
     const translate = useTranslate();
-    const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     return (
         <>
@@ -29,16 +24,12 @@ export function DropFields({ drops, emptyText, onChange }: DropFieldsProps) {
                 </FormField>
             ))}
             {drops.length < MAX_DROP_COUNT ? (
-                <Button label={translate('drop.add')} icon={Plus} onPress={() => setIsPickerOpen(true)} />
+                <AddItemButton
+                    labelId="drop.add"
+                    onSelect={(item) => onChange([...drops, { item, minCount: 1, maxCount: 1, chancePercent: 100 }])}
+                />
             ) : (
                 <Notice tone="info" text={translate('drop.limit', { max: MAX_DROP_COUNT })} />
-            )}
-            {isPickerOpen && (
-                <ItemPickerSheet
-                    title={translate('itemPicker.title')}
-                    onSelect={(item) => onChange([...drops, { item, minCount: 1, maxCount: 1, chancePercent: 100 }])}
-                    onClose={() => setIsPickerOpen(false)}
-                />
             )}
         </>
     );

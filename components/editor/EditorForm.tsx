@@ -7,6 +7,8 @@ import { highlightOutline, layout, radii } from '@/components/ui/theme';
 import type { Problem } from '@/core/check/problem';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { useKeyboardOffset } from './useKeyboardOffset';
+
 type EditorFormProps = PropsWithChildren<{
     problems: Problem[];
     /** The field that Check sent the user to. */
@@ -21,6 +23,7 @@ const FormContext = createContext<FormState>({ problems: [] });
 export function EditorForm({ problems, highlightedField, children }: EditorFormProps) {
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
     const hasScrolledRef = useRef(false);
+    const keyboardOffset = useKeyboardOffset();
 
     function scrollToField(y: number): void {
         if (hasScrolledRef.current) return;
@@ -31,7 +34,7 @@ export function EditorForm({ problems, highlightedField, children }: EditorFormP
     return (
         <KeyboardAwareScrollView
             ref={scrollViewRef}
-            bottomOffset={72}
+            bottomOffset={keyboardOffset}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         >

@@ -1,9 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { StepperField } from '@/components/ui/StepperField';
 import type { Drop } from '@/core/mod/dropSchema';
@@ -12,6 +10,7 @@ import { useItemName } from '@/hooks/useItemName';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { ItemRow } from './ItemRow';
+import { RemoveButton } from './RemoveButton';
 
 type ItemQuantity = Pick<Drop, 'item' | 'minCount' | 'maxCount'>;
 
@@ -38,14 +37,7 @@ export function ItemQuantityCard<Value extends ItemQuantity>({
             <ItemRow
                 item={value.item}
                 subtitle={translate('common.tapToChange')}
-                trailing={
-                    <IconButton
-                        label={translate('common.remove', { name: itemName })}
-                        icon={Trash}
-                        variant="muted"
-                        onPress={onRemove}
-                    />
-                }
+                trailing={<RemoveButton name={itemName} onPress={onRemove} />}
                 onChange={(item) => onChange({ ...value, item })}
             />
             <Row style={styles.counts}>

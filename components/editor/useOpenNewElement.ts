@@ -3,7 +3,8 @@ import { useRef } from 'react';
 
 import { getElementRoute } from '@/components/shell/navigation';
 import { showToast } from '@/components/ui/toasts';
-import { useAddElements, type ElementFactory } from '@/hooks/mutations/useAddElements';
+import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
+import { ElementLimitError, useAddElements, type ElementFactory } from '@/hooks/mutations/useAddElements';
 import { useTranslate } from '@/hooks/useTranslate';
 
 /** Returns a function that adds elements and replaces the screen with the first one's editor. A double tap adds once. */
@@ -20,9 +21,13 @@ export function useOpenNewElement(
         hasStartedRef.current = true;
         addElements(createElements, {
             onSuccess: (result) => router.replace(getEditorRoute(result.modId, result.elementId)),
-            onError() {
+            onError(error) {
                 hasStartedRef.current = false;
-                showToast(translate('failure.loadMod'), 'error');
+                const text =
+                    error instanceof ElementLimitError
+                        ? translate('mod.elements.limit', { max: MAX_ELEMENT_COUNT })
+                        : translate('failure.loadMod');
+                showToast(text, 'error');
             },
         });
     };

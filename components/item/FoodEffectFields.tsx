@@ -1,10 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { EffectCard } from '@/components/editor/EffectCard';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { MAX_FOOD_EFFECT_COUNT, type Food } from '@/core/mod/item/itemSchema';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -26,10 +25,8 @@ export function FoodEffectFields({ item }: ItemProps<Food>) {
                     key={index}
                     effect={effect}
                     trailing={
-                        <IconButton
-                            label={translate('common.remove', { name: translate(`effect.${effect.effectId}`) })}
-                            icon={Trash}
-                            variant="muted"
+                        <RemoveButton
+                            name={translate(`effect.${effect.effectId}`)}
                             onPress={() => setFields({ effects: effects.toSpliced(index, 1) })}
                         />
                     }

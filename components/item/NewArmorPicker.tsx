@@ -3,13 +3,10 @@ import type { Catalog } from '@/components/common/CatalogBrowser';
 import { NewElementPicker } from '@/components/editor/NewElementPicker';
 import { useOpenNewElement } from '@/components/editor/useOpenNewElement';
 import { SquareImage } from '@/components/ui/SquareImage';
-import { showToast } from '@/components/ui/toasts';
 import { listItemSpriteIds, type ArmorSetId } from '@/core/catalog/defaultTextures/itemSpriteIds';
 import { createArmorSet, createItem } from '@/core/mod/item/itemEdits';
 import { ARMOR_TYPES } from '@/core/mod/item/itemSchema';
-import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
 import type { Translate } from '@/core/text/message';
-import { useModList } from '@/hooks/queries/useModList';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { createSpriteCatalog, type SpriteChoice } from './createSpriteCatalog';
@@ -21,16 +18,13 @@ type ArmorChoice = SpriteChoice | { setId: ArmorSetId };
 export function NewArmorPicker({ modId }: NewArmorPickerProps) {
     const translate = useTranslate();
     const openNewElement = useOpenNewElement(modId);
-    const elementCount = useModList().data?.summaries.find(({ id }) => id === modId)?.elementCount ?? 0;
 
     function handleSelect(choice: ArmorChoice): void {
-        if ('itemType' in choice) {
-            openNewElement((context) => [createItem(choice.itemType, choice.spriteId, context)]);
-        } else if (elementCount + ARMOR_TYPES.length <= MAX_ELEMENT_COUNT) {
-            openNewElement((context) => createArmorSet(choice.setId, context));
-        } else {
-            showToast(translate('armorSet.limit', { max: MAX_ELEMENT_COUNT }), 'error');
-        }
+        openNewElement((context) =>
+            'setId' in choice
+                ? createArmorSet(choice.setId, context)
+                : [createItem(choice.itemType, choice.spriteId, context)],
+        );
     }
 
     return (

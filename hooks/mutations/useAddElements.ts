@@ -4,7 +4,7 @@ import { createMod } from '@/core/mod/createMod';
 import { insertElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';
 import { applyEdit, type EditContext } from '@/core/mod/modEdit';
-import type { Mod } from '@/core/mod/modSchema';
+import { MAX_ELEMENT_COUNT, type Mod } from '@/core/mod/modSchema';
 import { useFetchMod } from '@/hooks/queries/useMod';
 import { useEditContext } from '@/hooks/useEditContext';
 import { useUniqueModName } from '@/hooks/useUniqueModName';
@@ -13,6 +13,14 @@ import { useModDrafts } from './useModDrafts';
 
 /** Creates the element to open, followed by any others that come with it. */
 export type ElementFactory = (context: EditContext) => [ModElement, ...ModElement[]];
+
+export class ElementLimitError extends RangeError {
+    override name = 'ElementLimitError';
+
+    constructor(elementCount: number) {
+        super(`elementCount must be at most ${MAX_ELEMENT_COUNT}, got ${elementCount}`);
+    }
+}
 
 /** Adds elements to the mod `modId`, or to a new mod named after the first one if `modId` is undefined. */
 export function useAddElements(modId: string | undefined) {
@@ -30,6 +38,9 @@ export function useAddElements(modId: string | undefined) {
         async mutationFn(createElements: ElementFactory) {
             const elements = createElements(context);
             const mod = modId === undefined ? createNamedMod(elements[0]) : await fetchMod(modId);
+            const elementCount = mod.elements.length + elements.length;
+            if (elementCount > MAX_ELEMENT_COUNT) throw new ElementLimitError(elementCount);
+
             const insertElements = (draft: Mod) => elements.forEach((element) => insertElement(draft, element));
             setDraft(applyEdit(mod, insertElements, context, new Date()));
             return { modId: mod.id, elementId: elements[0].id };

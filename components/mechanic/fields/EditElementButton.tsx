@@ -17,13 +17,15 @@ export function EditElementButton({ reference }: EditElementButtonProps) {
     const element = findElement(mod, reference.id);
     if (!element) return null;
 
+    // With a field in its route, that editor's Done button returns here.
+    const route = getElementRoute(mod.id, element.id, 'displayName');
     return (
         <IconButton
             label={translate('mechanic.editElement', { name: element.displayName })}
             icon={Pencil}
             variant="muted"
-            // With a field in its route, that editor's Done button returns here.
-            onPress={() => router.push(getElementRoute(mod.id, element.id, 'displayName'))}
+            // A singular route is on the stack once, even after a double tap.
+            onPress={() => router.push(route, { dangerouslySingular: true })}
         />
     );
 }

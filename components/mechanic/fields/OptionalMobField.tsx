@@ -11,7 +11,7 @@ import type { MessageId } from '@/core/text/message';
 import { useTranslate } from '@/hooks/useTranslate';
 import { MobPickerSheet } from '@/sheets/MobPickerSheet';
 
-import { RemoveButton } from './RemoveButton';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 
 type OptionalMobFieldProps = {
     name: string;

@@ -6,7 +6,7 @@ import { IconTile, type ColoredIcon } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { colors, radii } from '@/components/ui/theme';
 
-import { RemoveButton } from './RemoveButton';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 
 type RemovableCardProps = PropsWithChildren<ColoredIcon & { title: string; subtitle?: string; onRemove: () => void }>;
 

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useOpenMod } from '@/context/OpenModContext';
 import { addRoleMob } from '@/core/mod/mechanic/roleMob';
 import { isMob } from '@/core/mod/mob/isMob';
+import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
 import { useEditMod } from '@/hooks/mutations/useEditMod';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -24,6 +25,7 @@ export function RoleMobField({ mechanic }: MechanicProps<'necromancer' | 'trader
                 <Button
                     label={translate(`mechanic.${mechanic.template}.addMob`)}
                     icon={Plus}
+                    isDisabled={mod.elements.length >= MAX_ELEMENT_COUNT}
                     onPress={() => editMod((draft, context) => addRoleMob(draft, mechanic.id, context))}
                 />
             </FormField>

@@ -11,7 +11,7 @@ import type { MessageId } from '@/core/text/message';
 import { useItemName } from '@/hooks/useItemName';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { RemoveButton } from './RemoveButton';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 
 type StackFieldProps = {
     subtitleId: MessageId;

@@ -25,7 +25,7 @@ import {
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { IconSlider } from '../fields/IconSlider';
-import { BurnTimeSlider } from '../fields/ruleSliders';
+import { BurnTimeSlider } from '../fields/parameterSliders';
 import { StackField } from '../fields/StackField';
 
 type ActionFieldsProps<Type extends ActionType = ActionType> = {

@@ -7,7 +7,7 @@ import { getCooldownRange } from '@/core/mod/mechanic/ruleEdits';
 import type { MessageId } from '@/core/text/message';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { CooldownSlider, RadiusSlider } from '../fields/ruleSliders';
+import { CooldownSlider, RadiusSlider } from '../fields/parameterSliders';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 import { ActionList } from './ActionList';
 import { TriggerFields } from './TriggerFields';

@@ -8,7 +8,7 @@ import { BLADE_HEALING_LEVEL_RANGE, CURSE_SECONDS_RANGE } from '@/core/mod/mecha
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { ItemField } from '../fields/ItemField';
-import { DurationSlider } from '../fields/ruleSliders';
+import { DurationSlider } from '../fields/parameterSliders';
 import { SegmentedNumberField } from '../fields/SegmentedNumberField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 

@@ -1,7 +1,7 @@
 import { ChanceSlider } from '@/components/editor/ChanceSlider';
 
 import { ItemField } from '../fields/ItemField';
-import { BurnTimeSlider } from '../fields/ruleSliders';
+import { BurnTimeSlider } from '../fields/parameterSliders';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 
 export function FireSwordFields({ mechanic }: MechanicProps<'fireSword'>) {

@@ -6,7 +6,7 @@ import { ITEM_USE_COOLDOWN_SECONDS_RANGE } from '@/core/mod/mechanic/ruleSchema'
 
 import { IconSlider } from '../fields/IconSlider';
 import { ItemField } from '../fields/ItemField';
-import { CooldownSlider, DurationSlider, RadiusSlider } from '../fields/ruleSliders';
+import { CooldownSlider, DurationSlider, RadiusSlider } from '../fields/parameterSliders';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 
 export function HealingTotemFields({ mechanic }: MechanicProps<'healingTotem'>) {

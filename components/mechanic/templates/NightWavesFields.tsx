@@ -10,10 +10,10 @@ import { MOBS_PER_WAVE_RANGE, WAVE_COUNT_RANGE } from '@/core/mod/mechanic/mecha
 import type { Reference } from '@/core/mod/reference';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { AddItemButton } from '../fields/AddItemButton';
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { IconSlider } from '../fields/IconSlider';
 import { MobField } from '../fields/MobField';
-import { RemoveButton } from '../fields/RemoveButton';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 import { RewardField } from '../fields/RewardField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 

@@ -5,7 +5,7 @@ import { MAX_KIT_STACK_COUNT } from '@/core/mod/mechanic/mechanicSchema';
 import { MAX_MESSAGE_LENGTH } from '@/core/mod/mechanic/ruleSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { AddItemButton } from '../fields/AddItemButton';
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { StackField } from '../fields/StackField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 

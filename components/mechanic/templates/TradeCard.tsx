@@ -7,7 +7,7 @@ import { getTradeCountRange } from '@/core/mod/mechanic/getTradeCountRange';
 import { MAX_TRADE_COST_COUNT, type Trade } from '@/core/mod/mechanic/mechanicSchema';
 import type { Reference } from '@/core/mod/reference';
 
-import { AddItemButton } from '../fields/AddItemButton';
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { RemovableCard } from '../fields/RemovableCard';
 import { StackField } from '../fields/StackField';
 

@@ -4,7 +4,7 @@ import { createTrade } from '@/core/mod/mechanic/createMechanic';
 import { MAX_TRADE_COUNT } from '@/core/mod/mechanic/mechanicSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { AddItemButton } from '../fields/AddItemButton';
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { RoleMobField } from '../fields/RoleMobField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 import { TradeCard } from './TradeCard';
