@@ -1,30 +1,20 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
 
-import { useServices } from '@/context/ServicesContext';
+import { RECENT_ITEM_IDS_SETTING } from '@/storage/settings';
 
-const SETTING_KEY = 'recentItemIds';
-const QUERY_KEY = [SETTING_KEY];
-const SEPARATOR = ',';
+import { useWriteSetting } from './mutations/useWriteSetting';
+import { useSetting } from './queries/useSetting';
+
 const MAX_RECENT_ITEM_COUNT = 24;
 const NO_IDS: string[] = [];
 
 /** The `id`s of the references that the user picked last, in any mod, newest first. */
 export function useRecentItems() {
-    const { settingsStore } = useServices();
-    const queryClient = useQueryClient();
-    const { data: recentItemIds = NO_IDS } = useQuery({
-        queryKey: QUERY_KEY,
-        queryFn: async () => (await settingsStore.getItem(SETTING_KEY))?.split(SEPARATOR) ?? NO_IDS,
-    });
-    const { mutate: saveIds } = useMutation({
-        mutationFn: (itemIds: string[]) => settingsStore.setItem(SETTING_KEY, itemIds.join(SEPARATOR)),
-    });
+    const recentItemIds = useSetting(RECENT_ITEM_IDS_SETTING) ?? NO_IDS;
+    const { mutate: writeItemIds } = useWriteSetting(RECENT_ITEM_IDS_SETTING);
 
     function addRecentItem(itemId: string): void {
-        const itemIds = uniq([itemId, ...recentItemIds]).slice(0, MAX_RECENT_ITEM_COUNT);
-        queryClient.setQueryData(QUERY_KEY, itemIds);
-        saveIds(itemIds);
+        writeItemIds(uniq([itemId, ...recentItemIds]).slice(0, MAX_RECENT_ITEM_COUNT));
     }
 
     return { recentItemIds, addRecentItem };
