@@ -28,6 +28,8 @@ export function BlockAppearanceFields({ block }: BlockProps) {
         <>
             <FormField name={getFaceField('side')} areProblemsHidden={sideTexture === null}>
                 <TextureCard
+                    elementId={block.id}
+                    field={getFaceField('side')}
                     label={translate(block.hasSeparateFaces ? 'blockFace.side' : 'itemEditor.texture')}
                     texture={sideTexture}
                     onUseDefault={() => editElement(applyDefaultBlockTextures)}

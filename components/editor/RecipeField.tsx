@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { RecipeDiagram } from '@/components/common/RecipeDiagram';
 import { getRecipeRoute } from '@/components/shell/navigation';
@@ -9,8 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useOpenMod } from '@/context/OpenModContext';
-import type { Craftable } from '@/core/mod/recipe/craftable';
+import { isCraftable, type Craftable } from '@/core/mod/recipe/craftable';
 import { createEmptyRecipe } from '@/core/mod/recipe/createRecipe';
+import { listIngredients } from '@/core/mod/recipe/ingredients';
+import { useEditElement } from '@/hooks/mutations/useEditElement';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { FormField } from './EditorForm';
@@ -20,9 +23,11 @@ type RecipeFieldProps = { element: Craftable };
 /** Shows the recipe of an item or a block, and opens the Recipe screen. */
 export function RecipeField({ element }: RecipeFieldProps) {
     const translate = useTranslate();
-    const route = getRecipeRoute(useOpenMod().id, element.id);
+    const modId = useOpenMod().id;
+    const { setFields } = useEditElement(modId, element.id, isCraftable);
     const hasRecipe = element.recipe !== null;
     const recipe = element.recipe ?? createEmptyRecipe();
+    const openRecipe = () => router.navigate(getRecipeRoute(modId, element.id));
 
     return (
         <FormField name="recipe">
@@ -32,8 +37,16 @@ export function RecipeField({ element }: RecipeFieldProps) {
                     icon={hasRecipe ? Pencil : Plus}
                     variant="primary"
                     size="small"
-                    onPress={() => router.navigate(route)}
+                    onPress={openRecipe}
                 />
+                {hasRecipe && listIngredients(recipe).length === 0 && (
+                    <Button
+                        label={translate('recipe.remove')}
+                        icon={Trash}
+                        size="small"
+                        onPress={() => setFields({ recipe: null })}
+                    />
+                )}
                 <RecipeDiagram
                     recipe={recipe}
                     result={element}
@@ -43,6 +56,7 @@ export function RecipeField({ element }: RecipeFieldProps) {
                             {translate('recipe.resultCount.value', { count: recipe.resultCount })}
                         </AppText>
                     }
+                    onSlotPress={openRecipe}
                 />
             </Card>
             {!hasRecipe && <Notice tone="info" text={translate('recipe.none')} />}

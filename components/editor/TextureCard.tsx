@@ -1,31 +1,48 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { StyleSheet, View } from 'react-native';
 
+import { getPaintRoute } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { BitmapImage } from '@/components/ui/BitmapImage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
 import { colors, radii } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
 import { useOpenMod } from '@/context/OpenModContext';
 import type { Texture } from '@/core/mod/textureSchema';
 import { useTextureBitmap } from '@/hooks/queries/useTextureBitmap';
 import { useTranslate } from '@/hooks/useTranslate';
 
-type TextureCardProps = { label: string; texture: Texture | null; onUseDefault: () => void };
+type TextureCardProps = {
+    elementId: string;
+    field: string;
+    label: string;
+    texture: Texture | null;
+    onUseDefault: () => void;
+};
 
 const SWATCH_SIZE = 56;
 
-export function TextureCard({ label, texture, onUseDefault }: TextureCardProps) {
+/** Shows an element's main texture and opens it in Paint. It offers the default texture while there is no usable one. */
+export function TextureCard({ elementId, field, label, texture, onUseDefault }: TextureCardProps) {
     const translate = useTranslate();
-    const { data: bitmap, isError } = useTextureBitmap(useOpenMod().id, texture);
+    const modId = useOpenMod().id;
+    const { data: bitmap, isError } = useTextureBitmap(modId, texture);
     const state = getTextureState(texture, isError);
+    const stateText = translate(`texture.${state}`);
 
     return (
         <Card>
-            <Row gap={12}>
+            <Touchable
+                label={label}
+                description={stateText}
+                onPress={() => router.navigate(getPaintRoute(modId, elementId, field))}
+                style={styles.row}
+            >
                 <View style={styles.swatch}>
                     {bitmap ? (
                         <BitmapImage bitmap={bitmap} size={SWATCH_SIZE - 8} />
@@ -36,10 +53,11 @@ export function TextureCard({ label, texture, onUseDefault }: TextureCardProps) 
                 <View style={styles.texts}>
                     <AppText variant="rowTitle">{label}</AppText>
                     <AppText variant="caption" color={state === 'ready' ? colors.success : colors.textMuted}>
-                        {translate(`texture.${state}`)}
+                        {stateText}
                     </AppText>
                 </View>
-            </Row>
+                <Icon source={ChevronRight} color={colors.textMuted} />
+            </Touchable>
             {state !== 'ready' && (
                 <Button
                     label={translate('common.useDefaultTexture')}
@@ -59,6 +77,7 @@ function getTextureState(texture: Texture | null, isUnreadable: boolean) {
 }
 
 const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     swatch: {
         width: SWATCH_SIZE,
         height: SWATCH_SIZE,

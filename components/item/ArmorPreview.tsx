@@ -18,7 +18,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import type { ItemProps } from './useEditItem';
 import { useWornBitmap } from './useWornBitmap';
 
-const FIGURE_BOUNDS: Bounds = { min: [-9, -1, -5], max: [9, 33, 5] };
+const FIGURE_BOUNDS: Bounds = { min: [-9, -1, -5], max: [9, 36, 5] };
 
 export function ArmorPreview({ item }: ItemProps<Armor>) {
     const translate = useTranslate();

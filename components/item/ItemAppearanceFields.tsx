@@ -22,6 +22,8 @@ export function ItemAppearanceFields({ item }: ItemProps) {
         <>
             <FormField name="texture" areProblemsHidden={item.texture === null}>
                 <TextureCard
+                    elementId={item.id}
+                    field="texture"
                     label={translate('itemEditor.texture')}
                     texture={item.texture}
                     onUseDefault={() => editElement(applyDefaultItemTexture)}

@@ -38,7 +38,7 @@ export function MechanicGallery({ modId }: MechanicGalleryProps) {
     const openNewElement = useOpenNewElement(modId);
 
     return (
-        <Screen header={<AppHeader title={translate('mechanicGallery.title')} />}>
+        <Screen header={<AppHeader title={translate('category.mechanic')} />}>
             <ScrollView contentContainerStyle={[styles.grid, { paddingBottom: insets.bottom + layout.screenInset }]}>
                 {MECHANIC_TEMPLATES.map((template) => (
                     <TemplateCard

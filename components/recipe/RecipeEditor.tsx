@@ -8,11 +8,9 @@ import { navigateBack } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useOpenMod } from '@/context/OpenModContext';
-import { checkElement } from '@/core/check/checkMod';
 import { isCraftable, type Craftable } from '@/core/mod/recipe/craftable';
 import { createEmptyRecipe } from '@/core/mod/recipe/createRecipe';
 import { listIngredients, listSlots, replaceSlot } from '@/core/mod/recipe/ingredients';
@@ -25,13 +23,13 @@ import { RecipeMenuSheet } from '@/sheets/RecipeMenuSheet';
 
 import { IngredientPalette } from './IngredientPalette';
 import { RecipeCard } from './RecipeCard';
+import { RecipeProblem } from './RecipeProblem';
 
 type RecipeEditorProps = { element: Craftable };
 
 export function RecipeEditor({ element }: RecipeEditorProps) {
     const translate = useTranslate();
-    const mod = useOpenMod();
-    const { setFields } = useEditElement(mod.id, element.id, isCraftable);
+    const { setFields } = useEditElement(useOpenMod().id, element.id, isCraftable);
     const storedRecipe = element.recipe ?? createEmptyRecipe();
     const [shownMode, setShownMode] = useState(storedRecipe.mode);
     const recipe = { ...storedRecipe, mode: shownMode };
@@ -42,8 +40,6 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
     const [pickerSlotIndex, setPickerSlotIndex] = useState<number | null>(null);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const ingredients = listIngredients(recipe);
-    // An empty recipe is only unfinished while this screen is open.
-    const problems = ingredients.length > 0 ? checkElement(element, mod).filter(({ field }) => field === 'recipe') : [];
 
     const setRecipe = (changedRecipe: Recipe | null) => setFields({ recipe: changedRecipe });
 
@@ -99,9 +95,6 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
                 selectedItem={selectedItem}
                 onSelect={(item) => (recipe.mode === 'furnace' ? fillSlot(0, item) : setSelectedItem(item))}
             >
-                {problems.map(({ severity, detailId, values }) => (
-                    <Notice key={detailId} tone={severity} text={translate(detailId, values)} />
-                ))}
                 {recipe.mode !== 'furnace' && (
                     <SwitchRow
                         label={translate('recipe.isShaped')}
@@ -111,6 +104,8 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
                     />
                 )}
             </IngredientPalette>
+            {/* An empty recipe is only unfinished while this screen is open. */}
+            {ingredients.length > 0 && <RecipeProblem element={element} />}
             <ActionBar>
                 <Button
                     isFlexible

@@ -1,11 +1,12 @@
+import { range } from 'es-toolkit';
 import { screen } from 'expo-router/testing-library';
 
 import { createTexturedItem } from '@/core/mod/item/itemEdits';
-import { createShapelessRecipe } from '@/core/mod/recipe/createRecipe';
+import { createEmptyRecipe, createShapelessRecipe } from '@/core/mod/recipe/createRecipe';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 
 import { createTestSample } from '../support/buildTestAddon';
-import { createBlockSample, createItemSample } from '../support/itemFixtures';
+import { createBlockSample, createItemSample, createTestItem } from '../support/itemFixtures';
 import { readAddon } from '../support/readAddon';
 import {
     pressButton,
@@ -101,6 +102,42 @@ describe('the Recipe screen', () => {
 
         expect(file['minecraft:recipe_furnace']).toMatchObject({ input: 'minecraft:calcite', output: { count: 4 } });
     });
+});
+
+it('removes an emptied recipe from the Recipe tab', async () => {
+    await renderElementEditor(createItemSample('token', { recipe: createEmptyRecipe() }));
+    await pressControl('tab', 'Recipe');
+
+    await pressButton('Remove recipe');
+
+    expect(screen.getByRole('button', { name: 'Make a recipe' })).toBeOnTheScreen();
+});
+
+it('opens Paint from the picture', async () => {
+    await renderElementEditor(createItemSample('token'));
+
+    await pressButton('Picture');
+
+    expect(screen.getByRole('heading', { name: 'Paint' })).toBeOnTheScreen();
+});
+
+it.each([
+    [196, 'Paint it in 3D'],
+    [197, 'This mod is full. A mod holds 200 things.'],
+])('answers an armour set for a mod of %i elements with "%s"', async (elementCount, expectedText) => {
+    const sample = createTestSample((context) => {
+        const token = createTestItem('token', context);
+        return range(elementCount).map((index) => ({
+            ...token,
+            id: context.generateId(),
+            displayName: `Token ${index}`,
+        }));
+    });
+    await renderApp({ initialUrl: `/new/armor?modId=${sample.mod.id}`, samples: [sample] });
+
+    await pressButton('Full Ice Set');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('creates the four pieces of an armour set with one tap', async () => {

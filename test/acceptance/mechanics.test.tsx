@@ -100,6 +100,24 @@ it('plays an action that was added to a rule', async () => {
     expect(world.getMessages(player, 'chat')).toEqual(['Boom!']);
 });
 
+it('brings a removed action back with Undo', async () => {
+    await renderElementEditor(createMechanicSample('rule'));
+    await pressButton(/^Remove /);
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('heading', { name: /lightning/i })).toBeOnTheScreen();
+});
+
+it('keeps the gift that moves under the second tap of a double tap', async () => {
+    await renderElementEditor(createMechanicSample('starterKit'));
+
+    await pressButton('Remove Iron Sword');
+    await pressButton('Remove Iron Pickaxe');
+
+    expect(screen.getAllByRole('button', { name: /^Remove / })).toHaveLength(3);
+});
+
 it('hands nothing out on joining once the switch is off', async () => {
     const services = await renderModEditor(createMechanicSample('fireSword'));
     await pressControl('switch', 'Give me my things');

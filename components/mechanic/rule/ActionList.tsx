@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { FormField } from '@/components/editor/EditorForm';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { showUndoToast } from '@/components/ui/toasts';
 import { createAction } from '@/core/mod/mechanic/ruleEdits';
 import { ACTION_TYPES, MAX_ACTION_COUNT, type Action, type Trigger } from '@/core/mod/mechanic/ruleSchema';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -21,6 +22,12 @@ export function ActionList({ actions, trigger, onChange }: ActionListProps) {
     const translate = useTranslate();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+    function removeAction(index: number): void {
+        onChange(actions.toSpliced(index, 1));
+        const name = translate(`action.${actions[index].type}`);
+        showUndoToast(translate('common.deleted', { name }), () => onChange(actions));
+    }
+
     return (
         <>
             {actions.map((action, index) => (
@@ -29,7 +36,7 @@ export function ActionList({ actions, trigger, onChange }: ActionListProps) {
                         action={action}
                         trigger={trigger}
                         onChange={(changedAction) => onChange(actions.with(index, changedAction))}
-                        onRemove={() => onChange(actions.toSpliced(index, 1))}
+                        onRemove={() => removeAction(index)}
                     />
                 </FormField>
             ))}

@@ -1,5 +1,6 @@
 import { FormField } from '@/components/editor/EditorForm';
 import { Notice } from '@/components/ui/Notice';
+import { showUndoToast } from '@/components/ui/toasts';
 import { createTrade } from '@/core/mod/mechanic/createMechanic';
 import { MAX_TRADE_COUNT } from '@/core/mod/mechanic/mechanicSchema';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -13,6 +14,12 @@ export function TraderFields({ mechanic }: MechanicProps<'trader'>) {
     const translate = useTranslate();
     const { setFields } = useEditMechanic(mechanic);
     const { trades } = mechanic;
+    const getTradeTitle = (index: number) => translate('mechanic.trader.trade', { number: index + 1 });
+
+    function removeTrade(index: number): void {
+        setFields({ trades: trades.toSpliced(index, 1) });
+        showUndoToast(translate('common.deleted', { name: getTradeTitle(index) }), () => setFields({ trades }));
+    }
 
     return (
         <>
@@ -20,10 +27,10 @@ export function TraderFields({ mechanic }: MechanicProps<'trader'>) {
             {trades.map((trade, index) => (
                 <FormField key={index} name={`trades.${index}`}>
                     <TradeCard
-                        title={translate('mechanic.trader.trade', { number: index + 1 })}
+                        title={getTradeTitle(index)}
                         trade={trade}
                         onChange={(changedTrade) => setFields({ trades: trades.with(index, changedTrade) })}
-                        onRemove={() => setFields({ trades: trades.toSpliced(index, 1) })}
+                        onRemove={() => removeTrade(index)}
                     />
                 </FormField>
             ))}
