@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { FormField } from '@/components/editor/EditorForm';
 import { MobRow } from '@/components/editor/MobRow';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 import { Button } from '@/components/ui/Button';
 import { useOpenMod } from '@/context/OpenModContext';
 import { getMobName } from '@/core/mod/mob/mobReference';
@@ -10,8 +11,6 @@ import type { Reference } from '@/core/mod/reference';
 import type { MessageId } from '@/core/text/message';
 import { useTranslate } from '@/hooks/useTranslate';
 import { MobPickerSheet } from '@/sheets/MobPickerSheet';
-
-import { RemoveButton } from '@/components/editor/RemoveButton';
 
 type OptionalMobFieldProps = {
     name: string;

@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RemoveButton } from '@/components/editor/RemoveButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile, type ColoredIcon } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { colors, radii } from '@/components/ui/theme';
-
-import { RemoveButton } from '@/components/editor/RemoveButton';
 
 type RemovableCardProps = PropsWithChildren<ColoredIcon & { title: string; subtitle?: string; onRemove: () => void }>;
 

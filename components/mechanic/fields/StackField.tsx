@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ItemRow } from '@/components/editor/ItemRow';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { StepperField } from '@/components/ui/StepperField';
@@ -10,8 +11,6 @@ import type { Reference } from '@/core/mod/reference';
 import type { MessageId } from '@/core/text/message';
 import { useItemName } from '@/hooks/useItemName';
 import { useTranslate } from '@/hooks/useTranslate';
-
-import { RemoveButton } from '@/components/editor/RemoveButton';
 
 type StackFieldProps = {
     subtitleId: MessageId;

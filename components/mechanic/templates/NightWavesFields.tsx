@@ -1,8 +1,10 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Users from 'lucide-react-native/icons/users';
 
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { FormField } from '@/components/editor/EditorForm';
 import { ItemRow } from '@/components/editor/ItemRow';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 import { accentColors } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
 import { getItemName } from '@/core/mod/item/getItemName';
@@ -10,10 +12,8 @@ import { MOBS_PER_WAVE_RANGE, WAVE_COUNT_RANGE } from '@/core/mod/mechanic/mecha
 import type { Reference } from '@/core/mod/reference';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { AddItemButton } from '@/components/editor/AddItemButton';
 import { IconSlider } from '../fields/IconSlider';
 import { MobField } from '../fields/MobField';
-import { RemoveButton } from '@/components/editor/RemoveButton';
 import { RewardField } from '../fields/RewardField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 

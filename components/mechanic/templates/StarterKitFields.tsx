@@ -1,3 +1,4 @@
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { FormField } from '@/components/editor/EditorForm';
 import { Notice } from '@/components/ui/Notice';
 import { TextCard } from '@/components/ui/TextCard';
@@ -5,7 +6,6 @@ import { MAX_KIT_STACK_COUNT } from '@/core/mod/mechanic/mechanicSchema';
 import { MAX_MESSAGE_LENGTH } from '@/core/mod/mechanic/ruleSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { AddItemButton } from '@/components/editor/AddItemButton';
 import { StackField } from '../fields/StackField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 

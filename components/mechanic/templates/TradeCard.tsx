@@ -1,13 +1,13 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { StyleSheet, View } from 'react-native';
 
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { accentColors } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
 import { getTradeCountRange } from '@/core/mod/mechanic/getTradeCountRange';
 import { MAX_TRADE_COST_COUNT, type Trade } from '@/core/mod/mechanic/mechanicSchema';
 import type { Reference } from '@/core/mod/reference';
 
-import { AddItemButton } from '@/components/editor/AddItemButton';
 import { RemovableCard } from '../fields/RemovableCard';
 import { StackField } from '../fields/StackField';
 

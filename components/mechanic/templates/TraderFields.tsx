@@ -1,3 +1,4 @@
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { FormField } from '@/components/editor/EditorForm';
 import { Notice } from '@/components/ui/Notice';
 import { showUndoToast } from '@/components/ui/toasts';
@@ -5,7 +6,6 @@ import { createTrade } from '@/core/mod/mechanic/createMechanic';
 import { MAX_TRADE_COUNT } from '@/core/mod/mechanic/mechanicSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { AddItemButton } from '@/components/editor/AddItemButton';
 import { RoleMobField } from '../fields/RoleMobField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 import { TradeCard } from './TradeCard';
