@@ -12,6 +12,8 @@ export function MobSkinField({ mob }: MobProps) {
     return (
         <FormField name="skin" areProblemsHidden={mob.skin === null}>
             <TextureCard
+                elementId={mob.id}
+                field="skin"
                 label={translate('mobEditor.skin')}
                 texture={mob.skin}
                 onUseDefault={() => editElement(applyDefaultSkin)}

@@ -46,7 +46,7 @@ export const variantStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-    text: { flexShrink: 1 },
+    text: { flexShrink: 1, minWidth: 0 },
     systemHeading: { fontFamily: 'System', fontWeight: '800' },
     centered: { textAlign: 'center' },
 });
