@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { StyleSheet, View } from 'react-native';
 
+import { CategoryGradient } from '@/components/common/CategoryGradient';
 import { ElementThumbnail } from '@/components/common/ElementThumbnail';
 import { ItemImage } from '@/components/common/ItemImage';
 import { getElementRoute, getModRoute } from '@/components/shell/navigation';
@@ -36,7 +37,11 @@ export function ProblemCard({ problem }: { problem: Problem }) {
     return (
         <Card>
             <Row gap={12} style={styles.summary}>
-                {item && <ItemImage item={item} size={PICTURE_SIZE} />}
+                {item && (
+                    <CategoryGradient category="block" style={styles.itemTile}>
+                        <ItemImage item={item} size={36} />
+                    </CategoryGradient>
+                )}
                 {!item && element && <ElementThumbnail element={element} size={PICTURE_SIZE} />}
                 <View style={styles.texts}>
                     <Row gap={6}>
@@ -66,6 +71,7 @@ export function ProblemCard({ problem }: { problem: Problem }) {
 
 const styles = StyleSheet.create({
     summary: { alignItems: 'flex-start' },
+    itemTile: { width: PICTURE_SIZE, height: PICTURE_SIZE },
     texts: { flex: 1, gap: 4 },
     actions: { flexWrap: 'wrap', justifyContent: 'flex-end' },
 });
