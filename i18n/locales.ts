@@ -6,7 +6,7 @@ export type Locale = {
     /** The BCP 47 tag, which also names the file in `messages/`. */
     tag: string;
     nativeName: string;
-    /** Set for a language whose script the display font does not cover. */
+    /** Set for a language whose script the display font lacks, or draws too heavily to read. */
     usesSystemHeadingFont?: boolean;
     loadCatalog: () => Catalog;
     /** Registers the data of the Intl polyfills. Plural rules are named by language alone, such as `pt` and `zh`. */
@@ -129,6 +129,7 @@ export const LOCALES: Locale[] = [
     {
         tag: 'ja',
         nativeName: '日本語',
+        usesSystemHeadingFont: true,
         loadCatalog: () => require<Catalog>('./messages/ja.json'),
         loadIntlData() {
             require('@formatjs/intl-pluralrules/locale-data/ja.js');

@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useOpenMod } from '@/context/OpenModContext';
 import { formatVersion } from '@/core/mod/version';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { summarizeMod } from '@/storage/modIndex';
 
 import { StatusBadge } from './StatusBadge';
@@ -22,12 +23,13 @@ import { StatusBadge } from './StatusBadge';
 export function ModDetails({ onEdit }: { onEdit: () => void }) {
     const translate = useTranslate();
     const mod = useOpenMod();
+    const { isShort } = useWindowSizeClass();
     const description = mod.description || translate('mod.description.placeholder');
 
     return (
-        <Row gap={16} style={styles.details}>
+        <Row gap={16} style={[styles.details, isShort && styles.shortDetails]}>
             <Touchable label={translate('paint.modIcon')} onPress={() => router.navigate(getPaintRoute(mod.id))}>
-                <ModIcon summary={summarizeMod(mod)} size={96} />
+                <ModIcon summary={summarizeMod(mod)} size={isShort ? 60 : 96} />
                 <View style={styles.paintBadge}>
                     <Icon source={Paintbrush} size={16} />
                 </View>
@@ -61,6 +63,7 @@ export function ModDetails({ onEdit }: { onEdit: () => void }) {
 
 const styles = StyleSheet.create({
     details: { padding: 16 },
+    shortDetails: { paddingVertical: 8 },
     paintBadge: {
         position: 'absolute',
         right: -6,

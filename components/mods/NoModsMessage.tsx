@@ -9,18 +9,24 @@ import { Illustration } from '@/components/ui/Illustration';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 export function NoModsMessage() {
     const translate = useTranslate();
+    const { isShort } = useWindowSizeClass();
 
     return (
         <StateMessage
             illustration={
-                <Illustration>
-                    <SquareImage source={INTERFACE_IMAGES.sword} size={52} style={styles.sword} />
-                    <SquareImage source={MOB_IMAGES.slime} size={112} style={styles.slime} />
-                    <SquareImage source={MOB_IMAGES.bee} size={64} style={styles.bee} />
-                </Illustration>
+                isShort ? (
+                    <SquareImage source={MOB_IMAGES.slime} size={84} style={styles.compactImage} />
+                ) : (
+                    <Illustration>
+                        <SquareImage source={INTERFACE_IMAGES.sword} size={52} style={styles.sword} />
+                        <SquareImage source={MOB_IMAGES.slime} size={112} style={styles.slime} />
+                        <SquareImage source={MOB_IMAGES.bee} size={64} style={styles.bee} />
+                    </Illustration>
+                )
             }
             title={translate('myMods.empty.title')}
             description={translate('myMods.empty.description')}
@@ -36,6 +42,7 @@ export function NoModsMessage() {
 }
 
 const styles = StyleSheet.create({
+    compactImage: { alignSelf: 'center' },
     sword: { position: 'absolute', left: 28, top: 16 },
     slime: { marginVertical: 12 },
     bee: { position: 'absolute', right: 24, top: 0 },

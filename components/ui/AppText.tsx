@@ -13,8 +13,7 @@ type AppTextProps = TextProps & {
 };
 
 export function AppText({ variant = 'body', color = colors.text, isCentered, style, ...textProps }: AppTextProps) {
-    const { usesSystemHeadingFont } = useLocale();
-    const isSystemHeading = usesSystemHeadingFont && 'fontFamily' in variantStyles[variant];
+    const font = useTextFont(variant);
 
     return (
         <Text
@@ -22,7 +21,7 @@ export function AppText({ variant = 'body', color = colors.text, isCentered, sty
             style={[
                 styles.text,
                 variantStyles[variant],
-                isSystemHeading && styles.systemHeading,
+                font === 'systemHeading' && styles.systemHeading,
                 { color },
                 isCentered && styles.centered,
                 style,
@@ -30,6 +29,12 @@ export function AppText({ variant = 'body', color = colors.text, isCentered, sty
             {...textProps}
         />
     );
+}
+
+export function useTextFont(variant: TextVariant): 'system' | 'systemHeading' | 'display' {
+    const { usesSystemHeadingFont } = useLocale();
+    if (!('fontFamily' in variantStyles[variant])) return 'system';
+    return usesSystemHeadingFont ? 'systemHeading' : 'display';
 }
 
 export const variantStyles = StyleSheet.create({

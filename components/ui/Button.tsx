@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
+
 import { AppText, type TextVariant } from './AppText';
 import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
 import { Icon, type IconSource } from './Icon';
@@ -35,6 +37,7 @@ export function Button({
     isDisabled,
 }: ButtonProps) {
     const { backgroundColor, color } = BUTTON_COLORS[variant];
+    const isCompact = useWindowSizeClass().isNarrow && size === 'regular';
 
     return (
         <Touchable
@@ -48,8 +51,8 @@ export function Button({
                 { backgroundColor },
             ]}
         >
-            {icon && <Icon source={icon} size={size === 'small' ? 18 : 22} color={color} />}
-            <AppText variant={TEXT_VARIANTS[size]} color={color} isCentered>
+            {icon && <Icon source={icon} size={size === 'small' || isCompact ? 18 : 22} color={color} />}
+            <AppText variant={isCompact ? 'label' : TEXT_VARIANTS[size]} color={color} isCentered>
                 {label}
             </AppText>
         </Touchable>
@@ -68,5 +71,5 @@ const styles = StyleSheet.create({
         gap: 8,
     },
     small: { minHeight: layout.minTouchSize, paddingHorizontal: 14, borderRadius: radii.small },
-    flexible: { flexGrow: 1, flexShrink: 1 },
+    flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6, gap: 6 },
 });

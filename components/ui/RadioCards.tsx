@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Icon, type IconSource } from './Icon';
 import { Row } from './Row';
 import { colors, radii } from './theme';
@@ -29,7 +30,9 @@ export function RadioCards<Value extends string>({ label, options, value, onChan
                 >
                     <Row>
                         <Icon source={option.icon} size={20} color={option.iconColor} />
-                        <AppText variant="label">{option.label}</AppText>
+                        <View style={styles.label}>
+                            <FittedText variant="label">{option.label}</FittedText>
+                        </View>
                     </Row>
                     <AppText variant="caption" color={option.value === value ? colors.textOnTint : colors.textMuted}>
                         {option.description}
@@ -52,5 +55,6 @@ const styles = StyleSheet.create({
         borderRadius: radii.medium,
         backgroundColor: colors.surface,
     },
+    label: { flex: 1 },
     selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { PixelRatio, type LayoutChangeEvent } from 'react-native';
 
-import { variantStyles, type TextVariant } from './AppText';
+import { useTextFont, variantStyles, type TextVariant } from './AppText';
 import { MAX_FONT_SCALE } from './theme';
 
 const DISPLAY_FONT_WIDTH_RATIO = 1.3;
@@ -12,14 +12,14 @@ const DISPLAY_FONT_WIDTH_RATIO = 1.3;
  */
 export function useFittingFontSize(variant: TextVariant, widthEm: number) {
     const [availableWidth, setAvailableWidth] = useState(Infinity);
-    const style = variantStyles[variant];
+    const font = useTextFont(variant);
     const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
-    const scaledWidthEm = widthEm * fontScale * ('fontFamily' in style ? DISPLAY_FONT_WIDTH_RATIO : 1);
+    const scaledWidthEm = widthEm * fontScale * (font === 'display' ? DISPLAY_FONT_WIDTH_RATIO : 1);
 
     function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
         // A hidden screen reports a width of 0.
         if (layout.width > 0) setAvailableWidth(layout.width);
     }
 
-    return { fontSize: Math.min(style.fontSize, availableWidth / scaledWidthEm), handleLayout };
+    return { fontSize: Math.min(variantStyles[variant].fontSize, availableWidth / scaledWidthEm), handleLayout };
 }
