@@ -2,8 +2,8 @@ import { attemptAsync, union } from 'es-toolkit';
 
 import type { ModBundle } from '@/core/backup/backupFormat';
 import { findTextureFault } from '@/core/backup/findTextureFault';
-import type { ProgressListener } from '@/core/progress/progressListener';
 import { listModTextures } from '@/core/mod/listTextures';
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 import type { Storage } from './createStorage';
 import { loadAndIndexMod } from './loadAndIndexMod';

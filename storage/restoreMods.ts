@@ -3,10 +3,10 @@ import { attemptAsync, difference, partition } from 'es-toolkit';
 import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
 import { createRestoredMod } from '@/core/backup/createRestoredMod';
 import { findTextureFault } from '@/core/backup/findTextureFault';
-import type { ProgressListener } from '@/core/progress/progressListener';
 import type { Backup } from '@/core/backup/readBackup';
 import { listModTextures } from '@/core/mod/listTextures';
 import type { Mod } from '@/core/mod/modSchema';
+import type { ProgressListener } from '@/core/progress/progressListener';
 import { StorageFullError, type FileStore } from '@/services/FileStore';
 
 import type { Storage } from './createStorage';
