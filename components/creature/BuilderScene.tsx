@@ -1,15 +1,14 @@
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useEffect, useMemo } from 'react';
 
 import { AnimatedMobMesh } from '@/components/mob/AnimatedMobMesh';
 import { BoxModelMesh } from '@/components/scene/BoxModelMesh';
 import { createOrbitGesture } from '@/components/scene/createOrbitGesture';
 import { ModelStage } from '@/components/scene/ModelStage';
+import { ResetViewButton } from '@/components/scene/ResetViewButton';
 import { SceneViewport } from '@/components/scene/SceneViewport';
 import { useBitmapTexture } from '@/components/scene/useBitmapTexture';
 import { useOrbitCamera } from '@/components/scene/useOrbitCamera';
 import { ViewportControls } from '@/components/scene/ViewportControls';
-import { IconButton } from '@/components/ui/IconButton';
 import { RadialGlow } from '@/components/ui/RadialGlow';
 import { colors } from '@/components/ui/theme';
 import type { Body } from '@/core/mod/creature/body';
@@ -49,7 +48,7 @@ export function BuilderScene({ mob, body, selectedPart, isWalking, onSelect, onM
             <RadialGlow color={colors.primaryGlow} />
             <SceneViewport
                 label={translate('creature.viewport', { name: mob.displayName })}
-                cameraController={orbitCamera}
+                viewportCamera={orbitCamera}
                 gesture={
                     gizmo
                         ? createBuilderGesture({ orbitCamera, body, gizmo, onSelect, onMove })
@@ -63,12 +62,7 @@ export function BuilderScene({ mob, body, selectedPart, isWalking, onSelect, onM
                 </ModelStage>
             </SceneViewport>
             <ViewportControls side="left">
-                <IconButton
-                    label={translate('viewport.resetView')}
-                    icon={Rotate3d}
-                    variant="overlay"
-                    onPress={() => orbitCamera.resetView()}
-                />
+                <ResetViewButton onPress={() => orbitCamera.resetView()} />
             </ViewportControls>
         </>
     );

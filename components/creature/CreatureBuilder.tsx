@@ -10,18 +10,21 @@ import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenMod } from '@/context/OpenModContext';
+import { useTextureBitmap } from '@/hooks/queries/useTextureBitmap';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { BodyEditor } from './BodyEditor';
 
 export function CreatureBuilder({ mob }: MobProps) {
     const translate = useTranslate();
-    const editorRoute = getElementRoute(useOpenMod().id, mob.id);
-    const { skin, isError, reloadSkin } = useMobSkin(mob);
+    const modId = useOpenMod().id;
+    const skin = useMobSkin(mob);
+    const { isError, refetch } = useTextureBitmap(modId, mob.skin);
 
     function renderContent() {
         if (skin) return <BodyEditor mob={mob} skin={skin} />;
-        if (isError) return <FailureMessage description={translate('creature.unreadableSkin')} onRetry={reloadSkin} />;
+        if (isError)
+            return <FailureMessage description={translate('creature.unreadableSkin')} onRetry={() => void refetch()} />;
         return <SkeletonList />;
     }
 
@@ -34,7 +37,7 @@ export function CreatureBuilder({ mob }: MobProps) {
                         <IconButton
                             label={translate('common.done')}
                             icon={Check}
-                            onPress={() => router.dismissTo(editorRoute)}
+                            onPress={() => router.dismissTo(getElementRoute(modId, mob.id))}
                         />
                     }
                 />

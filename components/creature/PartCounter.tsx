@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { AppText } from '@/components/ui/AppText';
 import { colors, radii } from '@/components/ui/theme';
 import { MAX_PART_COUNT } from '@/core/model/modelSchema';
@@ -8,14 +9,16 @@ import { useTranslate } from '@/hooks/useTranslate';
 export function PartCounter({ partCount }: { partCount: number }) {
     const translate = useTranslate();
     const isFull = partCount === MAX_PART_COUNT;
+    const text = translate(isFull ? 'creature.partCount.full' : 'creature.partCount', {
+        count: partCount,
+        max: MAX_PART_COUNT,
+    });
+    useAnnouncement(text, { skipsInitialText: true });
 
     return (
-        <View accessible aria-live="polite" style={[styles.counter, isFull && styles.full]}>
+        <View accessible style={[styles.counter, isFull && styles.full]}>
             <AppText variant="smallLabel" color={isFull ? colors.warning : colors.text}>
-                {translate(isFull ? 'creature.partCount.full' : 'creature.partCount', {
-                    count: partCount,
-                    max: MAX_PART_COUNT,
-                })}
+                {text}
             </AppText>
         </View>
     );

@@ -6,6 +6,7 @@ import { playSelectionHaptic } from '@/components/ui/haptics';
 import type { Body } from '@/core/mod/creature/body';
 import type { Part, Vector3 } from '@/core/model/modelSchema';
 import { createPickBoxes, pickTexel, type TexelHit } from '@/core/model/pickTexel';
+import { getPixel } from '@/core/paint/bitmap';
 import { getAlpha } from '@/core/paint/color';
 
 import type { MoveGizmo } from './MoveGizmo';
@@ -31,7 +32,7 @@ export function createBuilderGesture({
     function pickPart(x: number, y: number): Part | undefined {
         const { origin, direction } = orbitCamera.createModelRay(x, y);
         const ray = { origin: origin.toArray(), direction: direction.toArray() };
-        const isVisible = (hit: TexelHit) => getAlpha(body.skin.pixels[hit.y * body.skin.width + hit.x]) > 0;
+        const isVisible = (hit: TexelHit) => getAlpha(getPixel(body.skin, hit)) > 0;
         return pickTexel(createPickBoxes(body.model.parts), ray, isVisible)?.part;
     }
 

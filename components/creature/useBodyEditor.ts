@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useEditMob } from '@/components/mob/useEditMob';
@@ -21,7 +22,8 @@ export function useBodyEditor(mob: Mob, skin: Bitmap) {
     // Paint changes the skin while this screen stays mounted under it. That change becomes one undo step.
     if (skin !== previousSkin) {
         setPreviousSkin(skin);
-        if (skin !== present.body.skin) setHistory(recordStep(history, createBuilderState(mob, skin)));
+        if (skin !== present.body.skin)
+            setHistory(recordStep(history, { ...present, body: { model: mob.model, skin } }));
     }
 
     function saveHistory(nextHistory: UndoHistory<BuilderState>): void {
@@ -40,7 +42,7 @@ export function useBodyEditor(mob: Mob, skin: Bitmap) {
             showToast(translate(`creature.limit.${result.exceededLimit}`, { maxPartCount: MAX_PART_COUNT }), 'error');
             return;
         }
-        saveHistory(recordStep(history, result.state));
+        if (!isEqual(result.state.body.model, present.body.model)) saveHistory(recordStep(history, result.state));
     }
 
     return {

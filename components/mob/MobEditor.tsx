@@ -23,7 +23,7 @@ export function MobEditor({ mob }: MobProps) {
                     onTogglePlayer={() => setIsPlayerShown(!isPlayerShown)}
                 />
             }
-            secondaryAction={<PaintButton elementId={mob.id} field="skin" />}
+            secondaryAction={<PaintButton elementId={mob.id} field="skin" isDisabled={mob.model.parts.length === 0} />}
             tabs={[
                 {
                     labelId: 'editorTab.appearance',

@@ -1,21 +1,12 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 
-import { useOpenMod } from '@/context/OpenModContext';
 import { createDefaultSkin } from '@/core/mod/mob/createDefaultSkin';
 import type { Mob } from '@/core/mod/mob/mobSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
-import { useTextureBitmap } from '@/hooks/queries/useTextureBitmap';
+import { useTextureOrDefault } from '@/hooks/useTextureOrDefault';
 
-type MobSkin = {
-    /** Undefined until the file has loaded. */
-    skin: Bitmap | undefined;
-    isError: boolean;
-    reloadSkin: () => void;
-};
-
-/** Returns the mob's skin, or its default skin while it has none. */
-export function useMobSkin({ skin, baseId, model }: Mob): MobSkin {
-    const { data: storedSkin, isError, refetch } = useTextureBitmap(useOpenMod().id, skin);
-    const defaultSkin = useMemo(() => (skin ? undefined : createDefaultSkin({ baseId, model })), [skin, baseId, model]);
-    return { skin: defaultSkin ?? storedSkin, isError, reloadSkin: () => void refetch() };
+/** Returns the mob's skin, or its default skin while it has none. Undefined until the file has loaded. */
+export function useMobSkin({ skin, baseId, model }: Mob): Bitmap | undefined {
+    const createDefaultBitmap = useCallback(() => createDefaultSkin({ baseId, model }), [baseId, model]);
+    return useTextureOrDefault(skin, createDefaultBitmap);
 }

@@ -10,12 +10,14 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenMod } from '@/context/OpenModContext';
+import { useServices } from '@/context/ServicesContext';
 import { useStorage } from '@/context/StorageContext';
 import type { PaintTarget } from '@/core/mod/paintTarget';
 import type { TextureLoader } from '@/core/mod/textureSchema';
 import { PaintDocument } from '@/core/paint/editor/PaintDocument';
 import { resolvePaintTarget } from '@/core/paint/editor/resolvePaintTarget';
 import { useTranslate } from '@/hooks/useTranslate';
+import { readSetting, RECENT_COLORS_SETTING } from '@/storage/settings';
 
 import { PaintScreen } from './PaintScreen';
 
@@ -29,6 +31,7 @@ export function PaintLoader({ elementId, field }: PaintLoaderProps) {
 function DocumentLoader({ target }: { target: PaintTarget }) {
     const translate = useTranslate();
     const { textureStore } = useStorage();
+    const { settingsStore } = useServices();
     const modId = useOpenMod().id;
     const mountId = useId();
     // Every stroke replaces `target.texture`, but the document is loaded only once.
@@ -40,7 +43,8 @@ function DocumentLoader({ target }: { target: PaintTarget }) {
             const loadTexture: TextureLoader = (texture) => textureStore.loadBitmap(modId, texture);
             const defaultBitmap = await target.createDefaultBitmap(loadTexture);
             const bitmap = initialTexture ? await loadTexture(initialTexture) : defaultBitmap;
-            return { paintDocument: new PaintDocument(bitmap, target.model), defaultBitmap };
+            const recentColors = (await readSetting(settingsStore, RECENT_COLORS_SETTING)) ?? [];
+            return { paintDocument: new PaintDocument(bitmap, target.model, recentColors), defaultBitmap };
         },
         gcTime: 0,
     });

@@ -1,16 +1,14 @@
-import Box from 'lucide-react-native/icons/box';
 import Check from 'lucide-react-native/icons/check';
-import Grid from 'lucide-react-native/icons/grid-3x3';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ViewModeSwitch, type ViewMode } from '@/components/scene/ViewModeSwitch';
 import { ViewportControls } from '@/components/scene/ViewportControls';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { navigateBack } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { layout } from '@/components/ui/theme';
 import { UndoRedoButtons } from '@/components/ui/UndoRedoButtons';
 import type { PaintTarget } from '@/core/mod/paintTarget';
@@ -18,6 +16,7 @@ import type { Bitmap } from '@/core/paint/bitmap';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { ActualSizePreview } from './canvas/ActualSizePreview';
+import { calculateUsedArea } from './canvas/calculateUsedArea';
 import { FlatCamera } from './canvas/FlatCamera';
 import { FlatCanvas } from './canvas/FlatCanvas';
 import { ModelCanvas } from './canvas/ModelCanvas';
@@ -27,17 +26,19 @@ import { PaintDock } from './dock/PaintDock';
 import { ImportButton } from './ImportButton';
 import { usePaintAutosave } from './usePaintAutosave';
 import { usePaintState, type PaintDocumentProps } from './usePaintState';
+import { useSaveRecentColors } from './useSaveRecentColors';
 
 type PaintScreenProps = PaintDocumentProps & { target: PaintTarget; defaultBitmap: Bitmap };
 
 export function PaintScreen({ paintDocument, target, defaultBitmap }: PaintScreenProps) {
     const translate = useTranslate();
-    const { model, liveBitmap } = paintDocument;
+    const { model } = paintDocument;
     const history = usePaintState(paintDocument, 'history');
     const saveTexture = usePaintAutosave(paintDocument, target);
-    const [viewMode, setViewMode] = useState<'model' | 'flat'>(model ? 'model' : 'flat');
-    const [flatCamera] = useState(() => new FlatCamera(liveBitmap.width, liveBitmap.height));
+    const [viewMode, setViewMode] = useState<ViewMode>(model ? 'model' : 'flat');
+    const [flatCamera] = useState(() => new FlatCamera(calculateUsedArea(paintDocument)));
     const modelView = useModelView(model);
+    useSaveRecentColors(paintDocument);
 
     function handleDone(): void {
         const isUntouchedDefault = paintDocument.getState().bitmap === defaultBitmap;
@@ -72,11 +73,11 @@ export function PaintScreen({ paintDocument, target, defaultBitmap }: PaintScree
                     <ImportButton paintDocument={paintDocument} allowsPartialAlpha={target.allowsPartialAlpha} />
                 </Row>
                 {model ? (
-                    <SegmentedControl
+                    <ViewModeSwitch
                         label={translate('paint.view.label')}
                         options={[
-                            { value: 'model', label: translate('paint.view.model'), icon: Box },
-                            { value: 'flat', label: translate('paint.view.flat'), icon: Grid },
+                            { value: 'model', label: translate('paint.view.model') },
+                            { value: 'flat', label: translate('paint.view.flat') },
                         ]}
                         value={viewMode}
                         onChange={setViewMode}

@@ -19,11 +19,14 @@ export class OrbitCamera extends ViewportCamera {
 
     private readonly panOffset = new Vector3();
     private bounds: Bounds = { min: [-8, 0, -8], max: [8, 16, 8] };
-    private view: ViewAngles;
+    private initialView = THREE_QUARTER_VIEW;
+    private view = THREE_QUARTER_VIEW;
 
-    constructor(private readonly initialView = THREE_QUARTER_VIEW) {
-        super();
-        this.view = initialView;
+    /** Resets the camera to `initialView`, to which `resetView` then returns. */
+    setInitialView(initialView: ViewAngles): void {
+        if (initialView === this.initialView) return;
+        this.initialView = initialView;
+        this.resetView();
     }
 
     /** Makes `bounds`, in model space, fill the viewport at zoom 1. */

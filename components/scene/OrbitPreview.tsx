@@ -1,21 +1,37 @@
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
 import type { ViewAngles } from '@/core/model/presentation';
 import type { Bounds } from '@/core/model/quads';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { createOrbitGesture } from './createOrbitGesture';
 import { ModelStage } from './ModelStage';
+import { ResetViewButton } from './ResetViewButton';
 import { SceneViewport } from './SceneViewport';
 import { useOrbitCamera } from './useOrbitCamera';
 import { ViewportControls } from './ViewportControls';
 
-type OrbitPreviewProps = PropsWithChildren<{ name: string; bounds: Bounds; initialView?: ViewAngles }>;
+type OrbitPreviewProps = PropsWithChildren<{
+    name: string;
+    /** The camera frames these bounds. */
+    bounds: Bounds;
+    groundBounds?: Bounds;
+    initialView?: ViewAngles;
+    isAnimating?: boolean;
+    /** Buttons above the one that resets the view. */
+    controls?: ReactNode;
+}>;
 
-/** Shows static meshes that the user can turn and zoom. */
-export function OrbitPreview({ name, bounds, initialView, children }: OrbitPreviewProps) {
+/** Shows meshes that the user can turn and zoom. */
+export function OrbitPreview({
+    name,
+    bounds,
+    groundBounds = bounds,
+    initialView,
+    isAnimating,
+    controls,
+    children,
+}: OrbitPreviewProps) {
     const translate = useTranslate();
     const orbitCamera = useOrbitCamera(bounds, initialView);
     const gesture = useMemo(() => createOrbitGesture(orbitCamera), [orbitCamera]);
@@ -24,18 +40,15 @@ export function OrbitPreview({ name, bounds, initialView, children }: OrbitPrevi
         <>
             <SceneViewport
                 label={translate('viewport.label', { name })}
-                cameraController={orbitCamera}
+                viewportCamera={orbitCamera}
                 gesture={gesture}
+                isAnimating={isAnimating}
             >
-                <ModelStage bounds={bounds}>{children}</ModelStage>
+                <ModelStage bounds={groundBounds}>{children}</ModelStage>
             </SceneViewport>
             <ViewportControls side="left">
-                <IconButton
-                    label={translate('viewport.resetView')}
-                    icon={Rotate3d}
-                    variant="overlay"
-                    onPress={() => orbitCamera.resetView()}
-                />
+                {controls}
+                <ResetViewButton onPress={() => orbitCamera.resetView()} />
             </ViewportControls>
         </>
     );

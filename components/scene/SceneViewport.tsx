@@ -3,25 +3,19 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, type PropsWithChildren } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { GestureDetector, type ComposedGesture, type GestureType } from 'react-native-gesture-handler';
-import type { OrthographicCamera, PerspectiveCamera } from 'three';
 
-/** Camera state that outlives the GL context. */
-export type CameraController = {
-    camera: PerspectiveCamera | OrthographicCamera;
-    setViewportSize: (width: number, height: number) => void;
-    subscribeToChanges: (listener: () => void) => () => void;
-};
+import type { ViewportCamera } from './ViewportCamera';
 
 type SceneViewportProps = PropsWithChildren<{
     label: string;
-    cameraController: CameraController;
+    viewportCamera: ViewportCamera;
     gesture: ComposedGesture | GestureType;
     /** Renders every frame instead of on demand. */
     isAnimating?: boolean;
 }>;
 
 /** The app's only GL view. It fills its parent, and is mounted only while its screen has focus. */
-export function SceneViewport({ label, cameraController, gesture, isAnimating, children }: SceneViewportProps) {
+export function SceneViewport({ label, viewportCamera, gesture, isAnimating, children }: SceneViewportProps) {
     const isFocused = useIsFocused();
 
     return (
@@ -31,9 +25,7 @@ export function SceneViewport({ label, cameraController, gesture, isAnimating, c
                 role="img"
                 aria-label={label}
                 collapsable={false}
-                onLayout={({ nativeEvent: { layout } }) =>
-                    cameraController.setViewportSize(layout.width, layout.height)
-                }
+                onLayout={({ nativeEvent: { layout } }) => viewportCamera.setViewportSize(layout.width, layout.height)}
                 style={StyleSheet.absoluteFill}
             >
                 {isFocused && (
@@ -44,10 +36,10 @@ export function SceneViewport({ label, cameraController, gesture, isAnimating, c
                         linear
                         legacy
                         pointerEvents="none"
-                        camera={cameraController.camera}
+                        camera={viewportCamera.camera}
                         frameloop={isAnimating ? 'always' : 'demand'}
                     >
-                        <FrameRequester cameraController={cameraController} />
+                        <FrameRequester viewportCamera={viewportCamera} />
                         {children}
                     </Canvas>
                 )}
@@ -56,10 +48,10 @@ export function SceneViewport({ label, cameraController, gesture, isAnimating, c
     );
 }
 
-function FrameRequester({ cameraController }: { cameraController: CameraController }) {
+function FrameRequester({ viewportCamera }: { viewportCamera: ViewportCamera }) {
     const invalidate = useThree((state) => state.invalidate);
 
-    useEffect(() => cameraController.subscribeToChanges(() => invalidate()), [cameraController, invalidate]);
+    useEffect(() => viewportCamera.subscribeToChanges(() => invalidate()), [viewportCamera, invalidate]);
 
     useEffect(() => {
         // iOS suspends GL while the app is inactive.

@@ -1,10 +1,12 @@
-import { Vector2 } from 'three';
+import { Vector2, type OrthographicCamera, type PerspectiveCamera } from 'three';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 16;
 
-/** The base of a camera controller. It lives outside the canvas, whose GL context Android destroys on detach. */
+/** The camera of a `SceneViewport`. It lives outside the canvas, whose GL context Android destroys on detach. */
 export abstract class ViewportCamera {
+    abstract readonly camera: PerspectiveCamera | OrthographicCamera;
+
     protected readonly viewportSize = new Vector2(1, 1);
 
     private readonly listeners = new Set<() => void>();

@@ -2,10 +2,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { AutoScrollChips } from '@/components/ui/AutoScrollChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { layout } from '@/components/ui/theme';
@@ -27,7 +27,6 @@ export type FloorSelectionProps = {
 
 export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, editPlan }: FloorSelectionProps) {
     const translate = useTranslate();
-    const scrollViewRef = useRef<ScrollView>(null);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
 
     const getFloorName = (index: number) => translate('structure.floor', { floorNumber: index + 1 });
@@ -37,10 +36,6 @@ export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, edi
             return showToast(translate('structure.limit.floors', { max: MAX_FLOOR_COUNT }), 'error');
         editPlan(edit);
         onSelectFloor(newFloorIndex);
-    }
-
-    function scrollToSelectedFloor(contentWidth: number): void {
-        scrollViewRef.current?.scrollTo({ x: (Math.max(floorIndex - 1, 0) * contentWidth) / floors.length });
     }
 
     const menuItems: MenuItem[] = [
@@ -60,24 +55,12 @@ export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, edi
 
     return (
         <Row style={styles.bar}>
-            <ScrollView
-                ref={scrollViewRef}
-                horizontal
-                role="radiogroup"
-                showsHorizontalScrollIndicator={false}
-                contentContainerStyle={styles.chips}
-                onContentSizeChange={scrollToSelectedFloor}
-            >
-                {floors.map((_, index) => (
-                    <Chip
-                        key={index}
-                        role="radio"
-                        label={getFloorName(index)}
-                        isSelected={index === floorIndex}
-                        onPress={() => onSelectFloor(index)}
-                    />
-                ))}
-            </ScrollView>
+            <AutoScrollChips
+                label={translate('structure.floorCount', { count: floors.length })}
+                options={floors.map((_, index) => ({ value: index, label: getFloorName(index) }))}
+                value={floorIndex}
+                onChange={onSelectFloor}
+            />
             <IconButton
                 label={translate('structure.floor.add')}
                 icon={Plus}
@@ -98,6 +81,5 @@ export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, edi
 }
 
 const styles = StyleSheet.create({
-    bar: { marginBottom: 4, paddingRight: layout.screenInset },
-    chips: { paddingLeft: layout.screenInset, gap: 8 },
+    bar: { marginBottom: 4, paddingHorizontal: layout.screenInset },
 });

@@ -1,19 +1,17 @@
 import { clamp } from 'es-toolkit';
 import { router, Stack, useLocalSearchParams } from 'expo-router';
-import Box from 'lucide-react-native/icons/box';
 import Check from 'lucide-react-native/icons/check';
-import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Play from 'lucide-react-native/icons/play';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { ViewModeSwitch, type ViewMode } from '@/components/scene/ViewModeSwitch';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { getModRoute, navigateBack } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { layout } from '@/components/ui/theme';
 import { UndoRedoButtons } from '@/components/ui/UndoRedoButtons';
 import { useOpenMod } from '@/context/OpenModContext';
@@ -24,24 +22,23 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { PlaySheet } from '@/sheets/play/PlaySheet';
 
 import { PlanPanel } from './plan/PlanPanel';
+import { usePlanControls } from './plan/usePlanControls';
 import { PreviewPanel } from './preview/PreviewPanel';
 import { StructureSettingsSheet } from './sheets/StructureSettingsSheet';
 import { usePlanHistory } from './usePlanHistory';
-
-const MIN_WIDTH_FOR_MODE_ICONS = 380;
 
 export function StructureEditor({ structure }: { structure: Structure }) {
     const translate = useTranslate();
     const mod = useOpenMod();
     const playFlow = usePlayFlow(mod.id);
-    const hasModeIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_MODE_ICONS;
-    const { editPlan, undoRedoProps } = usePlanHistory(structure);
     const { field: highlightedField = '' } = useLocalSearchParams<{ field?: string }>();
-    const [mode, setMode] = useState<'plan' | 'preview'>('plan');
+    const [viewMode, setViewMode] = useState<ViewMode>('flat');
     const [isSettingsOpen, setIsSettingsOpen] = useState(highlightedField !== '' && !parseCellField(highlightedField));
     const [selectedFloorIndex, setSelectedFloorIndex] = useState(parseCellField(highlightedField)?.floorIndex ?? 0);
     // Undo and deletion can remove the selected floor.
     const floorIndex = clamp(selectedFloorIndex, 0, structure.floors.length - 1);
+    const { editPlan, undoRedoProps } = usePlanHistory(structure, floorIndex, setSelectedFloorIndex);
+    const planControls = usePlanControls(structure.floors, highlightedField);
     const panelProps = { structure, floorIndex, onSelectFloor: setSelectedFloorIndex, editPlan };
 
     const openMod = () => router.dismissTo(getModRoute(mod.id));
@@ -80,26 +77,18 @@ export function StructureEditor({ structure }: { structure: Structure }) {
                         onPress={() => setIsSettingsOpen(true)}
                     />
                 </Row>
-                <SegmentedControl
+                <ViewModeSwitch
                     label={translate('structure.mode')}
                     options={[
-                        {
-                            value: 'plan',
-                            label: translate('structure.mode.plan'),
-                            icon: hasModeIcons ? Grid3x3 : undefined,
-                        },
-                        {
-                            value: 'preview',
-                            label: translate('structure.mode.preview'),
-                            icon: hasModeIcons ? Box : undefined,
-                        },
+                        { value: 'flat', label: translate('structure.mode.plan') },
+                        { value: 'model', label: translate('structure.mode.preview') },
                     ]}
-                    value={mode}
-                    onChange={setMode}
+                    value={viewMode}
+                    onChange={setViewMode}
                 />
             </Row>
-            {mode === 'plan' ? (
-                <PlanPanel {...panelProps} highlightedField={highlightedField} />
+            {viewMode === 'flat' ? (
+                <PlanPanel {...panelProps} controls={planControls} highlightedField={highlightedField} />
             ) : (
                 <PreviewPanel {...panelProps} />
             )}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { STRUCTURE_IMAGES } from '@/assets/generated/structureImages';
 import { CategoryGradient } from '@/components/common/CategoryGradient';
+import { joinSpokenTexts } from '@/components/ui/announcements';
 import { AppText } from '@/components/ui/AppText';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { colors, radii } from '@/components/ui/theme';
@@ -19,14 +20,25 @@ const GRADIENT_CATEGORIES: Record<StructureTemplateId, ElementCategory> = {
     dungeon: 'mechanic',
 };
 
+// The width of the texts, with every margin and gap beside the picture.
+const MIN_TEXT_AREA_WIDTH = 224;
+
 export function TemplateCard({ templateId, onPress }: TemplateCardProps) {
     const translate = useTranslate();
-    const imageSize = clamp(useWindowDimensions().width * 0.42, 120, 200);
+    const imageSize = clamp(useWindowDimensions().width - MIN_TEXT_AREA_WIDTH, 96, 200);
     const name = translate(`structure.template.${templateId}.name`);
     const description = translate(`structure.template.${templateId}.description`);
+    const floorCountText = translate('structure.floorCount', {
+        count: STRUCTURE_TEMPLATES[templateId].floorGrids.length,
+    });
 
     return (
-        <Touchable label={name} description={description} onPress={onPress} style={styles.card}>
+        <Touchable
+            label={name}
+            description={joinSpokenTexts(description, floorCountText)}
+            onPress={onPress}
+            style={styles.card}
+        >
             <CategoryGradient category={GRADIENT_CATEGORIES[templateId]} style={styles.picture}>
                 <SquareImage source={STRUCTURE_IMAGES[templateId]} size={imageSize} />
             </CategoryGradient>
@@ -36,7 +48,7 @@ export function TemplateCard({ templateId, onPress }: TemplateCardProps) {
                     {description}
                 </AppText>
                 <AppText variant="smallLabel" color={colors.link}>
-                    {translate('structure.floorCount', { count: STRUCTURE_TEMPLATES[templateId].floorGrids.length })}
+                    {floorCountText}
                 </AppText>
             </View>
         </Touchable>

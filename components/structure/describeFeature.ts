@@ -15,9 +15,13 @@ export function getFeatureTitle(feature: Feature, translate: Translate): string 
         case 'keyDoor':
             return translate('structure.keyDoor.name', { color: feature.keyDoor.color });
         case 'room':
-            if (feature.roomIndex === NO_ROOM) return translate('structure.room.outdoors');
-            return translate('structure.room', { roomNumber: feature.roomIndex + 1 });
+            return getRoomName(feature.roomIndex, translate);
     }
+}
+
+export function getRoomName(roomIndex: number, translate: Translate): string {
+    if (roomIndex === NO_ROOM) return translate('structure.room.outdoors');
+    return translate('structure.room', { roomNumber: roomIndex + 1 });
 }
 
 export function listFeatureFacts(feature: Feature, floors: Floor[], mod: Mod, translate: Translate): string[] {

@@ -12,8 +12,8 @@ import { useEditContext } from '@/hooks/useEditContext';
 
 export type PlanEditor = (edit: Edit<StructurePlan>) => void;
 
-/** Edits the plan of `structure`. Each edit that changes it is one undo step. */
-export function usePlanHistory(structure: Structure) {
+/** Edits the plan of `structure`. Each edit that changes it is one undo step. `floorIndex` is the floor shown. */
+export function usePlanHistory(structure: Structure, floorIndex: number, onSelectFloor: (floorIndex: number) => void) {
     const context = useEditContext();
     const { setFields } = useEditElement(useOpenMod().id, structure.id, isStructure);
     const plan: StructurePlan = pick(structure, ['theme', 'roofStyle', 'floors']);
@@ -31,13 +31,22 @@ export function usePlanHistory(structure: Structure) {
         if (editedPlan !== plan) applyHistory(recordStep(history, editedPlan));
     }
 
+    /** Also selects a floor that the step changes, so that its effect is visible. */
+    function restoreStep(nextHistory: UndoHistory<StructurePlan>): void {
+        const changedIndices = nextHistory.present.floors.flatMap((floor, index) =>
+            floor === plan.floors[index] ? [] : index,
+        );
+        if (changedIndices.length > 0 && !changedIndices.includes(floorIndex)) onSelectFloor(changedIndices[0]);
+        applyHistory(nextHistory);
+    }
+
     return {
         editPlan,
         undoRedoProps: {
             canUndo: history.past.length > 0,
             canRedo: history.future.length > 0,
-            onUndo: () => applyHistory(undoStep(history)),
-            onRedo: () => applyHistory(redoStep(history)),
+            onUndo: () => restoreStep(undoStep(history)),
+            onRedo: () => restoreStep(redoStep(history)),
         },
     };
 }

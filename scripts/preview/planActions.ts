@@ -10,6 +10,8 @@ const EMPTY_PLAN_VIEW = { floorNumber: 1, viewCellCount: 12 };
 /** From the Create tab to the builder. */
 export async function startTemplate(driver: PreviewDriver, templateId: StructureTemplateId): Promise<void> {
     await driver.startNewMod('structure');
+    // An example on the Create tab can have the same name as a template.
+    await driver.getControl('heading', 'structure.gallery.title').waitFor();
     await driver.tapButton(`structure.template.${templateId}.name`);
     await driver.getControl('radio', 'structure.tool.select').waitFor();
 }

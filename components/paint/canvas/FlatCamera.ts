@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { OrthographicCamera, Vector2 } from 'three';
 
 import { MAX_ZOOM, MIN_ZOOM, ViewportCamera } from '@/components/scene/ViewportCamera';
-import type { Point } from '@/core/paint/bitmap';
+import type { Point, Rect } from '@/core/paint/bitmap';
 
 const MARGIN_POINTS = 8;
 /** How far a zoomed texture can be pulled past its edge, which clears the buttons that float over it. */
@@ -17,10 +17,8 @@ export class FlatCamera extends ViewportCamera {
     readonly origin = new Vector2();
     private zoom = MIN_ZOOM;
 
-    constructor(
-        private readonly textureWidth: number,
-        private readonly textureHeight: number,
-    ) {
+    /** `frame` is the area of the texture that fills the viewport at zoom 1. */
+    constructor(readonly frame: Rect) {
         super();
     }
 
@@ -31,7 +29,7 @@ export class FlatCamera extends ViewportCamera {
     getPointsPerTexel(): number {
         const width = Math.max(this.viewportSize.x - 2 * MARGIN_POINTS, 1);
         const height = Math.max(this.viewportSize.y - 2 * MARGIN_POINTS, 1);
-        return this.zoom * Math.min(width / this.textureWidth, height / this.textureHeight);
+        return this.zoom * Math.min(width / this.frame.width, height / this.frame.height);
     }
 
     /** Returns the texel under a viewport position. It can lie outside the texture. */
@@ -57,11 +55,20 @@ export class FlatCamera extends ViewportCamera {
     }
 
     protected updateCamera(): void {
-        const { camera, origin, viewportSize } = this;
+        const { camera, frame, origin, viewportSize } = this;
         const scale = this.getPointsPerTexel();
         const overscroll = OVERSCROLL_POINTS * Math.min(this.zoom - MIN_ZOOM, 1);
-        origin.x = constrainOrigin(origin.x, viewportSize.x - this.textureWidth * scale, overscroll);
-        origin.y = constrainOrigin(origin.y, viewportSize.y - this.textureHeight * scale, overscroll);
+        const frameLeft = constrainFrameStart(
+            origin.x + frame.x * scale,
+            viewportSize.x - frame.width * scale,
+            overscroll,
+        );
+        const frameTop = constrainFrameStart(
+            origin.y + frame.y * scale,
+            viewportSize.y - frame.height * scale,
+            overscroll,
+        );
+        origin.set(frameLeft - frame.x * scale, frameTop - frame.y * scale);
 
         camera.left = -origin.x / scale;
         camera.right = (viewportSize.x - origin.x) / scale;
@@ -72,8 +79,8 @@ export class FlatCamera extends ViewportCamera {
     }
 }
 
-/** Centres a texture that is shorter than the viewport (`freeLength` > 0), and keeps a longer one covering it. */
-function constrainOrigin(origin: number, freeLength: number, overscroll: number): number {
+/** Centres a frame that is shorter than the viewport (`freeLength` > 0), and keeps a longer one covering it. */
+function constrainFrameStart(start: number, freeLength: number, overscroll: number): number {
     const maxOffset = Math.max(-freeLength / 2, 0) + overscroll;
-    return clamp(origin, freeLength / 2 - maxOffset, freeLength / 2 + maxOffset);
+    return clamp(start, freeLength / 2 - maxOffset, freeLength / 2 + maxOffset);
 }

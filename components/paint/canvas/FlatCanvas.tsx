@@ -25,7 +25,7 @@ export const FlatCanvas = memo(function FlatCanvas({ paintDocument, flatCamera }
 
     return (
         <>
-            <SceneViewport label={translate('paint.canvas.flat')} cameraController={flatCamera} gesture={gesture}>
+            <SceneViewport label={translate('paint.canvas.flat')} viewportCamera={flatCamera} gesture={gesture}>
                 <FlatScene paintDocument={paintDocument} texture={texture} flatCamera={flatCamera} />
             </SceneViewport>
             {paintDocument.model && <PartLabels model={paintDocument.model} flatCamera={flatCamera} />}

@@ -1,11 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Scan from 'lucide-react-native/icons/scan';
 import { memo, useMemo, useState } from 'react';
 
 import { BoxModelMesh } from '@/components/scene/BoxModelMesh';
 import { ModelStage } from '@/components/scene/ModelStage';
 import type { OrbitCamera } from '@/components/scene/OrbitCamera';
+import { ResetViewButton } from '@/components/scene/ResetViewButton';
 import { SceneViewport } from '@/components/scene/SceneViewport';
 import { ViewportControls } from '@/components/scene/ViewportControls';
 import { IconButton } from '@/components/ui/IconButton';
@@ -47,7 +47,7 @@ export const ModelCanvas = memo(function ModelCanvas({
     return (
         <>
             <RadialGlow color={colors.cardGlow} />
-            <SceneViewport label={translate('paint.canvas.model')} cameraController={orbitCamera} gesture={gesture}>
+            <SceneViewport label={translate('paint.canvas.model')} viewportCamera={orbitCamera} gesture={gesture}>
                 <ModelStage bounds={bounds}>
                     <BoxModelMesh
                         model={model}
@@ -64,12 +64,7 @@ export const ModelCanvas = memo(function ModelCanvas({
                     variant={hasHiddenParts ? 'primary' : 'raised'}
                     onPress={() => setIsPartsSheetOpen(true)}
                 />
-                <IconButton
-                    label={translate('viewport.resetView')}
-                    icon={Scan}
-                    variant="raised"
-                    onPress={() => orbitCamera.resetView()}
-                />
+                <ResetViewButton variant="raised" onPress={() => orbitCamera.resetView()} />
             </ViewportControls>
             {isPartsSheetOpen && (
                 <PartsSheet

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { BRUSH_SIZES_PX, type PaintSettings } from '@/core/paint/editor/paintSettings';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { dockStyles } from './DockButton';
+import { dockStyles } from './dockStyles';
 import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 
 const TIP_POINTS_PER_PIXEL = 6;

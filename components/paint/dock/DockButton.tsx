@@ -2,8 +2,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconSource } from '@/components/ui/Icon';
-import { colors, layout, radii } from '@/components/ui/theme';
+import { colors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+
+import { dockStyles } from './dockStyles';
 
 type DockButtonProps = {
     label: string;
@@ -41,20 +43,6 @@ export function DockButton({ label, icon, isActive, onPress }: DockButtonProps) 
         </Touchable>
     );
 }
-
-export const dockStyles = StyleSheet.create({
-    button: {
-        minWidth: layout.minTouchSize,
-        height: layout.minTouchSize,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderWidth: 2,
-        borderColor: 'transparent',
-        borderRadius: radii.small,
-        backgroundColor: colors.surfaceRaised,
-    },
-    active: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-});
 
 const styles = StyleSheet.create({
     flexible: { flexGrow: 1, flexShrink: 1 },

@@ -9,7 +9,7 @@ import { DEFAULT_PAINT_SETTINGS, SHADE_DIRECTIONS, type ShadeDirection } from '@
 import { SHADE_LIGHTNESS_OFFSETS, shiftLightness } from '@/core/paint/editor/shading';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { dockStyles } from './DockButton';
+import { dockStyles } from './dockStyles';
 import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 
 const RAMP_STROKE_COUNTS = [0, 1, 2, 3];

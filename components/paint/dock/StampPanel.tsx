@@ -15,21 +15,30 @@ type StampPanelProps = { stampId: StampId; rowCount: number; onPress: () => void
 export function StampPanel({ stampId, rowCount, onPress }: StampPanelProps) {
     const translate = useTranslate();
     const name = translate(`paint.stamp.${stampId}`);
+    const hint = translate('paint.stamps.hint');
+    const isCompact = rowCount === 1;
 
     return (
-        <Touchable label={translate('paint.stamps.change', { name })} onPress={onPress} style={styles.panel}>
+        <Touchable
+            label={translate('paint.stamps.change', { name })}
+            description={hint}
+            onPress={onPress}
+            style={styles.panel}
+        >
             <StampImage stampId={stampId} size={rowCount * 34} />
             <View style={styles.texts}>
-                <AppText variant="label" numberOfLines={1}>
-                    {name}
-                </AppText>
+                {!isCompact && (
+                    <AppText variant="label" numberOfLines={1}>
+                        {name}
+                    </AppText>
+                )}
                 <AppText
-                    variant={rowCount > 1 ? 'caption' : 'iconLabel'}
+                    variant={isCompact ? 'iconLabel' : 'caption'}
                     color={colors.textMuted}
-                    numberOfLines={rowCount}
+                    numberOfLines={2}
                     adjustsFontSizeToFit
                 >
-                    {translate('paint.stamps.hint')}
+                    {hint}
                 </AppText>
             </View>
             <Icon source={ChevronUp} color={colors.textMuted} />

@@ -71,6 +71,7 @@ export function PartsSheet({ model, bitmap, hiddenPartIds, onChange, onClose }: 
                             </AppText>
                             <Touchable
                                 label={translate('paint.parts.isolate.label', { name })}
+                                description={translate('paint.parts.isolate')}
                                 onPress={() => hidePartsAndClose(without(partIds, id))}
                                 style={styles.isolateButton}
                             >
@@ -97,5 +98,10 @@ const styles = StyleSheet.create({
     row: { paddingHorizontal: 8, paddingVertical: 6, backgroundColor: colors.surface },
     preview: { width: PREVIEW_SIZE },
     name: { flex: 1 },
-    isolateButton: { minHeight: layout.minTouchSize, paddingHorizontal: 8, justifyContent: 'center' },
+    isolateButton: {
+        minWidth: layout.minTouchSize,
+        minHeight: layout.minTouchSize,
+        paddingHorizontal: 8,
+        justifyContent: 'center',
+    },
 });

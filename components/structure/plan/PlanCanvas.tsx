@@ -1,11 +1,16 @@
-import Scan from 'lucide-react-native/icons/scan';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+    useAnimatedProps,
+    useAnimatedStyle,
+    useSharedValue,
+    type SharedValue,
+} from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
 
+import { ResetViewButton } from '@/components/scene/ResetViewButton';
 import { ViewportControls } from '@/components/scene/ViewportControls';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, planColors } from '@/components/ui/theme';
@@ -20,11 +25,15 @@ import { createPlanGesture } from './createPlanGesture';
 import { FloorBadges } from './FloorBadges';
 import { FloorDrawing } from './FloorDrawing';
 import { GlyphLayer } from './GlyphLayer';
-import { PlanCamera, type PlanView } from './PlanCamera';
+import type { PlanCamera, PlanView } from './PlanCamera';
 import { CELL_SIZE, createOutlinePath, createViewportPath, GLYPHS, PLAN_SIZE } from './planPaths';
 import { StrokeRecorder } from './StrokeRecorder';
+import { usePlanCursor } from './usePlanCursor';
 
 type PlanCanvasProps = {
+    camera: PlanCamera;
+    /** The current view of `camera`. */
+    view: SharedValue<PlanView>;
     floors: Floor[];
     floorIndex: number;
     layout: FloorLayout;
@@ -39,6 +48,8 @@ const ZOOM_OUT_FACTOR = 0.7;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 export function PlanCanvas({
+    camera,
+    view,
     floors,
     floorIndex,
     layout,
@@ -48,9 +59,8 @@ export function PlanCanvas({
     onStroke,
 }: PlanCanvasProps) {
     const translate = useTranslate();
-    const view = useSharedValue<PlanView>({ left: 0, top: 0, cellSize: 0 });
+    const cursorProps = usePlanCursor({ floors, layout, tool, onStroke });
     const previewPath = useSharedValue('');
-    const [camera] = useState(() => new PlanCamera((nextView) => view.set(nextView)));
     const [recorder] = useState(() => new StrokeRecorder());
 
     const planStyle = useAnimatedStyle(() => {
@@ -67,6 +77,7 @@ export function PlanCanvas({
                     accessible
                     role="img"
                     aria-label={translate('structure.plan.label', { floorNumber: floorIndex + 1 })}
+                    {...cursorProps}
                     collapsable={false}
                     onLayout={({ nativeEvent: { layout: size } }) =>
                         camera.setViewportSize(size.width, size.height, calculatePlanBounds(floors))
@@ -114,12 +125,7 @@ export function PlanCanvas({
                 />
             </ViewportControls>
             <ViewportControls side="right">
-                <IconButton
-                    label={translate('viewport.resetView')}
-                    icon={Scan}
-                    variant="overlay"
-                    onPress={() => camera.frameBounds(calculatePlanBounds(floors))}
-                />
+                <ResetViewButton onPress={() => camera.frameBounds(calculatePlanBounds(floors))} />
             </ViewportControls>
         </>
     );

@@ -4,37 +4,34 @@ import { useWindowDimensions } from 'react-native';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { planColors } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toasts';
-import { parseCellField } from '@/core/mod/structure/cellField';
 import { LOCK_COLORS, MAX_CHESTS_PER_FLOOR } from '@/core/mod/structure/structureSchema';
 import { countRemainingTiles, drawTiles } from '@/core/mod/structure/tileEdits';
 import { findFeature } from '@/core/structure/features';
 import { detectRooms } from '@/core/structure/rooms';
-import { EMPTY_TILES } from '@/core/structure/tiles';
-import { resolveStroke, type DrawingTool, type Tool } from '@/core/structure/tools';
+import { resolveStroke, type DrawingTool } from '@/core/structure/tools';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { PlanCanvas } from './PlanCanvas';
 import { PlanStatus } from './PlanStatus';
 import { ToolDock } from './ToolDock';
 import { useFloorProblems } from './useFloorProblems';
+import type { PlanControls } from './usePlanControls';
 import { CanvasFrame } from '../CanvasFrame';
 import { FloorBar, type FloorSelectionProps } from '../FloorBar';
 import { FeatureSheet } from '../sheets/FeatureSheet';
 
-type PlanPanelProps = FloorSelectionProps & { highlightedField: string };
+type PlanPanelProps = FloorSelectionProps & { controls: PlanControls; highlightedField: string };
 
 /** On a shorter screen, the tools take one row and the status row shows only first use and problems. */
 const MIN_REGULAR_HEIGHT = 660;
 
-export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
+export function PlanPanel({ controls, highlightedField, ...floorProps }: PlanPanelProps) {
     const { structure, floorIndex, editPlan } = floorProps;
     const { floors } = structure;
     const floor = floors[floorIndex];
-    const isBlank = floors.every(({ tiles }) => tiles === EMPTY_TILES);
+    const { isBlank, tool, selectTool, selection, setSelection } = controls;
     const translate = useTranslate();
     const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-    const [tool, setTool] = useState<Tool>(isBlank ? 'room' : 'select');
-    const [selection, setSelection] = useState(parseCellField(highlightedField));
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const layout = useMemo(() => detectRooms(floor.tiles), [floor.tiles]);
     const floorProblems = useFloorProblems(structure, floorIndex);
@@ -70,15 +67,12 @@ export function PlanPanel({ highlightedField, ...floorProps }: PlanPanelProps) {
         else drawStroke(tool, path);
     }
 
-    function selectTool(nextTool: Tool): void {
-        setTool(nextTool);
-        setSelection(undefined);
-    }
-
     return (
         <>
             <CanvasFrame backgroundColor={planColors.backdrop}>
                 <PlanCanvas
+                    camera={controls.camera}
+                    view={controls.view}
                     floors={floors}
                     floorIndex={floorIndex}
                     layout={layout}

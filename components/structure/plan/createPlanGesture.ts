@@ -15,7 +15,7 @@ type PlanGestureOptions = {
     onStroke: (path: number[]) => void;
 };
 
-const DRAG_THRESHOLD = 8;
+const DRAG_THRESHOLD_POINTS = 8;
 const MAX_TAP_DURATION_MS = 5000;
 
 /** One finger draws, or pans with the select tool. A second finger discards the stroke, and zooms and pans. */
@@ -34,7 +34,7 @@ export function createPlanGesture({
     const tapGesture = Gesture.Tap()
         .withTestId('plan-tap')
         .runOnJS(true)
-        .maxDistance(DRAG_THRESHOLD)
+        .maxDistance(DRAG_THRESHOLD_POINTS)
         .maxDuration(MAX_TAP_DURATION_MS)
         .onEnd(({ x, y }, isSuccessful) => {
             const position = camera.getPositionAt(x, y);
@@ -45,12 +45,14 @@ export function createPlanGesture({
         .withTestId('plan-pan')
         .runOnJS(true)
         .averageTouches(true)
-        .minDistance(DRAG_THRESHOLD)
+        .minDistance(DRAG_THRESHOLD_POINTS)
         .onBegin(({ x, y }) => {
             if (tool !== 'select') recorder.startStroke(camera.getPositionAt(x, y));
         })
-        .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-            if (numberOfPointers > 1 && recorder.path) discardStroke();
+        .onTouchesDown(({ allTouches }) => {
+            if (allTouches.length > 1) discardStroke();
+        })
+        .onChange(({ x, y, changeX, changeY }) => {
             if (tool === 'select' || !recorder.path) return camera.panBy(changeX, changeY);
             const path = recorder.extendStroke(camera.getPositionAt(x, y));
             if (path) onPreview(listStrokeCells(tool, path));
@@ -62,7 +64,6 @@ export function createPlanGesture({
 
     const pinchGesture = Gesture.Pinch()
         .runOnJS(true)
-        .onStart(discardStroke)
         .onChange(({ scaleChange, focalX, focalY }) => camera.zoomBy(scaleChange, focalX, focalY));
 
     return Gesture.Race(tapGesture, Gesture.Simultaneous(panGesture, pinchGesture));

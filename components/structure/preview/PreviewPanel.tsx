@@ -32,12 +32,7 @@ export function PreviewPanel({ structure, floorIndex, onSelectFloor, editPlan }:
         <>
             <CanvasFrame backgroundColor={colors.primaryTint}>
                 <RadialGlow color={colors.primaryGlow} />
-                {/* The key gives the cut-away its own camera, which looks down more steeply. */}
-                <StructureViewport
-                    key={String(isCutAway)}
-                    structure={structure}
-                    cutFloorIndex={isCutAway ? floorIndex : undefined}
-                />
+                <StructureViewport structure={structure} cutFloorIndex={isCutAway ? floorIndex : undefined} />
             </CanvasFrame>
             <View style={styles.levels}>
                 <FilterChips<Level>

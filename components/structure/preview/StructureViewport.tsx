@@ -1,22 +1,15 @@
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useEffect, useMemo } from 'react';
 import { DoubleSide, NearestMipmapLinearFilter } from 'three';
 
-import { createOrbitGesture } from '@/components/scene/createOrbitGesture';
 import { createQuadGeometry } from '@/components/scene/createQuadGeometry';
-import { ModelStage } from '@/components/scene/ModelStage';
-import { SceneViewport } from '@/components/scene/SceneViewport';
+import { OrbitPreview } from '@/components/scene/OrbitPreview';
 import { useBitmapTexture } from '@/components/scene/useBitmapTexture';
-import { useOrbitCamera } from '@/components/scene/useOrbitCamera';
-import { ViewportControls } from '@/components/scene/ViewportControls';
-import { IconButton } from '@/components/ui/IconButton';
 import type { Structure } from '@/core/mod/structure/structureSchema';
 import type { ViewAngles } from '@/core/model/presentation';
 import { calculateBounds, type Bounds, type Quad } from '@/core/model/quads';
 import { buildBlockVolume } from '@/core/structure/blocks/buildBlockVolume';
 import { getBlockAtlas } from '@/core/structure/mesh/blockAtlas';
 import { listVolumeQuads } from '@/core/structure/mesh/listVolumeQuads';
-import { useTranslate } from '@/hooks/useTranslate';
 
 type StructureViewportProps = {
     structure: Structure;
@@ -30,7 +23,6 @@ const FRAME_PADDING_PX = 16;
 
 export function StructureViewport({ structure, cutFloorIndex }: StructureViewportProps) {
     const { displayName, theme, roofStyle, floors } = structure;
-    const translate = useTranslate();
     const atlas = getBlockAtlas(theme);
     const { width, height } = atlas;
     const texture = useBitmapTexture(atlas);
@@ -38,41 +30,27 @@ export function StructureViewport({ structure, cutFloorIndex }: StructureViewpor
     const quads = useMemo(() => listVolumeQuads(volume, cutFloorIndex), [volume, cutFloorIndex]);
     const geometry = useMemo(() => createQuadGeometry(quads, width, height), [quads, width, height]);
     const bounds = useMemo(() => calculateFrameBounds(quads), [quads]);
-    const orbitCamera = useOrbitCamera(bounds, cutFloorIndex === undefined ? EXTERIOR_VIEW : CUT_AWAY_VIEW);
-    const gesture = useMemo(() => createOrbitGesture(orbitCamera), [orbitCamera]);
 
     useEffect(() => () => geometry.dispose(), [geometry]);
 
     return (
-        <>
-            <SceneViewport
-                label={translate('viewport.label', { name: displayName })}
-                cameraController={orbitCamera}
-                gesture={gesture}
-            >
-                <ModelStage bounds={bounds}>
-                    <mesh geometry={geometry}>
-                        {/* A texel is smaller than a pixel here, and would flicker without mipmaps. */}
-                        <meshLambertMaterial
-                            map={texture}
-                            map-generateMipmaps
-                            map-minFilter={NearestMipmapLinearFilter}
-                            key={theme}
-                            side={DoubleSide}
-                            alphaTest={0.5}
-                        />
-                    </mesh>
-                </ModelStage>
-            </SceneViewport>
-            <ViewportControls side="right">
-                <IconButton
-                    label={translate('viewport.resetView')}
-                    icon={Rotate3d}
-                    variant="overlay"
-                    onPress={() => orbitCamera.resetView()}
+        <OrbitPreview
+            name={displayName}
+            bounds={bounds}
+            initialView={cutFloorIndex === undefined ? EXTERIOR_VIEW : CUT_AWAY_VIEW}
+        >
+            <mesh geometry={geometry}>
+                {/* A texel is smaller than a pixel here, and would flicker without mipmaps. */}
+                <meshLambertMaterial
+                    map={texture}
+                    map-generateMipmaps
+                    map-minFilter={NearestMipmapLinearFilter}
+                    key={theme}
+                    side={DoubleSide}
+                    alphaTest={0.5}
                 />
-            </ViewportControls>
-        </>
+            </mesh>
+        </OrbitPreview>
     );
 }
 

@@ -1,7 +1,7 @@
 import { FlatCamera } from '@/components/paint/canvas/FlatCamera';
 
-function createCamera() {
-    const camera = new FlatCamera(16, 16);
+function createCamera(frame = { x: 0, y: 0, width: 16, height: 16 }) {
+    const camera = new FlatCamera(frame);
     camera.setViewportSize(176, 176);
     return camera;
 }
@@ -31,4 +31,11 @@ it('does not pan while the whole texture is shown', () => {
     camera.panBy(500, 500);
 
     expect(camera.getTexel({ x: 9, y: 9 })).toEqual({ x: 0, y: 0 });
+});
+
+it('fills the viewport with a frame that is offset within the texture', () => {
+    const camera = createCamera({ x: 16, y: 20, width: 8, height: 8 });
+
+    expect(camera.getTexel({ x: 9, y: 9 })).toEqual({ x: 16, y: 20 });
+    expect(camera.getTexel({ x: 167, y: 167 })).toEqual({ x: 23, y: 27 });
 });

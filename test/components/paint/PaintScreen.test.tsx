@@ -1,4 +1,4 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen, within } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
@@ -129,6 +129,17 @@ it('undoes a Look in one step after switching views', async () => {
 
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Redo' })).toBeEnabled();
+});
+
+it('keeps the recent colours after Paint closes', async () => {
+    await openPackIcon();
+    await tapTexel(5, 6);
+    await pressButton('Back');
+
+    await pressButton('Paint the mod’s picture');
+    await pressButton('More colours');
+
+    expect(within(screen.getByLabelText('Just used')).getByRole('radio', { name: 'Red' })).toBeOnTheScreen();
 });
 
 it('stores an imported picture', async () => {

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { ElementLoader } from '@/components/common/ElementLoader';
 import { CreatureBuilder } from '@/components/creature/CreatureBuilder';
@@ -8,8 +8,12 @@ export default function BodyRoute() {
     const { modId, elementId } = useLocalSearchParams<{ modId: string; elementId: string }>();
 
     return (
-        <ElementLoader modId={modId} elementId={elementId}>
-            {(element) => (element.kind === 'creature' ? <CreatureBuilder mob={element} /> : <NotFoundScreen />)}
-        </ElementLoader>
+        <>
+            {/* On iOS, a drag from the left edge would otherwise close the builder and discard its undo history. */}
+            <Stack.Screen options={{ gestureEnabled: false }} />
+            <ElementLoader modId={modId} elementId={elementId}>
+                {(element) => (element.kind === 'creature' ? <CreatureBuilder mob={element} /> : <NotFoundScreen />)}
+            </ElementLoader>
+        </>
     );
 }
