@@ -45,16 +45,25 @@ export const MECHANIC_SCENARIOS: Scenario[] = [
             await captureState('trigger-picker');
             await driver.tapButton('trigger.mobHit');
             await removeEntry(driver, 'action.lightning');
+            await captureState('removed');
+            await driver.getControl('button', 'common.undo').waitFor({ state: 'hidden' });
             await captureState('none');
-            await driver.tapButton('rule.addAction');
-            await captureState('action-picker');
-            await driver.tapButton('action.lightning');
             for (const type of ['effect', 'explosion', 'message', 'sound', 'teleport'] as const) {
                 await addAction(driver, type);
                 await captureState(type);
-                await removeEntry(driver, `action.${type}`);
             }
-            for (const type of ['summon', 'give', 'projectile', 'ignite'] as const) {
+        },
+    },
+    {
+        name: 'mechanic-more-actions',
+        path: '/',
+        async run(driver, captureState) {
+            await createMechanic(driver, 'rule');
+            await driver.tapButton('rule.addAction');
+            await captureState('picker');
+            await pickAction(driver, 'summon');
+            await captureState('summon');
+            for (const type of ['give', 'projectile', 'ignite'] as const) {
                 await addAction(driver, type);
                 await captureState(type);
             }
@@ -81,9 +90,13 @@ async function createMechanic(driver: PreviewDriver, template: MechanicTemplate)
     await driver.getControl('heading', 'mechanic.summaryTitle').waitFor();
 }
 
-/** Adds an action and scrolls its card to the top. */
 async function addAction(driver: PreviewDriver, type: ActionType): Promise<void> {
     await driver.tapButton('rule.addAction');
+    await pickAction(driver, type);
+}
+
+/** Picks an action in the open sheet and scrolls its new card to the top. */
+async function pickAction(driver: PreviewDriver, type: ActionType): Promise<void> {
     await driver.tapButton(`action.${type}`);
     await driver.getControl('heading', `action.${type}`).evaluate((heading) => heading.scrollIntoView());
 }

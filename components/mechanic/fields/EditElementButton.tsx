@@ -4,21 +4,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { getElementRoute } from '@/components/shell/navigation';
 import { IconButton } from '@/components/ui/IconButton';
 import { useOpenMod } from '@/context/OpenModContext';
-import { findElement } from '@/core/mod/elementEdits';
-import type { Reference } from '@/core/mod/reference';
+import type { ModElement } from '@/core/mod/elementSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
-type EditElementButtonProps = { reference: Reference };
+type EditElementButtonProps = { element: ModElement };
 
-/** Opens the editor of the element that `reference` names. Renders nothing for a vanilla or deleted one. */
-export function EditElementButton({ reference }: EditElementButtonProps) {
+export function EditElementButton({ element }: EditElementButtonProps) {
     const translate = useTranslate();
-    const mod = useOpenMod();
-    const element = findElement(mod, reference.id);
-    if (!element) return null;
-
     // With a field in its route, that editor's Done button returns here.
-    const route = getElementRoute(mod.id, element.id, 'displayName');
+    const route = getElementRoute(useOpenMod().id, element.id, 'displayName');
     return (
         <IconButton
             label={translate('mechanic.editElement', { name: element.displayName })}

@@ -1,6 +1,8 @@
 import type { ItemFilter } from '@/components/common/useItemCatalog';
 import { FormField } from '@/components/editor/EditorForm';
 import { ItemRow } from '@/components/editor/ItemRow';
+import { useOpenMod } from '@/context/OpenModContext';
+import { findElement } from '@/core/mod/elementEdits';
 import type { Reference } from '@/core/mod/reference';
 import type { MessageId } from '@/core/text/message';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -17,7 +19,7 @@ type ItemFieldProps = {
 
 export function ItemField({ name, subtitleId, item, filter, onChange }: ItemFieldProps) {
     const translate = useTranslate();
-    const trailing = item.source === 'mod' ? <EditElementButton reference={item} /> : undefined;
+    const element = findElement(useOpenMod(), item.id);
 
     return (
         <FormField name={name}>
@@ -25,7 +27,7 @@ export function ItemField({ name, subtitleId, item, filter, onChange }: ItemFiel
                 item={item}
                 subtitle={translate(subtitleId)}
                 filter={filter}
-                trailing={trailing}
+                trailing={element && <EditElementButton element={element} />}
                 onChange={onChange}
             />
         </FormField>

@@ -1,5 +1,7 @@
 import { FormField } from '@/components/editor/EditorForm';
 import { MobRow } from '@/components/editor/MobRow';
+import { useOpenMod } from '@/context/OpenModContext';
+import { findElement } from '@/core/mod/elementEdits';
 import type { Reference } from '@/core/mod/reference';
 import type { MessageId } from '@/core/text/message';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -16,7 +18,7 @@ type MobFieldProps = {
 
 export function MobField({ name, subtitleId, mob, isModOnly, onChange }: MobFieldProps) {
     const translate = useTranslate();
-    const trailing = mob.source === 'mod' ? <EditElementButton reference={mob} /> : undefined;
+    const element = findElement(useOpenMod(), mob.id);
 
     return (
         <FormField name={name}>
@@ -24,7 +26,7 @@ export function MobField({ name, subtitleId, mob, isModOnly, onChange }: MobFiel
                 mob={mob}
                 subtitle={translate(subtitleId)}
                 isModOnly={isModOnly}
-                trailing={trailing}
+                trailing={element && <EditElementButton element={element} />}
                 onChange={onChange}
             />
         </FormField>
