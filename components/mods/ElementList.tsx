@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getNewElementRoute } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { colors, highlightOutline, layout, radii } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
@@ -45,9 +46,17 @@ export function ElementList({ isHighlighted, footer }: ElementListProps) {
                         <AppText role="heading" variant="sectionTitle">
                             {translate('mod.elements.title')}
                         </AppText>
-                        <AppText color={colors.textMuted}>
+                        <AppText color={colors.textMuted} style={styles.count}>
                             {translate('mod.elements.count', { count: elements.length })}
                         </AppText>
+                        {!isEmpty && !isFull && (
+                            <IconButton
+                                label={translate('mod.elements.add')}
+                                icon={Plus}
+                                variant="raised"
+                                onPress={() => setIsAddSheetOpen(true)}
+                            />
+                        )}
                     </Row>
                 }
                 ListFooterComponent={
@@ -93,7 +102,8 @@ export function ElementList({ isHighlighted, footer }: ElementListProps) {
 
 const styles = StyleSheet.create({
     list: { padding: layout.screenInset },
-    heading: { padding: 8 },
+    heading: { minHeight: layout.minTouchSize, marginBottom: 6, paddingLeft: 8 },
+    count: { flexGrow: 1, flexShrink: 0 },
     addRow: {
         marginBottom: 12,
         borderBottomLeftRadius: radii.medium,

@@ -18,6 +18,7 @@ import { useOpenMod } from '@/context/OpenModContext';
 import { useEditMod } from '@/hooks/mutations/useEditMod';
 import { usePlayFlow } from '@/hooks/usePlayFlow';
 import { useTranslate } from '@/hooks/useTranslate';
+import type { MenuItem } from '@/sheets/MenuSheet';
 import { PlaySheet } from '@/sheets/play/PlaySheet';
 
 import { ElementList } from './ElementList';
@@ -31,7 +32,11 @@ export function ModEditor({ highlightedField }: ModEditorProps) {
     const mod = useOpenMod();
     const editMod = useEditMod(mod.id);
     const playFlow = usePlayFlow(mod.id);
-    const { openModSheet, modSheet } = useModActions(() => router.dismissTo('/mods'));
+    const secondaryActions: MenuItem[] = [
+        { label: translate('check.title'), icon: ListChecks, onSelect: () => router.navigate(getCheckRoute(mod.id)) },
+        { label: translate('play.share'), icon: Share, onSelect: () => playFlow.startFlow('share') },
+    ];
+    const { openModSheet, modSheet } = useModActions(() => router.dismissTo('/mods'), secondaryActions);
 
     return (
         <Screen
@@ -54,18 +59,9 @@ export function ModEditor({ highlightedField }: ModEditorProps) {
                 footer={
                     <View style={styles.footer}>
                         <Row>
-                            <Button
-                                isFlexible
-                                label={translate('check.title')}
-                                icon={ListChecks}
-                                onPress={() => router.navigate(getCheckRoute(mod.id))}
-                            />
-                            <Button
-                                isFlexible
-                                label={translate('play.share')}
-                                icon={Share}
-                                onPress={() => playFlow.startFlow('share')}
-                            />
+                            {secondaryActions.map(({ label, icon, onSelect }) => (
+                                <Button key={label} isFlexible label={label} icon={icon} onPress={onSelect} />
+                            ))}
                         </Row>
                         <SwitchRow
                             label={translate('mod.givesItemsOnJoin')}

@@ -22,8 +22,11 @@ type ModActions = {
     modSheet: ReactNode;
 };
 
-/** Renaming, duplicating and deleting a mod. `onDelete` is called just before a deletion. */
-export function useModActions(onDelete?: () => void): ModActions {
+/**
+ * Renaming, duplicating and deleting a mod. `onDelete` is called just before a deletion, and `extraMenuItems` come
+ * first in the menu.
+ */
+export function useModActions(onDelete?: () => void, extraMenuItems: MenuItem[] = []): ModActions {
     const translate = useTranslate();
     const { mutateAsync: duplicateMod } = useDuplicateMod();
     const { mutateAsync: deleteMod } = useDeleteMod();
@@ -49,6 +52,7 @@ export function useModActions(onDelete?: () => void): ModActions {
 
     function listMenuItems(mod: NamedMod): MenuItem[] {
         return [
+            ...extraMenuItems,
             { label: translate('common.rename'), icon: Pencil, onSelect: () => openModSheet('details', mod) },
             { label: translate('common.duplicate'), icon: Copy, onSelect: () => handleDuplicate(mod) },
             {

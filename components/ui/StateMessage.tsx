@@ -14,7 +14,7 @@ type StateMessageProps = {
 /** Fills a screen that is empty, failed or has nothing to show, and says what to do next. */
 export function StateMessage({ children, ...messageProps }: StateMessageProps) {
     return (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <MessageBlock {...messageProps} />
             <View style={styles.action}>{children}</View>
         </ScrollView>
