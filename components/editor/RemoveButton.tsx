@@ -6,7 +6,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 type RemoveButtonProps = { name: string; onPress: () => void };
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Ignores the second tap of a double tap: in a list keyed by index, the next entry takes over this button. */
 export function RemoveButton({ name, onPress }: RemoveButtonProps) {
