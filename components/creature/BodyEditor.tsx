@@ -37,7 +37,8 @@ export function BodyEditor({ mob, skin }: BodyEditorProps) {
     const { body, selectedPart, selectPart, editBody, undoRedo } = useBodyEditor(mob, skin);
     const [isWalking, setIsWalking] = useState(false);
     const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
-    const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+    const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+    const isCompact = windowHeight < COMPACT_WINDOW_HEIGHT;
     const { parts } = body.model;
     const entries = useMemo(() => listPartEntries(parts, translate), [parts, translate]);
 
@@ -57,6 +58,7 @@ export function BodyEditor({ mob, skin }: BodyEditorProps) {
     return (
         <>
             <View style={styles.stage}>
+                <View style={[styles.backdrop, { width: windowWidth }]} />
                 {selection ? (
                     <BuilderScene
                         mob={mob}
@@ -130,7 +132,9 @@ export function BodyEditor({ mob, skin }: BodyEditorProps) {
 }
 
 const styles = StyleSheet.create({
-    stage: { flex: 1, backgroundColor: colors.primaryTint },
+    stage: { flex: 1 },
+    // Continues the header's band, which on a tablet is wider than the content column.
+    backdrop: { position: 'absolute', top: 0, bottom: 0, alignSelf: 'center', backgroundColor: colors.primaryTint },
     topControls: {
         position: 'absolute',
         top: layout.screenInset,

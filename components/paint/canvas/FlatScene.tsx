@@ -4,6 +4,7 @@ import { DoubleSide, RepeatWrapping, type LineSegments, type Texture } from 'thr
 
 import { createBitmapTexture } from '@/components/scene/useBitmapTexture';
 import { colors } from '@/components/ui/theme';
+import type { Rect } from '@/core/paint/bitmap';
 import { parseHexColor } from '@/core/paint/color';
 import type { PaintDocument } from '@/core/paint/editor/PaintDocument';
 
@@ -20,7 +21,7 @@ const LAYER_MATERIAL = { transparent: true, depthTest: false, side: DoubleSide, 
 export function FlatScene({ paintDocument, texture, flatCamera }: FlatSceneProps) {
     const { isMirrored } = usePaintState(paintDocument, 'settings');
     const gridRef = useRef<LineSegments>(null);
-    const resources = useMemo(() => createResources(paintDocument), [paintDocument]);
+    const resources = useMemo(() => createResources(paintDocument, flatCamera.frame), [paintDocument, flatCamera]);
     const hasModel = paintDocument.model !== null;
 
     useEffect(() => () => Object.values(resources).forEach((resource) => resource.dispose()), [resources]);
@@ -53,11 +54,11 @@ export function FlatScene({ paintDocument, texture, flatCamera }: FlatSceneProps
     );
 }
 
-function createResources({ regions, liveBitmap: { width, height } }: PaintDocument) {
+function createResources({ regions, liveBitmap: { width, height } }: PaintDocument, frame: Rect) {
     const rects = regions.map(({ rect }) => rect);
     return {
         checkerboard: createCheckerboard(width, height),
-        backdrop: createRectGeometry([{ x: 0, y: 0, width, height }], width, height),
+        backdrop: createRectGeometry([frame], width, height),
         faces: createRectGeometry(rects, width, height),
         grid: createGridGeometry(rects),
         outlines: createOutlineGeometry(rects),

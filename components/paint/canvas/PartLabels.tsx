@@ -17,7 +17,7 @@ type PartLabelProps = LabeledPart & { viewTransform: SharedValue<ViewTransform> 
 
 const MIN_LABELED_NET_WIDTH_POINTS = 56;
 
-/** Names each part at the top left of its UV net. A small part gets its label once the user zooms in. */
+/** Names each part at the top left of its UV net. A label that is wider than its net appears once the user zooms in. */
 export function PartLabels({ model, flatCamera }: PartLabelsProps) {
     const translate = useTranslate();
     const viewTransform = useSharedValue(getViewTransform(flatCamera));
@@ -40,16 +40,20 @@ export function PartLabels({ model, flatCamera }: PartLabelsProps) {
 function PartLabel({ part, label, viewTransform }: PartLabelProps) {
     const [u, v] = part.uv;
     const netWidth = 2 * (part.size[0] + part.size[2]);
+    const labelWidth = useSharedValue(0);
     const positionStyle = useAnimatedStyle(() => {
         const { x, y, scale } = viewTransform.get();
         return {
-            opacity: netWidth * scale >= MIN_LABELED_NET_WIDTH_POINTS ? 1 : 0,
+            opacity: netWidth * scale >= Math.max(labelWidth.get(), MIN_LABELED_NET_WIDTH_POINTS) ? 1 : 0,
             transform: [{ translateX: x + u * scale }, { translateY: y + v * scale }],
         };
     });
 
     return (
-        <Animated.View style={[styles.label, positionStyle]}>
+        <Animated.View
+            onLayout={({ nativeEvent }) => labelWidth.set(nativeEvent.layout.width)}
+            style={[styles.label, positionStyle]}
+        >
             <AppText variant="iconLabel">{label}</AppText>
         </Animated.View>
     );

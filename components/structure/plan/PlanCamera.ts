@@ -7,7 +7,7 @@ import { GRID_SIZE, type CellBounds } from '@/core/structure/grid';
 export type PlanView = { left: number; top: number; cellSize: number };
 
 const MAX_CELL_SIZE = 64;
-const MAX_FRAMED_CELL_SIZE = 40;
+const MIN_FRAMED_CELL_COUNT = 9;
 const FRAME_MARGIN_CELLS = 1;
 
 /** The zoom and pan of the plan. It reports each change to `onChange`, so that no gesture causes a React render. */
@@ -31,9 +31,9 @@ export class PlanCamera {
     }
 
     frameBounds({ minX, maxX, minZ, maxZ }: CellBounds): void {
-        const columnCount = maxX - minX + 1 + 2 * FRAME_MARGIN_CELLS;
-        const rowCount = maxZ - minZ + 1 + 2 * FRAME_MARGIN_CELLS;
-        const cellSize = Math.min(this.width / columnCount, this.height / rowCount, MAX_FRAMED_CELL_SIZE);
+        const columnCount = Math.max(maxX - minX + 1 + 2 * FRAME_MARGIN_CELLS, MIN_FRAMED_CELL_COUNT);
+        const rowCount = Math.max(maxZ - minZ + 1 + 2 * FRAME_MARGIN_CELLS, MIN_FRAMED_CELL_COUNT);
+        const cellSize = Math.min(this.width / columnCount, this.height / rowCount, MAX_CELL_SIZE);
         this.setView({
             left: (this.width - (minX + maxX + 1) * cellSize) / 2,
             top: (this.height - (minZ + maxZ + 1) * cellSize) / 2,
