@@ -17,6 +17,7 @@ import type { Mob } from '@/core/mod/mob/mobSchema';
 import { MAX_PART_COUNT } from '@/core/model/modelSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { AddPartSheet } from '@/sheets/AddPartSheet';
 
 import { BuilderScene } from './BuilderScene';
@@ -29,16 +30,14 @@ import { useBodyEditor } from './useBodyEditor';
 
 type BodyEditorProps = { mob: Mob; skin: Bitmap };
 
-// Below this window height, Mirror, Copy and Delete float over the 3D view to leave it more room.
-const COMPACT_WINDOW_HEIGHT = 700;
-
 export function BodyEditor({ mob, skin }: BodyEditorProps) {
     const translate = useTranslate();
     const { body, selectedPart, selectPart, editBody, undoRedo } = useBodyEditor(mob, skin);
     const [isWalking, setIsWalking] = useState(false);
     const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
-    const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-    const isCompact = windowHeight < COMPACT_WINDOW_HEIGHT;
+    const windowWidth = useWindowDimensions().width;
+    // In a short window, Mirror, Copy and Delete float over the 3D view to leave it more room.
+    const isCompact = useWindowSizeClass().isShort;
     const { parts } = body.model;
     const entries = useMemo(() => listPartEntries(parts, translate), [parts, translate]);
 
@@ -58,7 +57,7 @@ export function BodyEditor({ mob, skin }: BodyEditorProps) {
     return (
         <>
             <View style={styles.stage}>
-                <View style={[styles.backdrop, { width: windowWidth }]} />
+                <View style={[styles.backdrop, { width: windowWidth, marginLeft: -windowWidth / 2 }]} />
                 {selection ? (
                     <BuilderScene
                         mob={mob}
@@ -134,7 +133,7 @@ export function BodyEditor({ mob, skin }: BodyEditorProps) {
 const styles = StyleSheet.create({
     stage: { flex: 1 },
     // Continues the header's band, which on a tablet is wider than the content column.
-    backdrop: { position: 'absolute', top: 0, bottom: 0, alignSelf: 'center', backgroundColor: colors.primaryTint },
+    backdrop: { position: 'absolute', top: 0, bottom: 0, left: '50%', backgroundColor: colors.primaryTint },
     topControls: {
         position: 'absolute',
         top: layout.screenInset,

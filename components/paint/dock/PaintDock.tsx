@@ -7,7 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Stamp from 'lucide-react-native/icons/stamp';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { memo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
 import { Row } from '@/components/ui/Row';
@@ -16,6 +16,7 @@ import { ToolPicker } from '@/components/ui/ToolPicker';
 import type { Bitmap } from '@/core/paint/bitmap';
 import { PAINT_TOOLS, type PaintTool } from '@/core/paint/editor/paintSettings';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import { BrushOptions } from './BrushOptions';
 import { DockButton } from './DockButton';
@@ -30,13 +31,12 @@ import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 type PaintDockProps = PaintDocumentProps & { defaultBitmap: Bitmap; allowsPartialAlpha: boolean };
 
 const TOOL_ICONS = { draw: Pencil, fill: PaintBucket, pick: Pipette, erase: Eraser, shade: SunMoon, stamp: Stamp };
-const MIN_TWO_ROW_WINDOW_HEIGHT = 700;
 
 export const PaintDock = memo(function PaintDock({ paintDocument, defaultBitmap, allowsPartialAlpha }: PaintDockProps) {
     const translate = useTranslate();
     const settings = usePaintState(paintDocument, 'settings');
     const [openSheet, setOpenSheet] = useState<'colors' | 'stamps' | 'presets' | null>(null);
-    const panelRowCount = useWindowDimensions().height < MIN_TWO_ROW_WINDOW_HEIGHT ? 1 : 2;
+    const panelRowCount = useWindowSizeClass().isShort ? 1 : 2;
 
     const closeSheet = () => setOpenSheet(null);
 

@@ -14,6 +14,7 @@ import { getMobName } from '@/core/mod/mob/mobReference';
 import { setKeyHolder } from '@/core/mod/structure/keyEdits';
 import type { Chest, KeyDoor } from '@/core/mod/structure/structureSchema';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import type { FeatureFieldsProps } from './featureFieldsProps';
 import { ProblemNotices } from './ProblemNotices';
@@ -24,6 +25,7 @@ const PICTURE_SIZE = 48;
 export function KeyDoorFields({ keyDoor, floors, problems, editPlan }: FeatureFieldsProps & { keyDoor: KeyDoor }) {
     const translate = useTranslate();
     const mod = useOpenMod();
+    const cardWidth = useWindowSizeClass().isNarrow ? '33.3%' : '25%';
     const sections = floors
         .map(({ chests, residents }, index) => ({ floorNumber: index + 1, holders: [...chests, ...residents] }))
         .filter(({ holders }) => holders.length > 0);
@@ -43,7 +45,7 @@ export function KeyDoorFields({ keyDoor, floors, problems, editPlan }: FeatureFi
                     </AppText>
                     <View style={styles.grid}>
                         {holders.map((holder, index) => (
-                            <View key={holder.id} style={styles.cell}>
+                            <View key={holder.id} style={{ width: cardWidth }}>
                                 <PictureCard
                                     isCompact
                                     label={
@@ -89,7 +91,6 @@ function ChestPicture({ chest }: { chest: Chest }) {
 
 const styles = StyleSheet.create({
     grid: { marginHorizontal: -4, flexDirection: 'row', flexWrap: 'wrap' },
-    cell: { width: '25%' },
     key: { position: 'absolute', top: 2, right: 2 },
     loot: { position: 'absolute', right: -8, bottom: -4 },
 });
