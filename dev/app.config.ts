@@ -12,7 +12,7 @@ const config: ExpoConfig = {
     userInterfaceStyle: 'dark',
     backgroundColor: '#121212',
     extra: { ideaEmail: process.env.IDEA_EMAIL },
-    web: { output: 'single', favicon: '../assets/generated/app/icon.png' },
+    web: { output: 'single' },
 };
 
 export default config;
