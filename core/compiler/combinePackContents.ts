@@ -4,33 +4,36 @@ import { mergeFragments } from './mergeFragments';
 import type { PackContent, PackFiles } from './packContent';
 
 export function combinePackContents(contents: PackContent[]): PackContent {
-    const resourceFileFragments: Record<string, object> = {};
-    for (const content of contents) merge(resourceFileFragments, content.resourceFileFragments ?? {});
-    const scriptFragments = contents.flatMap(({ scriptData }) => scriptData ?? []);
+    function listValues<Field extends keyof PackContent>(field: Field): NonNullable<PackContent[Field]>[] {
+        return contents.map((content) => content[field]).filter((value) => value !== undefined);
+    }
 
+    const scriptFragments = listValues('scriptData');
     return {
-        behaviorFiles: mergeFiles(contents.map(({ behaviorFiles = {} }) => behaviorFiles)),
-        resourceFiles: mergeFiles(contents.map(({ resourceFiles = {} }) => resourceFiles)),
-        resourceFileFragments,
-        langEntries: Object.fromEntries(contents.flatMap(({ langEntries = {} }) => Object.entries(langEntries))),
-        tickCommands: uniq(contents.flatMap(({ tickCommands = [] }) => tickCommands)),
-        secondCommands: uniq(contents.flatMap(({ secondCommands = [] }) => secondCommands)),
-        objectives: uniq(contents.flatMap(({ objectives = [] }) => objectives)),
+        behaviorFiles: mergeFiles(listValues('behaviorFiles')),
+        resourceFiles: mergeFiles(listValues('resourceFiles')),
+        resourceFileFragments: listValues('resourceFileFragments').reduce((merged, files) => merge(merged, files), {}),
+        langEntries: listValues('langEntries').reduce((merged, entries) => Object.assign(merged, entries), {}),
+        tickCommands: uniq(listValues('tickCommands').flat()),
+        secondCommands: uniq(listValues('secondCommands').flat()),
+        objectives: uniq(listValues('objectives').flat()),
         scriptData: scriptFragments.length > 0 ? mergeFragments(scriptFragments) : undefined,
-        joinStacks: contents.flatMap(({ joinStacks = [] }) => joinStacks),
-        rewardItemIds: contents.flatMap(({ rewardItemIds = [] }) => rewardItemIds),
-        singleItemIds: contents.flatMap(({ singleItemIds = [] }) => singleItemIds),
-        startHints: contents.flatMap(({ startHints = [] }) => startHints),
+        joinStacks: listValues('joinStacks').flat(),
+        rewardItemIds: listValues('rewardItemIds').flat(),
+        singleItemIds: listValues('singleItemIds').flat(),
+        startHints: listValues('startHints').flat(),
     };
 }
 
 export function mergeFiles(fileSets: PackFiles[]): PackFiles {
     const mergedFiles: PackFiles = {};
-    for (const [path, content] of fileSets.flatMap((files) => Object.entries(files))) {
-        if (path in mergedFiles && !isEqual(mergedFiles[path], content)) {
-            throw new Error(`each pack path must have one content, got two for ${path}`);
+    for (const files of fileSets) {
+        for (const path of Object.keys(files)) {
+            if (path in mergedFiles && !isEqual(mergedFiles[path], files[path])) {
+                throw new Error(`each pack path must have one content, got two for ${path}`);
+            }
+            mergedFiles[path] = files[path];
         }
-        mergedFiles[path] = content;
     }
     return mergedFiles;
 }

@@ -17,10 +17,10 @@ export async function createPackEntries(
     const { behaviorFiles, resourceFiles } = await compileMod(input, onProgress);
     // Short directory names keep every path of an add-on within the 80 characters that consoles allow.
     const suffix = getNamespaceSuffix(input.mod);
-    return {
-        ...createZipEntries(behaviorFiles, `${behaviorPrefix}${suffix}_bp/`),
-        ...createZipEntries(resourceFiles, `${resourcePrefix}${suffix}_rp/`),
-    };
+    return Object.assign(
+        createZipEntries(behaviorFiles, `${behaviorPrefix}${suffix}_bp/`),
+        createZipEntries(resourceFiles, `${resourcePrefix}${suffix}_rp/`),
+    );
 }
 
 export function createZipEntries(files: PackFiles, pathPrefix = ''): Zippable {

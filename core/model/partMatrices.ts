@@ -31,6 +31,8 @@ export function calculatePartMatrices(parts: Part[], pose: Pose): mat4[] {
 
 function calculateLocalMatrix(part: Part, pivot: Vector3, pose: Pose): mat4 {
     const partPose = pose.get(part.id);
+    if (!partPose && vec3.exactEquals(part.rotation, ZERO)) return mat4.create();
+
     const degrees = vec3.add(vec3.create(), part.rotation, partPose?.rotation ?? ZERO);
     // Bedrock's X and Z rotations turn the opposite way to gl-matrix's.
     const rotation = quat.fromEuler(quat.create(), -degrees[0], degrees[1], -degrees[2], 'zyx');

@@ -1,7 +1,7 @@
 import { glMatrix, mat4, vec3 } from 'gl-matrix';
 
 import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
-import { getAlpha, packColor, unpackColor, type Color } from '@/core/paint/color';
+import { packColor, TRANSPARENT, unpackColor, type Color } from '@/core/paint/color';
 
 import type { Part, Vector3 } from './modelSchema';
 import { LIGHTING, THREE_QUARTER_VIEW, type ViewAngles } from './presentation';
@@ -74,9 +74,14 @@ function rasterizeQuad({ image, depths }: RenderTarget, quad: Quad, texture: Bit
     const [cornerX, cornerY, cornerZ] = quad.corners[0];
     const { rect } = quad.face;
     const { min, max } = calculateBounds(quad.corners);
+    const left = Math.floor(min[0]);
+    const right = max[0];
+    // Neighbouring pixels mostly show the same texel, so its lit colour is kept.
+    let previousTexel = TRANSPARENT;
+    let litColor = TRANSPARENT;
     for (let y = Math.floor(min[1]); y < max[1]; y++) {
         const offsetY = y + 0.5 - cornerY;
-        for (let x = Math.floor(min[0]); x < max[0]; x++) {
+        for (let x = left; x < right; x++) {
             const offsetX = x + 0.5 - cornerX;
             const u = (offsetX * vEdgeY - offsetY * vEdgeX) / determinant;
             if (u < 0 || u >= 1) continue;
@@ -89,16 +94,19 @@ function rasterizeQuad({ image, depths }: RenderTarget, quad: Quad, texture: Bit
 
             const texelY = rect.y + Math.floor(v * rect.height);
             const texel = texture.pixels[texelY * texture.width + rect.x + Math.floor(u * rect.width)];
-            if (getAlpha(texel) === 0) continue;
+            if (texel !== previousTexel) litColor = applyBrightness(texel, brightness);
+            previousTexel = texel;
+            if (litColor === TRANSPARENT) continue;
 
             depths[index] = depth;
-            image.pixels[index] = applyBrightness(texel, brightness);
+            image.pixels[index] = litColor;
         }
     }
 }
 
 function applyBrightness(color: Color, brightness: number): Color {
     const { red, green, blue, alpha } = unpackColor(color);
+    if (alpha === 0) return TRANSPARENT;
     return packColor(
         Math.min(255, red * brightness),
         Math.min(255, green * brightness),

@@ -95,14 +95,17 @@ function compileTamingJoinItems(mob: Mob, context: CompileContext): PackContent 
 
 function buildLangEntries(mob: Mob, identifier: string, context: CompileContext): Record<string, string> {
     const displayName = context.getDisplayName(mob);
-    const dismountHint = context.translate('game.dismountHint');
     return {
         [`entity.${identifier}.name`]: displayName,
         [`item.spawn_egg.entity.${identifier}.name`]: displayName,
-        ...(mob.isRideable && {
-            [`action.hint.exit.${identifier}`]: dismountHint,
-            [`action.hint.exit.console.${identifier}`]: dismountHint,
-            [`action.hint.exit.scheme.${identifier}`]: dismountHint,
-        }),
+        ...(mob.isRideable && buildDismountEntries(identifier, context.translate('game.dismountHint'))),
+    };
+}
+
+function buildDismountEntries(identifier: string, hint: string): Record<string, string> {
+    return {
+        [`action.hint.exit.${identifier}`]: hint,
+        [`action.hint.exit.console.${identifier}`]: hint,
+        [`action.hint.exit.scheme.${identifier}`]: hint,
     };
 }
