@@ -48,8 +48,8 @@ export function LicensesScreen() {
 }
 
 function listPackageLicenses(): PackageLicense[] {
-    const licenses = licenseGroups.flatMap(({ packageNames, licenseId, text }) =>
-        packageNames.map((packageName) => ({ packageName, licenseId, text })),
+    const licenses = licenseGroups.flatMap(({ packageNames, licenseId, paragraphs }) =>
+        packageNames.map((packageName) => ({ packageName, licenseId, text: paragraphs.join('\n\n') })),
     );
     return sortBy(licenses, ['packageName']);
 }

@@ -20,13 +20,18 @@ const lockfileSchema = z.object({
     ),
 });
 
-/** Creates the licence list of the About screen. Packages with the same licence text share one entry. */
+/**
+ * Creates the licence list of the About screen. Packages with the same licence text share one entry. Texts are split
+ * into paragraphs, because most paragraphs recur and Hermes bytecode stores equal strings once.
+ */
 export function createProfileFiles(): GeneratedFile[] {
-    const groups = Object.values(groupBy(listProductionPackages(), ({ licenseId, text }) => `${licenseId}\n${text}`));
+    const groups = Object.values(
+        groupBy(listProductionPackages(), ({ licenseId, paragraphs }) => [licenseId, ...paragraphs].join('\n')),
+    );
     const entries = groups.map((packages) => ({
         packageNames: uniq(packages.map(({ name }) => name)),
         licenseId: packages[0].licenseId,
-        text: packages[0].text,
+        paragraphs: packages[0].paragraphs,
     }));
     return [{ path: `${GENERATED_DIRECTORY}/licenses.json`, content: `${JSON.stringify(entries, null, 4)}\n` }];
 }
@@ -39,18 +44,18 @@ function listProductionPackages() {
         .map(([directory, { license }]) => ({
             name: directory.replace(/^.*node_modules\//, ''),
             licenseId: license,
-            text: readLicenseText(directory),
+            paragraphs: readLicenseParagraphs(directory),
         }));
 }
 
-function readLicenseText(packageDirectory: string): string {
+function readLicenseParagraphs(packageDirectory: string): string[] {
     const fileNames = readdirSync(packageDirectory).filter((fileName) => LICENSE_FILE_PATTERN.test(fileName));
     const texts = fileNames.sort().map((fileName) => readFileSync(join(packageDirectory, fileName), 'utf8'));
     return unwrapParagraphs(texts.join('\n\n'));
 }
 
 /** Licence files are wrapped at about 80 columns, which is wider than a phone. */
-function unwrapParagraphs(text: string): string {
+function unwrapParagraphs(text: string): string[] {
     const paragraphs = text.trim().split(/\s*\n\s*\n\s*/);
-    return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ')).join('\n\n');
+    return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' '));
 }
