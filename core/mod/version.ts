@@ -14,12 +14,16 @@ export function formatVersion(version: ModVersion): string {
     return version.join('.');
 }
 
+export function getHighestVersion(versions: ModVersion[]): ModVersion {
+    return versions.reduce((first, second) => (isHigherVersion(first, second) ? first : second));
+}
+
 /**
  * Returns a version above all `knownVersions`. After a reinstall the game can hold versions of which the app has no
  * record, including those that followed an earlier restore, so the result also grows with `modAgeMs`.
  */
 export function calculateRestoredVersion(knownVersions: ModVersion[], modAgeMs: number): ModVersion {
-    const highestVersion = knownVersions.reduce((first, second) => (isHigherVersion(first, second) ? first : second));
+    const highestVersion = getHighestVersion(knownVersions);
     const ageVersion = convertAgeToVersion(modAgeMs);
     return isHigherVersion(ageVersion, highestVersion) ? ageVersion : incrementMinorVersion(highestVersion);
 }

@@ -1,3 +1,5 @@
+import { translateToEnglish } from '@/dev/samples/sampleMod';
+import { exportMod } from '@/storage/exportMod';
 import { listMods } from '@/storage/listMods';
 import { listTextureIds } from '@/storage/listTextureIds';
 import { openMod } from '@/storage/openMod';
@@ -25,6 +27,17 @@ it('falls back to the previous revision if the newest is truncated', async () =>
     await truncateFile(storage, getRevisionPath(mod.id, 2));
 
     expect(await openMod(storage, mod.id)).toEqual(mod);
+});
+
+it('keeps the version of the last export if its revision is truncated', async () => {
+    const exportedMod = { ...mod, version: [1, 0, 1] };
+    storage.autosaver.scheduleSave(exportedMod);
+    await exportMod(storage, exportedMod, translateToEnglish);
+    await truncateFile(storage, getRevisionPath(mod.id, 2));
+
+    const { version } = await openMod(storage, mod.id);
+
+    expect(version).toEqual([1, 0, 1]);
 });
 
 it('deletes the textures that no revision uses', async () => {
