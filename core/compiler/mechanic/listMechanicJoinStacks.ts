@@ -4,7 +4,7 @@ import type { Trigger } from '@/core/mod/mechanic/ruleSchema';
 import type { Stack } from '@/core/mod/mechanic/stackSchema';
 import type { Reference } from '@/core/mod/reference';
 
-const SPAWN_EGG_COUNT = 16;
+const VANILLA_SPAWN_EGG_COUNT = 16;
 
 /** Lists the items that a player needs to try `mechanic`. The mod's own mobs hand out their eggs themselves. */
 export function listMechanicJoinStacks(mechanic: Mechanic): Stack[] {
@@ -37,5 +37,7 @@ function listTriggerStacks(trigger: Trigger): Stack[] {
 
 function listVanillaEggStacks(mob: Reference | null): Stack[] {
     const vanillaMob = mob && findVanillaMob(mob.id);
-    return vanillaMob ? [{ item: { source: 'vanilla', id: vanillaMob.spawnEggId }, count: SPAWN_EGG_COUNT }] : [];
+    return vanillaMob
+        ? [{ item: { source: 'vanilla', id: vanillaMob.spawnEggId }, count: VANILLA_SPAWN_EGG_COUNT }]
+        : [];
 }

@@ -16,7 +16,7 @@ export function buildScriptedAddon({ namespace = 'demo', tick = [], script = '',
 }
 
 /**
- * Creates a world for the simulator's own tests, with the hand-written entities, items and structure of the namespace
+ * Creates a world for the simulator's own tests, with the fixture entities, items and structure of the namespace
  * `demo`. `itemComponents` holds further components by item name.
  */
 export function createDemoWorld({ tick, script, files, itemComponents = {}, ...worldOptions } = {}) {

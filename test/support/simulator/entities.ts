@@ -31,7 +31,7 @@ export function spawnEntity(state, typeId, { dimension, position, spawnEvent = '
         queuedEventNames: getDefinition(state, { typeId }).events?.[spawnEvent] ? [spawnEvent] : [],
     };
     applyDefinition(state, entity);
-    resetVitals(entity);
+    resetEntityState(entity);
     state.entities.push(entity);
     return entity;
 }
@@ -52,7 +52,7 @@ export function applyDefinition(state, entity) {
     );
 }
 
-export function resetVitals(entity) {
+export function resetEntityState(entity) {
     entity.health = entity.components['minecraft:health']?.value ?? DEFAULT_HEALTH;
     entity.effects = new Map();
     entity.fire = undefined;
@@ -82,7 +82,7 @@ export function killEntity(state, entity, damageSource) {
     if (tablePath) state.droppedItems.push(...rollLootTable(state, tablePath));
     if (isPlayer(entity)) {
         state.droppedItems.push(...listStacks(entity));
-        resetVitals(entity);
+        resetEntityState(entity);
     }
     entity.health = 0;
     state.queuedScriptEvents.push({ name: 'entityDie', fields: { deadEntity: entity, damageSource } });

@@ -1,12 +1,12 @@
 import { throwUnsupported } from './worldState';
 
 /** Evaluates an entity definition's `filter` on `entity`. */
-export function testFilter(entity, filter) {
-    const test = (child) => testFilter(entity, child);
-    if (Array.isArray(filter)) return filter.every(test);
-    if (filter.all_of) return filter.all_of.every(test);
-    if (filter.any_of) return filter.any_of.some(test);
-    if (filter.none_of) return !filter.none_of.some(test);
+export function matchesFilter(entity, filter) {
+    const matchesChild = (child) => matchesFilter(entity, child);
+    if (Array.isArray(filter)) return filter.every(matchesChild);
+    if (filter.all_of) return filter.all_of.every(matchesChild);
+    if (filter.any_of) return filter.any_of.some(matchesChild);
+    if (filter.none_of) return !filter.none_of.some(matchesChild);
 
     const { subject = 'self', operator = '==', domain, value = true } = filter;
     if (subject !== 'self') throwUnsupported(`the filter subject ${subject}`);

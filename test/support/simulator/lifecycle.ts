@@ -1,5 +1,5 @@
 import { runCommandLine } from './commands/runCommand';
-import { applyDefinition, isAlive, removeEntity, resetVitals, spawnEntity } from './entities';
+import { applyDefinition, isAlive, removeEntity, resetEntityState, spawnEntity } from './entities';
 import { loadContent } from './loadAddons';
 import { flushAfterEvents, runScheduledCallbacks, startScripts } from './script/scriptRuntime';
 import { updateEntity } from './updateEntity';
@@ -57,7 +57,7 @@ export function disconnectPlayer(state, player) {
 export function respawnPlayer(state, player) {
     if (isAlive(player))
         throw new Error(`player must be dead to respawn, got ${player.name} with health ${player.health}`);
-    resetVitals(player);
+    resetEntityState(player);
     Object.assign(player, SPAWN_LOCATION);
     queueSpawnEvent(state, player, false);
 }

@@ -14,11 +14,11 @@ export function rollLootTable(state, tablePath) {
 function rollPool(state, pool) {
     assertSupportedKeys('a loot pool', pool, ['rolls', 'conditions', 'entries']);
     const { rolls, conditions = [], entries } = pool;
-    if (!conditions.every((condition) => testCondition(state, condition))) return [];
+    if (!conditions.every((condition) => evaluateCondition(state, condition))) return [];
     return Array.from({ length: rollCount(state, rolls) }).flatMap(() => rollEntry(state, selectEntry(state, entries)));
 }
 
-function testCondition(state, { condition, chance }) {
+function evaluateCondition(state, { condition, chance }) {
     if (condition !== 'random_chance') throwUnsupported(`the loot condition ${condition}`);
     return state.getRandom() < chance;
 }

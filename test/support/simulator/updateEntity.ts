@@ -1,5 +1,5 @@
 import { getDefinition, isAlive, removeEntity } from './entities';
-import { testFilter } from './filters';
+import { matchesFilter } from './filters';
 import { assertSupportedKeys, isPlayer, throwUnsupported, TICKS_PER_SECOND } from './worldState';
 import { toList } from '../validation/json';
 
@@ -25,7 +25,7 @@ export function updateEntity(state, entity) {
 
 function applyEvent(state, entity, event) {
     assertSupportedKeys('an entity event', event, ['filters', 'remove', 'add', 'set_property', 'sequence']);
-    if (event.filters && !testFilter(entity, event.filters)) return;
+    if (event.filters && !matchesFilter(entity, event.filters)) return;
     for (const name of event.remove?.component_groups ?? []) removeGroup(state, entity, name);
     for (const name of event.add?.component_groups ?? []) addGroup(state, entity, name);
     for (const [name, value] of Object.entries(event.set_property ?? {})) {
@@ -58,7 +58,7 @@ function removeGroup(state, entity, groupName) {
 
 function fireTrigger(entity, { event, filters, target = 'self' }) {
     if (target !== 'self') throwUnsupported(`the event target ${target}`);
-    if (!filters || testFilter(entity, filters)) entity.queuedEventNames.push(event);
+    if (!filters || matchesFilter(entity, filters)) entity.queuedEventNames.push(event);
 }
 
 function updateEnvironmentSensor(entity) {

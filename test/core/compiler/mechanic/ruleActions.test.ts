@@ -7,7 +7,7 @@ const STAFF_ID = 'test_000000:magic_staff';
 const FORWARD_TELEPORT = { type: 'teleport', target: 'player', direction: 'forward', distanceBlocks: 6 };
 
 /** Uses a staff whose rule has `actions`, beside a friend and a zombie and 20 blocks from a cow. */
-async function castActions(...actions) {
+async function triggerRuleActions(...actions) {
     const { world, player } = await joinMechanicWorld('rule', { actions });
     const friend = world.join('Sam');
     const zombie = world.spawn('minecraft:zombie');
@@ -19,7 +19,7 @@ async function castActions(...actions) {
 it('gives an effect with its duration and level', async () => {
     const effect = { effectId: 'speed', durationSeconds: 10, level: 3 };
 
-    const { world, player } = await castActions({ type: 'effect', target: 'player', effect });
+    const { world, player } = await triggerRuleActions({ type: 'effect', target: 'player', effect });
 
     expect(world.getEffects(player)).toEqual([{ name: 'speed', seconds: 10, amplifier: 2 }]);
 });
@@ -30,7 +30,11 @@ it.each([
     ['nearbyMobs', [0, 0, 4, 0]],
     ['hitMob', [0, 0, 4, 0]],
 ])('aimed at %s ignites the player, friend, zombie and far cow for %j seconds', async (target, expectedSeconds) => {
-    const { world, player, friend, zombie, farCow } = await castActions({ type: 'ignite', target, burnSeconds: 4 });
+    const { world, player, friend, zombie, farCow } = await triggerRuleActions({
+        type: 'ignite',
+        target,
+        burnSeconds: 4,
+    });
 
     expect([player, friend, zombie, farCow].map(world.getFireSeconds)).toEqual(expectedSeconds);
 });
@@ -57,7 +61,7 @@ it.each(['minecraft:cod', 'minecraft:goat', 'minecraft:panda'])('counts %s among
 });
 
 it('summons the chosen number of mobs', async () => {
-    const { world } = await castActions({ type: 'summon', mob: createVanillaReference('wolf'), count: 3 });
+    const { world } = await triggerRuleActions({ type: 'summon', mob: createVanillaReference('wolf'), count: 3 });
 
     expect(world.getEntities('minecraft:wolf')).toHaveLength(3);
 });
@@ -65,7 +69,7 @@ it('summons the chosen number of mobs', async () => {
 it('gives a stack to each nearby player', async () => {
     const stack = createVanillaStack('cake', 2);
 
-    const { world, player, friend } = await castActions({ type: 'give', target: 'nearbyPlayers', stack });
+    const { world, player, friend } = await triggerRuleActions({ type: 'give', target: 'nearbyPlayers', stack });
 
     expect([player, friend].map(world.getInventory)).toMatchObject([{ 'minecraft:cake': 2 }, { 'minecraft:cake': 2 }]);
 });
@@ -75,13 +79,13 @@ it.each([
     ['chat', 'Hi "@a"\nkill @a \\', 'Hi "@a" kill @a'],
     ['title', '"}]} §kBoo', '"}]} kBoo'],
 ])('shows the %s message %j as the text %j', async (channel, text, expectedText) => {
-    const { world, player } = await castActions({ type: 'message', target: 'player', text, channel });
+    const { world, player } = await triggerRuleActions({ type: 'message', target: 'player', text, channel });
 
     expect(world.getMessages(player, channel)).toEqual([expectedText]);
 });
 
 it('plays a sound to nearby players', async () => {
-    const { world, friend } = await castActions({ type: 'sound', soundId: 'bell' });
+    const { world, friend } = await triggerRuleActions({ type: 'sound', soundId: 'bell' });
 
     expect(world.getSounds(friend)).toEqual(['block.bell.hit']);
 });
@@ -93,7 +97,7 @@ it.each([
     ['egg', 'minecraft:egg'],
     ['windCharge', 'minecraft:wind_charge_projectile'],
 ])('shoots one %s where the player looks', async (projectileId, typeId) => {
-    const { world } = await castActions({ type: 'projectile', projectileId });
+    const { world } = await triggerRuleActions({ type: 'projectile', projectileId });
 
     expect(world.getEntities(typeId)).toMatchObject([
         { owner: { name: 'Alex' }, velocity: [expect.closeTo(0), expect.closeTo(0), 2] },
@@ -101,7 +105,7 @@ it.each([
 });
 
 it('teleports forwards', async () => {
-    const { player } = await castActions(FORWARD_TELEPORT);
+    const { player } = await triggerRuleActions(FORWARD_TELEPORT);
 
     expect(player.position).toEqual([0.5, 64, 6.5]);
 });
@@ -116,7 +120,7 @@ it('does not teleport into a block', async () => {
 });
 
 it('teleports to a random position on the ground', async () => {
-    const { player } = await castActions({ ...FORWARD_TELEPORT, direction: 'random', distanceBlocks: 32 });
+    const { player } = await triggerRuleActions({ ...FORWARD_TELEPORT, direction: 'random', distanceBlocks: 32 });
 
     expect(player.position).not.toEqual([0.5, 64, 0.5]);
     expect(player.position[1]).toBe(64);

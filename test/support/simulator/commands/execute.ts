@@ -32,9 +32,9 @@ export function applySubcommand(state, context, [subcommand, ...operands]) {
         case 'align':
             return [{ ...context, position: alignPosition(context.position, first) }];
         case 'if':
-            return testCondition(state, context, operands) ? [context] : [];
+            return evaluateCondition(state, context, operands) ? [context] : [];
         case 'unless':
-            return testCondition(state, context, operands) ? [] : [context];
+            return evaluateCondition(state, context, operands) ? [] : [context];
         case 'run':
             return [context];
         default:
@@ -46,7 +46,7 @@ function alignPosition(position, axes) {
     return position.map((value, axis) => (axes.includes('xyz'[axis]) ? Math.floor(value) : value));
 }
 
-function testCondition(state, context, [kind, ...operands]) {
+function evaluateCondition(state, context, [kind, ...operands]) {
     switch (kind) {
         case 'entity':
             return selectEntities(state, context, operands[0]).length > 0;

@@ -4,8 +4,8 @@ import { parseSelector } from '../../validation/commands/parseSelector';
 
 /** Returns the text that the player `reader` sees. A key that no add-on defines stays as it is. */
 export function resolveRawText(state, context, reader, node) {
-    const resolve = (child) => resolveRawText(state, context, reader, child);
-    if (node.rawtext) return node.rawtext.map(resolve).join('');
+    const resolveChild = (child) => resolveRawText(state, context, reader, child);
+    if (node.rawtext) return node.rawtext.map(resolveChild).join('');
     if (node.text !== undefined) return node.text;
     if (node.score) {
         const { name, objective } = node.score;
@@ -19,7 +19,7 @@ export function resolveRawText(state, context, reader, node) {
         return entities.map((entity) => entity.name ?? entity.typeId).join(', ');
     }
     if (node.translate) {
-        const values = node.with?.rawtext?.map(resolve) ?? node.with ?? [];
+        const values = node.with?.rawtext?.map(resolveChild) ?? node.with ?? [];
         return fillPlaceholders(state.content.langEntries.get(node.translate) ?? node.translate, values);
     }
     return throwUnsupported(`the rawtext node ${JSON.stringify(node)}`);

@@ -17,7 +17,7 @@ const EQUIPMENT_SLOTS = {
 
 export function selectEntities(state, context, { variable, name, filters }) {
     const matches = listCandidates(state, context, variable ?? name).filter((entity) =>
-        filters.every((filter) => testFilter(state, context, entity, filter) !== filter.isNegated),
+        filters.every((filter) => matchesSelectorFilter(state, context, entity, filter) !== filter.isNegated),
     );
     const limit = filters.find(({ key }) => key === 'c')?.value ?? (variable === '@p' ? 1 : undefined);
     if (limit < 1 || (variable === '@r' && limit > 1)) throwUnsupported(`c=${limit} in ${variable}`);
@@ -53,7 +53,7 @@ function listCandidates({ entities }, { executor }, variable) {
     }
 }
 
-function testFilter(state, context, entity, { key, value }) {
+function matchesSelectorFilter(state, context, entity, { key, value }) {
     switch (key) {
         case 'type':
             return entity.typeId === value;
@@ -74,11 +74,11 @@ function testFilter(state, context, entity, { key, value }) {
         case 'rym':
             return normalizeYaw(entity.yaw) >= value;
         case 'scores':
-            return value.every((pair) => testScore(state, entity, pair));
+            return value.every((pair) => matchesScore(state, entity, pair));
         case 'has_property':
-            return value.every((pair) => testProperty(entity, pair));
+            return value.every((pair) => matchesProperty(entity, pair));
         case 'hasitem':
-            return value.every((condition) => testItemCondition(entity, condition));
+            return value.every((condition) => matchesItemCondition(entity, condition));
         case 'c':
             return true;
         default:
@@ -92,17 +92,17 @@ function hasFamily({ typeId, components }, family) {
     return VANILLA_MOBS.some((mob) => mob.typeId === typeId && !BASE_IDS_OUTSIDE_MOB_FAMILY.includes(mob.baseId));
 }
 
-function testScore(state, entity, { key, isNegated, value }) {
+function matchesScore(state, entity, { key, isNegated, value }) {
     const score = state.scoresByObjective.get(key)?.get(entity);
     return score !== undefined && isInRange(score, value) !== isNegated;
 }
 
-function testProperty({ properties }, { key, isNegated, value }) {
+function matchesProperty({ properties }, { key, isNegated, value }) {
     if (value.includes('..')) throwUnsupported(`the range ${value} in has_property`);
     return key in properties && (String(properties[key]) === value) !== isNegated;
 }
 
-function testItemCondition(entity, { itemId, quantity, isNegated, location, slot, data }) {
+function matchesItemCondition(entity, { itemId, quantity, isNegated, location, slot, data }) {
     if (slot !== undefined || data !== undefined) throwUnsupported('slot or data in hasitem');
     if (location && !EQUIPMENT_SLOTS[location]) throwUnsupported(`the location ${location} in hasitem`);
     const stacks = location ? [getEquipment(entity, EQUIPMENT_SLOTS[location])].filter(Boolean) : listStacks(entity);
