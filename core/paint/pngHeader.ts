@@ -12,13 +12,14 @@ export type PngHeader = {
 };
 
 export const INDEXED_COLOR_TYPE = 3;
+export const RGBA_COLOR_TYPE = 6;
 
 const FORMATS_BY_COLOR_TYPE = new Map([
     [0, { channelCount: 1, bitDepths: [1, 2, 4, 8, 16] }],
     [2, { channelCount: 3, bitDepths: [8, 16] }],
     [INDEXED_COLOR_TYPE, { channelCount: 1, bitDepths: [1, 2, 4, 8] }],
     [4, { channelCount: 2, bitDepths: [8, 16] }],
-    [6, { channelCount: 4, bitDepths: [8, 16] }],
+    [RGBA_COLOR_TYPE, { channelCount: 4, bitDepths: [8, 16] }],
 ]);
 
 /** Reads the IHDR chunk without decoding any pixel, so that a caller can refuse an oversized image. */

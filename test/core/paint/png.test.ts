@@ -21,13 +21,12 @@ function decodeWithPngjs(png) {
     return new Uint8Array(PNG.sync.read(Buffer.from(png)).data);
 }
 
-/** Ignores the colour of transparent pixels, and a difference of 1: pngjs rounds 16-bit samples, and we truncate. */
+/** Ignores the colour of transparent pixels. */
 function countDifferencesFromPngjs(png) {
     const actualBytes = getRgbaBytes(decodePng(png));
     const expectedBytes = decodeWithPngjs(png);
     const isVisible = (index) => index % 4 === 3 || expectedBytes[index | 3] > 0;
-    return expectedBytes.filter((byte, index) => isVisible(index) && !(Math.abs(byte - actualBytes[index]) <= 1))
-        .length;
+    return expectedBytes.filter((byte, index) => isVisible(index) && byte !== actualBytes[index]).length;
 }
 
 describe('encodePng', () => {
