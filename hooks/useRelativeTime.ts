@@ -1,13 +1,17 @@
 import { useEffect, useState } from 'react';
-import { useIntl } from 'react-intl';
 
+import { useLocale } from '@/context/LocaleContext';
 import { selectTimeUnit } from '@/core/text/selectTimeUnit';
+import { getRelativeTimeFormat } from '@/i18n/getRelativeTimeFormat';
+
+import { useTranslate } from './useTranslate';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
 /** Formats a past ISO 8601 `timestamp` as "2 minutes ago", and keeps it current. */
 export function useRelativeTime(timestamp: string): string {
-    const intl = useIntl();
+    const translate = useTranslate();
+    const locale = useLocale();
     const [nowMs, setNowMs] = useState(Date.now);
 
     useEffect(() => {
@@ -16,6 +20,6 @@ export function useRelativeTime(timestamp: string): string {
     }, []);
 
     const elapsed = selectTimeUnit(nowMs - Date.parse(timestamp));
-    if (!elapsed) return intl.formatMessage({ id: 'time.justNow' });
-    return intl.formatRelativeTime(-elapsed.count, elapsed.unit, { numeric: 'auto' });
+    if (!elapsed) return translate('time.justNow');
+    return getRelativeTimeFormat(locale).format(-elapsed.count, elapsed.unit);
 }

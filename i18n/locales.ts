@@ -1,3 +1,5 @@
+import type { LocaleData } from 'relative-time-format';
+
 import type { MessageId } from '@/core/text/message';
 
 type Catalog = Partial<Record<MessageId, string>>;
@@ -9,8 +11,8 @@ export type Locale = {
     /** Set for a language whose script the display font lacks, or draws too heavily to read. */
     usesSystemHeadingFont?: boolean;
     loadCatalog: () => Catalog;
-    /** Registers the data of the Intl polyfills. Plural rules are named by language alone, such as `pt` and `zh`. */
-    loadIntlData: () => void;
+    /** The data is named by language alone, such as `pt` and `zh`. */
+    loadRelativeTimeData: () => LocaleData;
 };
 
 /**
@@ -22,139 +24,94 @@ export const LOCALES: Locale[] = [
         tag: 'en',
         nativeName: 'English',
         loadCatalog: () => require<Catalog>('./messages/en.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/en.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/en.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/en'),
     },
     {
         tag: 'id',
         nativeName: 'Bahasa Indonesia',
         loadCatalog: () => require<Catalog>('./messages/id.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/id.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/id.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/id'),
     },
     {
         tag: 'de',
         nativeName: 'Deutsch',
         loadCatalog: () => require<Catalog>('./messages/de.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/de.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/de.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/de'),
     },
     {
         tag: 'es',
         nativeName: 'Español',
         loadCatalog: () => require<Catalog>('./messages/es.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/es.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/es.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/es'),
     },
     {
         tag: 'fr',
         nativeName: 'Français',
         loadCatalog: () => require<Catalog>('./messages/fr.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/fr.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/fr.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/fr'),
     },
     {
         tag: 'it',
         nativeName: 'Italiano',
         loadCatalog: () => require<Catalog>('./messages/it.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/it.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/it.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/it'),
     },
     {
         tag: 'nl',
         nativeName: 'Nederlands',
         loadCatalog: () => require<Catalog>('./messages/nl.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/nl.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/nl.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/nl'),
     },
     {
         tag: 'pl',
         nativeName: 'Polski',
         loadCatalog: () => require<Catalog>('./messages/pl.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/pl.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/pl.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/pl'),
     },
     {
         tag: 'pt-BR',
         nativeName: 'Português (Brasil)',
         loadCatalog: () => require<Catalog>('./messages/pt-BR.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/pt.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/pt.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/pt'),
     },
     {
         tag: 'tr',
         nativeName: 'Türkçe',
         loadCatalog: () => require<Catalog>('./messages/tr.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/tr.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/tr.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/tr'),
     },
     {
         tag: 'ru',
         nativeName: 'Русский',
         loadCatalog: () => require<Catalog>('./messages/ru.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/ru.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/ru.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/ru'),
     },
     {
         tag: 'uk',
         nativeName: 'Українська',
         loadCatalog: () => require<Catalog>('./messages/uk.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/uk.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/uk.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/uk'),
     },
     {
         tag: 'ja',
         nativeName: '日本語',
         usesSystemHeadingFont: true,
         loadCatalog: () => require<Catalog>('./messages/ja.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/ja.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/ja.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/ja'),
     },
     {
         tag: 'ko',
         nativeName: '한국어',
         usesSystemHeadingFont: true,
         loadCatalog: () => require<Catalog>('./messages/ko.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/ko.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/ko.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/ko'),
     },
     {
         tag: 'zh-Hans',
         nativeName: '简体中文',
         usesSystemHeadingFont: true,
         loadCatalog: () => require<Catalog>('./messages/zh-Hans.json'),
-        loadIntlData() {
-            require('@formatjs/intl-pluralrules/locale-data/zh.js');
-            require('@formatjs/intl-relativetimeformat/locale-data/zh-Hans.js');
-        },
+        loadRelativeTimeData: () => require<LocaleData>('relative-time-format/locale/zh'),
     },
 ];
 
