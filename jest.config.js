@@ -13,7 +13,6 @@ const TRANSFORMED_PACKAGES = [
     'molangjs',
     'react-intl',
     'react-native',
-    'reanimated-color-picker',
     'sonner-native',
     'standard-navigation',
     'three',

@@ -1,39 +1,78 @@
+import { colord } from 'colord';
+import { range } from 'es-toolkit';
+import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import ColorPicker, { HueSlider, Panel1, Preview } from 'reanimated-color-picker';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
+import { GradientPad } from '@/components/ui/GradientPad';
 import { layout, radii } from '@/components/ui/theme';
 import { formatHexColor, parseHexColor, type Color } from '@/core/paint/color';
 import { useTranslate } from '@/hooks/useTranslate';
 
 type CustomColorPickerProps = { initialColor: Color; onSelect: (color: Color) => void };
 
+/** Formats an HSV colour, each of whose components is between 0 and 1, as a CSS colour. */
+function formatHsvColor(hue: number, saturation: number, brightness: number, alpha = 1): string {
+    'worklet';
+    const channels = [5, 3, 1].map((sectorOffset) => {
+        const sector = (sectorOffset + hue * 6) % 6;
+        return Math.round(255 * brightness * (1 - saturation * Math.max(0, Math.min(sector, 4 - sector, 1))));
+    });
+    return `rgba(${channels.join(', ')}, ${alpha})`;
+}
+
+const [RED, YELLOW, ...OTHER_HUES] = range(7).map((sector) => formatHsvColor(sector / 6, 1, 1));
+const HUE_STOPS = [RED, YELLOW, ...OTHER_HUES] as const;
+const SATURATION_STOPS = [formatHsvColor(0, 0, 1), formatHsvColor(0, 0, 1, 0)] as const;
+const BRIGHTNESS_STOPS = [formatHsvColor(0, 0, 0, 0), formatHsvColor(0, 0, 0)] as const;
+const LEFT_TO_RIGHT = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+
 export function CustomColorPicker({ initialColor, onSelect }: CustomColorPickerProps) {
     const translate = useTranslate();
-    const [color, setColor] = useState(initialColor);
+    const { h, s, v } = colord(formatHexColor(initialColor)).toHsv();
+    const hue = useSharedValue(h / 360);
+    const saturation = useSharedValue(s / 100);
+    const brightness = useSharedValue(v / 100);
+    const hueColor = useDerivedValue(() => formatHsvColor(hue.get(), 1, 1));
+    const mixedColor = useDerivedValue(() => formatHsvColor(hue.get(), saturation.get(), brightness.get()));
+    const hueStyle = useAnimatedStyle(() => ({ backgroundColor: hueColor.get() }));
+    const previewStyle = useAnimatedStyle(() => ({ backgroundColor: mixedColor.get() }));
+
+    function selectColor(): void {
+        // colord rounds HSV components, so converting them back would alter an untouched colour.
+        const isUntouched = mixedColor.get() === formatHsvColor(h / 360, s / 100, v / 100);
+        onSelect(isUntouched ? initialColor : parseHexColor(colord(mixedColor.get()).toHex()));
+    }
 
     return (
         <>
-            <ColorPicker
-                value={formatHexColor(initialColor)}
-                sliderThickness={layout.minTouchSize}
-                thumbSize={36}
-                boundedThumb
-                onCompleteJS={({ hex }) => setColor(parseHexColor(hex))}
-                style={styles.picker}
-            >
-                <Preview hideText hideInitialColor style={styles.preview} />
-                <Panel1 accessibilityLabel={translate('paint.colors.shade')} style={styles.panel} />
-                <HueSlider accessibilityLabel={translate('paint.colors.hue')} style={styles.slider} />
-            </ColorPicker>
-            <Button
-                label={translate('paint.colors.useCustom')}
-                icon={Check}
-                variant="primary"
-                onPress={() => onSelect(color)}
-            />
+            <View style={styles.picker}>
+                <Animated.View style={[styles.preview, previewStyle]} />
+                <GradientPad
+                    label={translate('paint.colors.shade')}
+                    height={190}
+                    xRatio={saturation}
+                    yRatio={brightness}
+                    initialRatio={v / 100}
+                    thumbColor={mixedColor}
+                >
+                    <Animated.View style={[StyleSheet.absoluteFill, hueStyle]} />
+                    <LinearGradient colors={SATURATION_STOPS} {...LEFT_TO_RIGHT} style={StyleSheet.absoluteFill} />
+                    <LinearGradient colors={BRIGHTNESS_STOPS} style={StyleSheet.absoluteFill} />
+                </GradientPad>
+                <GradientPad
+                    label={translate('paint.colors.hue')}
+                    height={layout.minTouchSize}
+                    xRatio={hue}
+                    initialRatio={h / 360}
+                    thumbColor={hueColor}
+                >
+                    <LinearGradient colors={HUE_STOPS} {...LEFT_TO_RIGHT} style={StyleSheet.absoluteFill} />
+                </GradientPad>
+            </View>
+            <Button label={translate('paint.colors.useCustom')} icon={Check} variant="primary" onPress={selectColor} />
         </>
     );
 }
@@ -41,6 +80,4 @@ export function CustomColorPicker({ initialColor, onSelect }: CustomColorPickerP
 const styles = StyleSheet.create({
     picker: { gap: 12 },
     preview: { height: 44, borderRadius: radii.medium },
-    panel: { height: 190, borderRadius: radii.medium },
-    slider: { borderRadius: radii.medium },
 });
