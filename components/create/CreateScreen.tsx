@@ -9,7 +9,7 @@ import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';
-import { useModList } from '@/hooks/queries/useModList';
+import { useModCount } from '@/hooks/queries/useModList';
 import { useTranslate } from '@/hooks/useTranslate';
 import { DestinationSheet } from '@/sheets/DestinationSheet';
 
@@ -17,7 +17,7 @@ import { ExampleCarousel } from './ExampleCarousel';
 
 export function CreateScreen() {
     const translate = useTranslate();
-    const hasNoMods = useModList().data?.summaries.length === 0;
+    const hasNoMods = useModCount() === 0;
     const [selectedCategory, setSelectedCategory] = useState<ElementCategory | null>(null);
 
     return (

@@ -16,7 +16,7 @@ import { showToast } from '@/components/ui/toasts';
 import { BackupError } from '@/core/backup/BackupError';
 import type { MessageId } from '@/core/text/message';
 import { useBackUpMods } from '@/hooks/mutations/useBackUpMods';
-import { useModList } from '@/hooks/queries/useModList';
+import { useModCount } from '@/hooks/queries/useModList';
 import { useTranslate } from '@/hooks/useTranslate';
 import { StorageFullError } from '@/services/FileStore';
 import type { BackupReport } from '@/storage/backUpMods';
@@ -25,7 +25,7 @@ import { LastBackupBadge } from './LastBackupBadge';
 
 export function BackupCard() {
     const translate = useTranslate();
-    const modCount = useModList().data?.summaries.length;
+    const modCount = useModCount();
     const { mutate: backUpMods, isPending, progress, error, data: report } = useBackUpMods();
 
     function announceSuccess(result: BackupReport | null): void {

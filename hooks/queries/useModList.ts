@@ -8,13 +8,17 @@ import { queryKeys } from './queryKeys';
 
 /** The user's mods, most recently edited first. */
 export function useModList() {
-    const storage = useStorage();
+    return useModListQuery(sortModList);
+}
 
-    return useQuery({
-        queryKey: queryKeys.modList,
-        queryFn: () => listModsWithDrafts(storage),
-        select: sortModList,
-    });
+/** Unlike `useModList`, this does not render its caller after each edit of a mod. */
+export function useModCount(): number | undefined {
+    return useModListQuery(({ summaries }) => summaries.length).data;
+}
+
+function useModListQuery<Data>(select: (modList: ModList) => Data) {
+    const storage = useStorage();
+    return useQuery({ queryKey: queryKeys.modList, queryFn: () => listModsWithDrafts(storage), select });
 }
 
 function sortModList(modList: ModList): ModList {

@@ -1,5 +1,5 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { delay, Mutex } from 'es-toolkit';
+import { AbortError, delay, Mutex } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 
 import { useServices } from '@/context/ServicesContext';
@@ -19,10 +19,12 @@ export function useThumbnailUri(
     const isFocused = useIsFocused();
 
     // One render per task lets touches through while a long list fills in.
-    async function renderInOwnTask(): Promise<Bitmap> {
+    async function renderInOwnTask(signal: AbortSignal): Promise<Bitmap> {
         await renderMutex.acquire();
         try {
             await delay(0);
+            // A row that scrolled away must not delay the visible ones.
+            if (signal.aborted) throw new AbortError(`the thumbnail ${cacheKey} has no observer`);
             return await renderThumbnail(THUMBNAIL_SIZE_PX);
         } finally {
             renderMutex.release();
@@ -31,7 +33,10 @@ export function useThumbnailUri(
 
     const { data: uri } = useQuery({
         queryKey: queryKeys.getThumbnailKey(cacheKey),
-        queryFn: cacheKey === null ? skipToken : () => getThumbnailUri(fileStore, cacheKey, renderInOwnTask),
+        queryFn:
+            cacheKey === null
+                ? skipToken
+                : ({ signal }) => getThumbnailUri(fileStore, cacheKey, () => renderInOwnTask(signal)),
         enabled: isFocused,
         placeholderData: keepPreviousData,
     });

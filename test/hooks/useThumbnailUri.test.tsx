@@ -1,0 +1,46 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { ServicesContext } from '@/context/ServicesContext';
+import { StorageProvider } from '@/context/StorageContext';
+import { createBitmap } from '@/core/paint/bitmap';
+import { useThumbnailUri } from '@/hooks/queries/useThumbnailUri';
+
+import { createTestServices } from '../support/createTestServices';
+import { flushUpdates } from '../support/renderApp';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
+function renderThumbnailHook(initialCacheKey) {
+    jest.useFakeTimers();
+    const services = createTestServices();
+    const renderThumbnail = jest.fn().mockResolvedValue(createBitmap(1, 1));
+    const hook = renderHook((cacheKey) => useThumbnailUri(cacheKey, () => renderThumbnail(cacheKey)), {
+        initialProps: initialCacheKey,
+        wrapper: ({ children }) => (
+            <ServicesContext value={services}>
+                <StorageProvider>{children}</StorageProvider>
+            </ServicesContext>
+        ),
+    });
+    return { ...hook, renderThumbnail };
+}
+
+it('skips a queued thumbnail whose row was recycled', async () => {
+    const { rerender, renderThumbnail } = renderThumbnailHook('first');
+
+    rerender('second');
+    await flushUpdates();
+
+    expect(renderThumbnail.mock.calls).toEqual([['second']]);
+});
+
+it('renders a skipped thumbnail when its row returns', async () => {
+    const { rerender, renderThumbnail } = renderThumbnailHook('first');
+    rerender('second');
+    await flushUpdates();
+
+    rerender('first');
+    await flushUpdates();
+
+    expect(renderThumbnail.mock.calls).toEqual([['second'], ['first']]);
+});
