@@ -11,24 +11,27 @@ import { useTranslate } from '@/hooks/useTranslate';
 export function useOpenNewElement(
     modId: string | undefined,
     getEditorRoute: (modId: string, elementId: string) => Href = getElementRoute,
-): (createElements: ElementFactory) => void {
+): (createElements: ElementFactory, groupName?: string) => void {
     const translate = useTranslate();
     const { mutate: addElements } = useAddElements(modId);
     const hasStartedRef = useRef(false);
 
-    return (createElements) => {
+    return (createElements, groupName) => {
         if (hasStartedRef.current) return;
         hasStartedRef.current = true;
-        addElements(createElements, {
-            onSuccess: (result) => router.replace(getEditorRoute(result.modId, result.elementId)),
-            onError(error) {
-                hasStartedRef.current = false;
-                const text =
-                    error instanceof ElementLimitError
-                        ? translate('mod.elements.limit', { max: MAX_ELEMENT_COUNT })
-                        : translate('failure.loadMod');
-                showToast(text, 'error');
+        addElements(
+            { createElements, groupName },
+            {
+                onSuccess: (result) => router.replace(getEditorRoute(result.modId, result.elementId)),
+                onError(error) {
+                    hasStartedRef.current = false;
+                    const text =
+                        error instanceof ElementLimitError
+                            ? translate('mod.elements.limit', { max: MAX_ELEMENT_COUNT })
+                            : translate('failure.loadMod');
+                    showToast(text, 'error');
+                },
             },
-        });
+        );
     };
 }

@@ -20,11 +20,11 @@ export function NewArmorPicker({ modId }: NewArmorPickerProps) {
     const openNewElement = useOpenNewElement(modId);
 
     function handleSelect(choice: ArmorChoice): void {
-        openNewElement((context) =>
-            'setId' in choice
-                ? createArmorSet(choice.setId, context)
-                : [createItem(choice.itemType, choice.spriteId, context)],
-        );
+        if ('setId' in choice) {
+            openNewElement((context) => createArmorSet(choice.setId, context), translate(`armorSet.${choice.setId}`));
+        } else {
+            openNewElement((context) => [createItem(choice.itemType, choice.spriteId, context)]);
+        }
     }
 
     return (

@@ -14,6 +14,12 @@ import { useModDrafts } from './useModDrafts';
 /** Creates the element to open, followed by any others that come with it. */
 export type ElementFactory = (context: EditContext) => [ModElement, ...ModElement[]];
 
+type AddElementsRequest = {
+    createElements: ElementFactory;
+    /** The name of the elements as a whole, after which a new mod is named. Defaults to the first one's name. */
+    groupName?: string;
+};
+
 export class ElementLimitError extends RangeError {
     override name = 'ElementLimitError';
 
@@ -22,22 +28,23 @@ export class ElementLimitError extends RangeError {
     }
 }
 
-/** Adds elements to the mod `modId`, or to a new mod named after the first one if `modId` is undefined. */
+/** Adds elements to the mod `modId`, or to a new mod if `modId` is undefined. */
 export function useAddElements(modId: string | undefined) {
     const { setDraft } = useModDrafts();
     const fetchMod = useFetchMod();
     const createUniqueModName = useUniqueModName();
     const context = useEditContext();
 
-    function createNamedMod({ displayName }: ModElement): Mod {
-        const name = createUniqueModName(context.translate('mod.defaultName', { elementName: displayName }));
+    function createNamedMod(elementName: string): Mod {
+        const name = createUniqueModName(context.translate('mod.defaultName', { elementName }));
         return createMod(name, new Date(), context.generateId);
     }
 
     return useMutation({
-        async mutationFn(createElements: ElementFactory) {
+        async mutationFn({ createElements, groupName }: AddElementsRequest) {
             const elements = createElements(context);
-            const mod = modId === undefined ? createNamedMod(elements[0]) : await fetchMod(modId);
+            const mod =
+                modId === undefined ? createNamedMod(groupName ?? elements[0].displayName) : await fetchMod(modId);
             const elementCount = mod.elements.length + elements.length;
             if (elementCount > MAX_ELEMENT_COUNT) throw new ElementLimitError(elementCount);
 

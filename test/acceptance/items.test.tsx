@@ -149,6 +149,15 @@ it('creates the four pieces of an armour set with one tap', async () => {
     expect(screen.getAllByRole('button', { name: /^Ice (Helmet|Plate|Leggings|Boots)$/ })).toHaveLength(4);
 });
 
+it('names a new mod after its armour set', async () => {
+    await renderApp({ initialUrl: '/new/armor' });
+
+    await pressButton('Full Ice Set');
+    await pressButton('Done');
+
+    expect(screen.getByText('Full Ice Set Mod')).toBeOnTheScreen();
+});
+
 it('exports an effect that was added to a food', async () => {
     const services = await renderElementEditor(createItemSample('food'));
     await pressControl('tab', 'Effects');
