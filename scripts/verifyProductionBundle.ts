@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 const PLATFORMS = ['android', 'ios'];
 const HERMES_MAGIC_NUMBER = Buffer.from('c61fbc03c103191f', 'hex');
+const MAX_BYTECODE_BYTE_COUNT = 9_000_000;
 
 // Expo lists each source relative to the project root, with a leading slash.
 const FORBIDDEN_SOURCE_PREFIXES = ['/dev/', '/scripts/', '/test/'];
@@ -17,7 +18,7 @@ const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 type BundleSize = { platform: string; byteCount: number };
 
-/** Throws unless each platform has a Hermes bundle that contains the device services and no development code. */
+/** Throws unless each platform has a Hermes bundle within budget, with the device services and no development code. */
 export function verifyProductionBundle(outputDirectory: string): BundleSize[] {
     const bundleSizes = PLATFORMS.map((platform) => verifyHermesBundle(outputDirectory, platform));
     const filePaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
@@ -38,6 +39,9 @@ function verifyHermesBundle(outputDirectory: string, platform: string): BundleSi
     const bytes = readFileSync(bundlePath);
     if (!bytes.subarray(0, HERMES_MAGIC_NUMBER.length).equals(HERMES_MAGIC_NUMBER)) {
         throw new Error(`${bundlePath} is not Hermes bytecode`);
+    }
+    if (bytes.byteLength > MAX_BYTECODE_BYTE_COUNT) {
+        throw new Error(`${bundlePath} must have at most ${MAX_BYTECODE_BYTE_COUNT} bytes, got ${bytes.byteLength}`);
     }
     if (!existsSync(`${bundlePath}.map`)) {
         throw new Error(`${bundlePath} has no source map; export with --source-maps`);

@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit';
+import { inflateSync, strFromU8, strToU8 } from 'fflate';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { z } from 'zod';
 
-import licenseGroups from '@/assets/generated/licenses.json';
+import licenseFile from '@/assets/generated/licenses.json';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +15,10 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { colors, layout } from '@/components/ui/theme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { LicenseSheet, type PackageLicense } from '@/sheets/LicenseSheet';
+
+const licenseGroupsSchema = z.array(
+    z.object({ packageNames: z.array(z.string()), licenseId: z.string(), text: z.string() }),
+);
 
 export function LicensesScreen() {
     const translate = useTranslate();
@@ -48,8 +54,10 @@ export function LicensesScreen() {
 }
 
 function listPackageLicenses(): PackageLicense[] {
-    const licenses = licenseGroups.flatMap(({ packageNames, licenseId, paragraphs }) =>
-        packageNames.map((packageName) => ({ packageName, licenseId, text: paragraphs.join('\n\n') })),
+    const jsonBytes = inflateSync(strToU8(atob(licenseFile.deflatedJsonBase64), true));
+    const licenseGroups = licenseGroupsSchema.parse(JSON.parse(strFromU8(jsonBytes)));
+    const licenses = licenseGroups.flatMap(({ packageNames, licenseId, text }) =>
+        packageNames.map((packageName) => ({ packageName, licenseId, text })),
     );
     return sortBy(licenses, ['packageName']);
 }

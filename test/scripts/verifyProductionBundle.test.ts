@@ -54,6 +54,12 @@ it('throws when a bundle is plain JavaScript', () => {
     expect(() => verifyProductionBundle(outputDirectory)).toThrow('index-1a.hbc is not Hermes bytecode');
 });
 
+it('throws when a bundle exceeds 9 MB', () => {
+    writeOutputFile(ANDROID_BUNDLE_PATH, Buffer.alloc(9_000_001, 'c61fbc03c103191f', 'hex'));
+
+    expect(() => verifyProductionBundle(outputDirectory)).toThrow('must have at most 9000000 bytes, got 9000001');
+});
+
 it('throws when a bundle has no source map', () => {
     rmSync(path.join(outputDirectory, `${IOS_BUNDLE_PATH}.map`));
 
