@@ -11,6 +11,7 @@ type Role = Parameters<Page['getByRole']>[0];
 type Point = { x: number; y: number };
 
 const DRAG_STEP_COUNT = 10;
+const LIFT_DELAY_SECONDS = 0.1;
 
 /** Operates the browser preview by touch. Controls are named by message id, so that it works in every language. */
 export class PreviewDriver {
@@ -69,7 +70,9 @@ export class PreviewDriver {
                 touchPoints,
             });
         }
-        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+        // A finger that lifts while moving starts a fling, and Chromium discards the tap that stops a fling.
+        const timestamp = Date.now() / 1000 + LIFT_DELAY_SECONDS;
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
         await session.detach();
     }
 

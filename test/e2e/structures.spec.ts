@@ -40,7 +40,6 @@ test('a pinch zooms the plan without drawing', async ({ driver }) => {
 
     await expect(driver.getControl('button', 'common.undo')).toBeDisabled();
     await dragOnPlan(driver, { x: -3.5, z: 0.5 }, { x: 3.5, z: 0.5 });
-    // A click, because Chromium can suppress a tap that directly follows a fast drag.
-    const addon = await driver.captureDownload(() => driver.getControl('button', 'play.game').click());
+    const addon = await driver.captureDownload(() => driver.tapButton('play.game'));
     expect(readBuildingWidth(addon)).toBeLessThan(6);
 });
