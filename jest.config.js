@@ -20,7 +20,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 // These directories test code without React Native, so they run once on Node instead of once per platform.
-const NODE_TEST_DIRECTORIES = ['core', 'dev', 'i18n', 'pack-script', 'plugins', 'scripts', 'storage', 'support'];
+const NODE_TEST_DIRECTORIES = ['core', 'i18n', 'pack-script', 'plugins', 'scripts', 'storage', 'support'];
 
 const sharedConfig = {
     moduleNameMapper: {

@@ -1,9 +1,9 @@
-import type { ModElement } from './elementSchema';
-import type { FieldReference } from './reference';
-import { listMobReferences } from './mob/listMobReferences';
-import { listItemReferences } from './item/listItemReferences';
 import { listBlockReferences } from './block/listBlockReferences';
+import type { ModElement } from './elementSchema';
+import { listItemReferences } from './item/listItemReferences';
 import { listMechanicReferences } from './mechanic/listMechanicReferences';
+import { listMobReferences } from './mob/listMobReferences';
+import type { FieldReference } from './reference';
 import { listStructureReferences } from './structure/listStructureReferences';
 
 /** Lists the references that the export of `element` depends on. */

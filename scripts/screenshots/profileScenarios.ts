@@ -1,5 +1,5 @@
-import type { ModBundle } from '@/core/backup/backupFormat';
 import type { GuideId } from '@/components/shell/guideRoute';
+import type { ModBundle } from '@/core/backup/backupFormat';
 import { buildBackup } from '@/core/backup/buildBackup';
 import type { MobBaseId } from '@/core/catalog/mobs/mobBases';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
