@@ -1,3 +1,5 @@
+import type { Translate } from '@/core/text/message';
+
 import { MAX_NAME_LENGTH } from './elementBaseSchema';
 
 const NUMBERED_NAME_PATTERN = /^(.+) ([1-9]\d{0,5})$/;
@@ -11,6 +13,12 @@ export function createUniqueName(name: string, existingNames: string[]): string 
         candidate = truncateName(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
     }
     return candidate;
+}
+
+/** Names a mod after an element. If the result would be too long, the mod takes the element's name as it is. */
+export function createDefaultModName(elementName: string, translate: Translate): string {
+    const name = translate('mod.defaultName', { elementName });
+    return name.length <= MAX_NAME_LENGTH ? name : elementName;
 }
 
 /** Cuts to `maxLength` UTF-16 code units without splitting a surrogate pair. */

@@ -5,6 +5,7 @@ import { insertElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';
 import { applyEdit, type EditContext } from '@/core/mod/modEdit';
 import { MAX_ELEMENT_COUNT, type Mod } from '@/core/mod/modSchema';
+import { createDefaultModName } from '@/core/mod/names';
 import { useFetchMod } from '@/hooks/queries/useMod';
 import { useEditContext } from '@/hooks/useEditContext';
 import { useUniqueModName } from '@/hooks/useUniqueModName';
@@ -36,7 +37,7 @@ export function useAddElements(modId: string | undefined) {
     const context = useEditContext();
 
     function createNamedMod(elementName: string): Mod {
-        const name = createUniqueModName(context.translate('mod.defaultName', { elementName }));
+        const name = createUniqueModName(createDefaultModName(elementName, context.translate));
         return createMod(name, new Date(), context.generateId);
     }
 

@@ -1,4 +1,12 @@
-import { createUniqueName } from '@/core/mod/names';
+import { createDefaultModName, createUniqueName } from '@/core/mod/names';
+import { translateToEnglish } from '@/dev/samples/sampleMod';
+
+it.each([
+    ['Wolf', 'Wolf Mod'],
+    ['The Very Long Name of My Best Ox', 'The Very Long Name of My Best Ox'],
+])('names the mod of %j %j', (elementName, expected) => {
+    expect(createDefaultModName(elementName, translateToEnglish)).toBe(expected);
+});
 
 it.each([
     ['Wolf', ['Cat'], 'Wolf'],
