@@ -143,6 +143,6 @@ function findFieldTab(tabs: EditorTab[], field = ''): EditorTab | undefined {
 }
 
 const styles = StyleSheet.create({
-    previewClip: { overflow: 'hidden' },
+    previewClip: { marginTop: 4, overflow: 'hidden' },
     preview: { alignItems: 'center', justifyContent: 'center' },
 });

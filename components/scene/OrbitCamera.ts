@@ -9,7 +9,7 @@ import { MAX_ZOOM, MIN_ZOOM, ViewportCamera } from './ViewportCamera';
 
 const FIELD_OF_VIEW_DEGREES = 24;
 const HALF_FIELD_TANGENT = Math.tan(MathUtils.degToRad(FIELD_OF_VIEW_DEGREES / 2));
-const FRAME_MARGIN = 1.1;
+const FRAME_MARGIN = 1.04;
 const ORBIT_DEGREES_PER_POINT = 0.6;
 const MAX_PITCH_DEGREES = 85;
 
