@@ -86,7 +86,11 @@ module.exports = defineConfig(
     { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'android', 'ios', 'test-results', 'assets/generated'] },
     expoConfig,
     {
-        settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+        settings: {
+            'import/internal-regex': '^@/',
+            'import/resolver': { typescript: true },
+            'import/ignore': ['node_modules'],
+        },
         rules: {
             'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/no-restricted-paths': ['error', { zones: [...layerZones, ...serviceZones, ...featureZones] }],

@@ -1,9 +1,10 @@
-import { AppText } from '@/components/ui/AppText';
-import { colors } from '@/components/ui/theme';
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { delay } from 'es-toolkit';
 import { createRef, Fragment, useImperativeHandle, useState, type ComponentType, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { colors } from '@/components/ui/theme';
 
 const AD_DURATION_MS = 1200;
 

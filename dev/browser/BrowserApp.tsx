@@ -1,8 +1,9 @@
+import { attemptAsync } from 'es-toolkit';
+import { use } from 'react';
+
 import { AppRoot } from '@/AppRoot';
 import { Notice } from '@/components/ui/Notice';
 import type { Services } from '@/services/Services';
-import { attemptAsync } from 'es-toolkit';
-import { use } from 'react';
 
 import { FakeAdOverlay } from '../FakeAdOverlay';
 import { createBrowserServices } from './browserServices';

@@ -1,6 +1,7 @@
-import { colors } from '@/components/ui/theme';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors } from '@/components/ui/theme';
 
 const PHONE_WIDTH = 390;
 const MIN_DESKTOP_WIDTH = 600;

@@ -1,6 +1,7 @@
+import { del, entries, set } from 'idb-keyval';
+
 import type { FileDialog, PickedFile } from '@/services/FileDialog';
 import type { FileStore, StorePath } from '@/services/FileStore';
-import { del, entries, set } from 'idb-keyval';
 
 import { createMemoryFileStore } from '../services/memoryFileStore';
 

@@ -1,7 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { deviceMailComposer } from '@/services/device/deviceMailComposer';
 import { StorageFullError, type FileStore } from '@/services/FileStore';
 import type { Services } from '@/services/Services';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { showFakeAd } from '../FakeAdOverlay';
 import { createBrowserFileDialog, downloadFile, loadBrowserFileStore } from './browserFiles';

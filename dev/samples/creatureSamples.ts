@@ -6,8 +6,6 @@ import { createMob } from '@/core/mod/mob/mobEdits';
 
 import { createSampleMod } from './sampleMod';
 
-export const CREATURE_SAMPLES = { creature: createCreatureSample };
-
 const COPY: BodyEdit = { type: 'copy' };
 const MIRROR: BodyEdit = { type: 'togglePair' };
 const ADD_SPIKE: BodyEdit = { type: 'add', partType: 'other' };

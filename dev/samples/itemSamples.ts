@@ -9,9 +9,7 @@ import { createElementReference, createVanillaReference, type Reference } from '
 
 import { createSampleMod } from './sampleMod';
 
-export const ITEM_SAMPLES = { 'all-items': createAllItemsSample };
-
-function createAllItemsSample(): ModBundle {
+export function createAllItemsSample(): ModBundle {
     return createSampleMod('All Items', (mod, context) => {
         const shard = createTexturedItem('shard', 'dragonShard', context);
         const shardReference = createElementReference(shard.id);

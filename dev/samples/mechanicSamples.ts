@@ -4,8 +4,6 @@ import { MECHANIC_TEMPLATES } from '@/core/mod/mechanic/mechanicSchema';
 
 import { createSampleMod } from './sampleMod';
 
-export const MECHANIC_SAMPLES = { 'all-mechanics': createAllMechanicsSample };
-
 export function createAllMechanicsSample(): ModBundle {
     return createSampleMod('All Mechanics', (mod, context) => {
         mod.description = 'One mechanic of every template.';

@@ -4,8 +4,6 @@ import { MOB_BASE_IDS } from '@/core/catalog/mobs/mobBases';
 import { createPaintedMob } from './createPaintedMob';
 import { createSampleMod } from './sampleMod';
 
-export const MOB_SAMPLES = { zombie: createZombieSample, 'all-bases': createAllBasesSample };
-
 export function createZombieSample(): ModBundle {
     return createSampleMod('Zombie', (mod, context) => {
         mod.description = 'One zombie with ten hearts.';

@@ -1,3 +1,6 @@
+import { createIntl } from 'react-intl';
+import { NIL as NIL_UUID } from 'uuid';
+
 import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
 import type { CompilerInput } from '@/core/compiler/compileContext';
 import { createMod } from '@/core/mod/createMod';
@@ -9,8 +12,6 @@ import { decodePng, encodePng } from '@/core/paint/png';
 import type { Translate } from '@/core/text/message';
 import { renderModIcon } from '@/core/thumbnail/modIcon';
 import englishMessages from '@/i18n/messages/en.json';
-import { createIntl } from 'react-intl';
-import { NIL as NIL_UUID } from 'uuid';
 
 const englishIntl = createIntl({ locale: 'en', messages: englishMessages });
 

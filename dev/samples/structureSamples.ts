@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import type { ModBundle } from '@/core/backup/backupFormat';
 import { buildTemplatePlan, type StructureTemplate } from '@/core/catalog/structures/structureTemplate';
 import { STRUCTURE_TEMPLATE_IDS } from '@/core/catalog/structures/structureTemplates';
@@ -7,11 +9,8 @@ import { createEmptyStructure } from '@/core/mod/structure/createStructure';
 import { createTemplateElements } from '@/core/mod/structure/createTemplateElements';
 import { createVanillaLootEntry } from '@/core/mod/structure/loot';
 import { MAX_FLOOR_COUNT, type Structure } from '@/core/mod/structure/structureSchema';
-import { range } from 'es-toolkit';
 
 import { createSampleMod } from './sampleMod';
-
-export const STRUCTURE_SAMPLES = { structures: createStructuresSample };
 
 const OUTER_WALL = '###WW######WW######WW######WW###';
 const ENTRANCE_WALL = '###WW######DD######WW######WW###';

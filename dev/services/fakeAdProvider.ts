@@ -1,5 +1,6 @@
-import type { AdProvider } from '@/services/AdProvider';
 import { delay } from 'es-toolkit';
+
+import type { AdProvider } from '@/services/AdProvider';
 
 export const FAKE_AD_MODES = ['instant', 'slow', 'none', 'failing'] as const;
 

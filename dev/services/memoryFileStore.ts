@@ -1,6 +1,7 @@
+import { uniq } from 'es-toolkit';
+
 import { createPngDataUri } from '@/core/paint/png';
 import type { FileStore, StorePath } from '@/services/FileStore';
-import { uniq } from 'es-toolkit';
 
 /** Receives each change to a file; `bytes` is undefined for a deletion. */
 type ChangeListener = (path: string, bytes: Uint8Array | undefined) => Promise<void>;

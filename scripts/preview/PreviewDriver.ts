@@ -82,6 +82,12 @@ export class PreviewDriver {
         return new Uint8Array(await readFile(await download.path()));
     }
 
+    /** Taps the button `buttonId` and answers the file dialog that it opens with `bytes`. */
+    async pickFile(buttonId: MessageId, bytes: Uint8Array): Promise<void> {
+        const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tapButton(buttonId)]);
+        await fileChooser.setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+    }
+
     /** From the Create tab. */
     async startNewMod(category: ElementCategory): Promise<void> {
         await this.tapButton(`category.${category}`);

@@ -5,15 +5,6 @@ import { encodePng } from '@/core/paint/png';
 import { recolorBitmap } from '@/core/paint/recolor';
 
 import type { Scenario } from './scenario';
-import type { PreviewDriver } from '../preview/PreviewDriver';
-
-async function importPicture(driver: PreviewDriver, png: Uint8Array): Promise<void> {
-    const [fileChooser] = await Promise.all([
-        driver.page.waitForEvent('filechooser'),
-        driver.tapButton('paint.import.label'),
-    ]);
-    await fileChooser.setFiles({ name: 'picture.png', mimeType: 'image/png', buffer: Buffer.from(png) });
-}
 
 export const PAINT_SCENARIOS: Scenario[] = [
     {
@@ -75,11 +66,11 @@ export const PAINT_SCENARIOS: Scenario[] = [
         async run(driver, captureState) {
             await driver.createMob('zombie');
             await driver.tapButton('common.paint');
-            await importPicture(driver, encodePng(createBitmap(100, 80)));
+            await driver.pickFile('paint.import.label', encodePng(createBitmap(100, 80)));
             await driver.getControl('heading', 'paint.import.refused.title').waitFor();
             await captureState('refused');
             await driver.tapButton('common.close');
-            await importPicture(driver, encodePng(recolorBitmap(paintBaseSkin(zombieBase), 'fire')));
+            await driver.pickFile('paint.import.label', encodePng(recolorBitmap(paintBaseSkin(zombieBase), 'fire')));
             await driver.getControl('heading', 'paint.import.layout.title').waitFor();
             await captureState('layout');
         },

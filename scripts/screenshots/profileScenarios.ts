@@ -6,7 +6,6 @@ import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createSampleMod } from '@/dev/samples/sampleMod';
 
 import type { Scenario } from './scenario';
-import { pickBackupFile } from '../preview/pickBackupFile';
 
 const GUIDE_IDS: GuideId[] = ['firstMod', 'activate', 'findElements', 'update', 'share', 'backup', 'troubleshoot'];
 const GUIDE_PAGE_COUNT = 3;
@@ -91,10 +90,10 @@ export const PROFILE_SCENARIOS: Scenario[] = [
             const firstBackup = await buildBackup(storedSamples, new Date());
             await driver.tapButton('restore.title');
             await captureState('start');
-            await pickBackupFile(driver, firstBackup.slice(0, 1000));
+            await driver.pickFile('restore.pick', firstBackup.slice(0, 1000));
             await driver.getControl('heading', 'restore.error.truncated.title').waitFor();
             await captureState('refused');
-            await pickBackupFile(driver, firstBackup, 'restore.pickAnother');
+            await driver.pickFile('restore.pickAnother', firstBackup);
             await driver.tapButton('restore.start', { count: 2 });
             await driver.tapButton('notFound.action');
             await driver.tapTab('tab.profile');
@@ -102,7 +101,10 @@ export const PROFILE_SCENARIOS: Scenario[] = [
             const newSample = createMobSample('Haunted Tower', 'necromancer');
             const damagedSample: ModBundle = { ...createMobSample('Frost Zombies', 'zombie'), texturePngs: new Map() };
             await driver.tapButton('restore.title');
-            await pickBackupFile(driver, await buildBackup([newSample, ...storedSamples, damagedSample], new Date()));
+            await driver.pickFile(
+                'restore.pick',
+                await buildBackup([newSample, ...storedSamples, damagedSample], new Date()),
+            );
             await driver.getControl('switch', 'restore.replace', { name: 'Dragon Rider' }).tap();
             await captureState('preview');
             await driver.tapButton('restore.start', { count: 2 });
@@ -119,7 +121,10 @@ export const PROFILE_SCENARIOS: Scenario[] = [
         name: 'profile-disk-full',
         path: '/restore?disk=full',
         async run(driver, captureState) {
-            await pickBackupFile(driver, await buildBackup([createMobSample('Pet Picnic', 'fox')], new Date()));
+            await driver.pickFile(
+                'restore.pick',
+                await buildBackup([createMobSample('Pet Picnic', 'fox')], new Date()),
+            );
             await driver.tapButton('restore.start', { count: 1 });
             await driver.getControl('button', 'notFound.action').waitFor();
             await captureState('result');

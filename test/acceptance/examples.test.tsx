@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { createMob } from '@/core/mod/mob/mobEdits';
 import { createZombieSample } from '@/dev/samples/mobSamples';
 
-import { createTestSample } from '../support/buildTestAddon';
 import { pressButton, pressControl, renderApp, renderModEditor } from '../support/renderApp';
+import { createTestSample } from '../support/testSample';
 
 describe('an example', () => {
     it('leaves My Mods empty after a preview', async () => {

@@ -5,7 +5,6 @@ import { createTexturedItem } from '@/core/mod/item/itemEdits';
 import { createEmptyRecipe, createShapelessRecipe } from '@/core/mod/recipe/createRecipe';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 
-import { createTestSample } from '../support/buildTestAddon';
 import { createBlockSample, createItemSample, createTestItem } from '../support/itemFixtures';
 import { readAddon } from '../support/readAddon';
 import {
@@ -18,6 +17,7 @@ import {
     typeNumber,
     typeText,
 } from '../support/renderApp';
+import { createTestSample } from '../support/testSample';
 
 async function addQuestItem(name) {
     await pressButton('Add element');

@@ -1,7 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
 import { activateItem, createTestMechanic, joinWorld, killMobs } from '../core/compiler/mechanic/mechanicWorld';
-import { createTestSample } from '../support/buildTestAddon';
 import { readEntityComponents } from '../support/readAddon';
 import {
     pressButton,
@@ -13,6 +12,7 @@ import {
     typeNumber,
     typeText,
 } from '../support/renderApp';
+import { createTestSample } from '../support/testSample';
 
 function createMechanicSample(template) {
     return createTestSample((context) => createTestMechanic(template, context));

@@ -19,7 +19,7 @@ async function exportPurplePixels(services) {
     await pressButton('Done');
     await pressButton('Play in game');
     const { resourcePack } = readAddon(await readLaunchedFile(services));
-    const texturePath = resourcePack.paths.find((path) => path.endsWith('flame_blade.png'));
+    const texturePath = resourcePack.findPath(/flame_blade\.png$/);
     return findPngPixels(resourcePack.readBytes(texturePath), PALETTE_PURPLE);
 }
 

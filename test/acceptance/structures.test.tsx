@@ -24,7 +24,7 @@ describe('11: a chest with 3 loot entries', () => {
         await pressButton('Play in game');
 
         const { behaviorPack } = readAddon(await readLaunchedFile(services));
-        const { pools } = behaviorPack.readJson(behaviorPack.paths.find((path) => path.startsWith('loot_tables/')));
+        const { pools } = behaviorPack.readJson(behaviorPack.findPath(/^loot_tables\//));
         expect(pools).toMatchObject([
             {
                 entries: [

@@ -1,7 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { pickBackupFile } from '@/scripts/preview/pickBackupFile';
-
 import { test } from './fixtures';
 
 async function createAndPlayWolf(driver) {
@@ -34,7 +32,7 @@ test('editing, playing and backing up request nothing but the app’s own files'
     expect(new Set(requests.map(({ url }) => new URL(url).origin))).toEqual(new Set([new URL(page.url()).origin]));
 });
 
-test('a renamed backup file brings back a deleted mod', async ({ page, driver }) => {
+test('a backup file brings back a deleted mod', async ({ page, driver }) => {
     await page.goto('/?ad=none');
     await createAndPlayWolf(driver);
     const backupBytes = await backUpMods(driver);
@@ -45,7 +43,7 @@ test('a renamed backup file brings back a deleted mod', async ({ page, driver })
     await driver.getControl('heading', 'myMods.empty.title').waitFor();
 
     await page.goto('/restore');
-    await pickBackupFile(driver, backupBytes);
+    await driver.pickFile('restore.pick', backupBytes);
     await driver.tapButton('restore.start', { count: 1 });
     await driver.tapButton('notFound.action');
     await driver.openMod('Wolf Mod');

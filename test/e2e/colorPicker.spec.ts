@@ -19,6 +19,6 @@ test('a colour mixed by touch reaches the exported skin', async ({ page, driver 
     await driver.tapButton('common.done');
 
     const { resourcePack } = readAddon(await driver.captureDownload(() => driver.tapButton('play.game')));
-    const skinPath = resourcePack.paths.find((path) => path.endsWith('/entity/zombie.png'));
+    const skinPath = resourcePack.findPath(/\/entity\/zombie\.png$/);
     expect(findPngPixels(resourcePack.readBytes(skinPath), '#00ffff')).toHaveLength(1);
 });

@@ -34,10 +34,7 @@ async function exportCreature(driver) {
 
 function findRedTexels(addon) {
     const { resourcePack } = readAddon(addon);
-    return findPngPixels(
-        resourcePack.readBytes(resourcePack.paths.find((path) => path.endsWith('creature.png'))),
-        PALETTE_RED,
-    );
+    return findPngPixels(resourcePack.readBytes(resourcePack.findPath(/creature\.png$/)), PALETTE_RED);
 }
 
 test('a creature that is built, dragged and painted by touch reaches the game', async ({ driver }) => {

@@ -6,7 +6,7 @@ import { validateAddon } from '../support/validateAddon';
 
 function readOnlyRecipe(addon) {
     const { behaviorPack } = readAddon(addon);
-    return behaviorPack.readJson(behaviorPack.paths.find((path) => path.startsWith('recipes/')));
+    return behaviorPack.readJson(behaviorPack.findPath(/^recipes\//));
 }
 
 test('a food with a recipe made by touch reaches the game as a valid add-on', async ({ page, driver }) => {

@@ -19,7 +19,7 @@ async function openZombie(driver) {
 async function exportRedTexels(driver) {
     await driver.tapButton('common.done');
     const { resourcePack } = readAddon(await driver.captureDownload(() => driver.tapButton('play.game')));
-    const skinPath = resourcePack.paths.find((path) => path.endsWith('/entity/zombie.png'));
+    const skinPath = resourcePack.findPath(/\/entity\/zombie\.png$/);
     return findPngPixels(resourcePack.readBytes(skinPath), PALETTE_RED);
 }
 

@@ -10,7 +10,7 @@ import { validateAddon } from '../support/validateAddon';
 /** Returns the width of the exported building without its margin. */
 function readBuildingWidth(addon) {
     const { behaviorPack } = readAddon(addon);
-    const bytes = behaviorPack.readBytes(behaviorPack.paths.find((path) => path.endsWith('_north.mcstructure')));
+    const bytes = behaviorPack.readBytes(behaviorPack.findPath(/_north\.mcstructure$/));
     return simplify(parseUncompressed(Buffer.from(bytes), 'little')).size[0] - 2;
 }
 

@@ -2,7 +2,7 @@ import { listItemSpriteIds } from '@/core/catalog/defaultTextures/itemSpriteIds'
 import { createTexturedBlock } from '@/core/mod/block/blockEdits';
 import { createTexturedItem } from '@/core/mod/item/itemEdits';
 
-import { buildSampleAddon, createTestSample } from './buildTestAddon';
+import { buildSampleAddon, createTestSample } from './testSample';
 
 /** Creates a textured item that is named after its type, so a sword is `test_000000:sword`. */
 export function createTestItem(itemType, context, overrides = {}) {

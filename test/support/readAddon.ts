@@ -22,15 +22,22 @@ function createPackReader(entries, directoryPattern) {
         return files.get(path);
     }
 
+    /** Returns the only path that matches `pattern`. */
+    function findPath(pattern) {
+        const matches = paths.filter((path) => pattern.test(path));
+        if (matches.length !== 1) {
+            throw new Error(`pattern ${pattern} must match one of ${paths.join(', ')}; got ${matches.length} matches`);
+        }
+        return matches[0];
+    }
+
     const readText = (path) => strFromU8(readBytes(path));
-    return { paths, readBytes, readText, readJson: (path) => JSON.parse(readText(path)) };
+    return { paths, findPath, readBytes, readText, readJson: (path) => JSON.parse(readText(path)) };
 }
 
 /** Returns the base components of the entity whose identifier, without its namespace, is `name`. */
 export function readEntityComponents(addonBytes, name) {
     const { behaviorPack } = readAddon(addonBytes);
-    const path = behaviorPack.paths.find((candidate) =>
-        new RegExp(`^entities/[a-z0-9]+_[0-9a-f]{6}_${name}\\.json$`).test(candidate),
-    );
+    const path = behaviorPack.findPath(new RegExp(`^entities/[a-z0-9]+_[0-9a-f]{6}_${name}\\.json$`));
     return behaviorPack.readJson(path)['minecraft:entity'].components;
 }

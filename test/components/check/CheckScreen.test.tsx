@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 
-import { createTestSample } from '../../support/buildTestAddon';
 import { pressButton, renderModEditor, typeText } from '../../support/renderApp';
+import { createTestSample } from '../../support/testSample';
 
 function openZombieMod(mobOverrides = {}) {
     return renderModEditor(createTestSample((context) => [createPaintedMob('zombie', context, mobOverrides)]));

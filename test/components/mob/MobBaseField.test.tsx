@@ -4,8 +4,8 @@ import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createSampleContext } from '@/dev/samples/sampleMod';
 import { loadMod } from '@/storage/loadMod';
 
-import { createTestSample } from '../../support/buildTestAddon';
 import { advanceTime, pressButton, renderElementEditor, typeText } from '../../support/renderApp';
+import { createTestSample } from '../../support/testSample';
 
 /** Picks the wolf base for a painted zombie, which leaves the confirmation open. */
 async function pickWolfBase(zombieOverrides = {}) {

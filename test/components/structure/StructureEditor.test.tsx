@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createTestSample } from '../../support/buildTestAddon';
 import { createTestStructure } from '../../support/createTestStructure';
 import { getPlan, performPlanActions, tapPlanCenter } from '../../support/planCanvas';
 import { pressButton, pressControl, renderElementEditor, renderModEditor } from '../../support/renderApp';
+import { createTestSample } from '../../support/testSample';
 
 function renderStructure(floorGrids) {
     return renderElementEditor(createTestSample(() => [createTestStructure(floorGrids)]));

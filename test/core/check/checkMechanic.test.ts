@@ -3,7 +3,7 @@ import { applyEdit } from '@/core/mod/modEdit';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createSampleContext, translateToEnglish } from '@/dev/samples/sampleMod';
-import { createTestSample } from '@/test/support/buildTestAddon';
+import { createTestSample } from '@/test/support/testSample';
 
 import { createTestMechanic } from '../compiler/mechanic/mechanicWorld';
 

@@ -7,7 +7,7 @@ import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createAllBasesSample } from '@/dev/samples/mobSamples';
 import { createSampleContext } from '@/dev/samples/sampleMod';
 
-import { createTestSample } from '../../support/buildTestAddon';
+import { createTestSample } from '../../support/testSample';
 
 const TRANSPARENT_SKIN = describeTexture('id', createBitmap(64, 64));
 const VALID_DROP = { item: createVanillaReference('bone'), minCount: 2, maxCount: 2, chancePercent: 100 };

@@ -5,7 +5,7 @@ import { createElementReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createSampleContext } from '@/dev/samples/sampleMod';
 
-import { createTestSample } from '../../support/buildTestAddon';
+import { createTestSample } from '../../support/testSample';
 
 it('reports a mod with no elements', () => {
     const { mod } = createTestSample(() => []);

@@ -10,8 +10,8 @@ import {
 } from '@/core/mod/recipe/createRecipe';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createSampleContext } from '@/dev/samples/sampleMod';
-import { createTestSample } from '@/test/support/buildTestAddon';
 import { createItemSample, createTestItem } from '@/test/support/itemFixtures';
+import { createTestSample } from '@/test/support/testSample';
 
 const [BONE, STICK, DIAMOND, BEEF, RUBY] = ['bone', 'stick', 'diamond', 'beef', 'ruby'].map(createVanillaReference);
 const OVERSIZED_RECIPE = { ...createShapelessRecipe([BONE]), resultCount: 2 };

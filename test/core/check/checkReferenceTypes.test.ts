@@ -2,7 +2,7 @@ import { checkMod } from '@/core/check/checkMod';
 import { createVanillaStack } from '@/core/mod/mechanic/stackSchema';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
-import { createTestSample } from '@/test/support/buildTestAddon';
+import { createTestSample } from '@/test/support/testSample';
 
 import { createTestMechanic } from '../compiler/mechanic/mechanicWorld';
 

@@ -4,8 +4,8 @@ import { createItem } from '@/core/mod/item/itemEdits';
 import { applyEdit } from '@/core/mod/modEdit';
 import { createBitmap } from '@/core/paint/bitmap';
 import { createSampleContext } from '@/dev/samples/sampleMod';
-import { createTestSample } from '@/test/support/buildTestAddon';
 import { createTestItem } from '@/test/support/itemFixtures';
+import { createTestSample } from '@/test/support/testSample';
 
 describe.each([
     ['a new item', (context) => createItem('sword', 'flameBlade', context), { severity: 'error', field: 'texture' }],

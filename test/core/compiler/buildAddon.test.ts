@@ -1,7 +1,7 @@
 import { buildAddon } from '@/core/compiler/buildAddon';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createCompilerInput } from '@/dev/samples/sampleMod';
-import { createTestSample } from '@/test/support/buildTestAddon';
+import { createTestSample } from '@/test/support/testSample';
 
 const sample = createTestSample((context) => [createPaintedMob('fox', context), createPaintedMob('cat', context)]);
 

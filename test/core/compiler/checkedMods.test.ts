@@ -12,8 +12,8 @@ import { modSchema } from '@/core/mod/modSchema';
 import { createTemplateElements } from '@/core/mod/structure/createTemplateElements';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createSampleContext } from '@/dev/samples/sampleMod';
-import { buildSampleAddon, createTestSample } from '@/test/support/buildTestAddon';
 import { createModArbitrary } from '@/test/support/modArbitrary';
+import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
 
 // Shrinking would validate hundreds of add-ons, and each finding already names its file.

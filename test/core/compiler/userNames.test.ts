@@ -4,8 +4,8 @@ import { MAX_NAME_LENGTH } from '@/core/mod/elementBaseSchema';
 import { freezeIdentifiers } from '@/core/mod/identifiers';
 import { modSchema } from '@/core/mod/modSchema';
 
-import { buildSampleAddon } from '../../support/buildTestAddon';
 import { createNamedMobsSample } from '../../support/createNamedMobsSample';
+import { buildSampleAddon } from '../../support/testSample';
 import { validateAddon } from '../../support/validateAddon';
 
 const SEED = 20270108;

@@ -7,7 +7,6 @@ import { createZombieSample } from '@/dev/samples/mobSamples';
 import { createFakeAdProvider } from '@/dev/services/fakeAdProvider';
 import { StorageFullError } from '@/services/FileStore';
 
-import { createTestSample } from '../../support/buildTestAddon';
 import { readAddon } from '../../support/readAddon';
 import {
     advanceTime,
@@ -18,6 +17,7 @@ import {
     renderModEditor,
     typeText,
 } from '../../support/renderApp';
+import { createTestSample } from '../../support/testSample';
 
 /** Opens a playable mod. `showAd` records each ad that appears. */
 async function openZombieMod(adMode) {

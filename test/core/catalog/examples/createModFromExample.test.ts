@@ -9,7 +9,7 @@ import { createSampleContext } from '@/dev/samples/sampleMod';
 import { loadLocale } from '@/i18n/loadLocale';
 import { LOCALES } from '@/i18n/locales';
 
-import { buildSampleAddon } from '../../../support/buildTestAddon';
+import { buildSampleAddon } from '../../../support/testSample';
 import { validateAddon } from '../../../support/validateAddon';
 
 describe.each(EXAMPLE_IDS)('the example %s', (exampleId) => {

@@ -2,10 +2,10 @@ import { BLOCK_SPRITE_IDS } from '@/core/catalog/defaultTextures/defaultBlockSpr
 import { createVanillaDrop } from '@/core/catalog/mobs/mobBase';
 import { createTexturedBlock } from '@/core/mod/block/blockEdits';
 import { BLOCK_SOUNDS } from '@/core/mod/block/blockSchema';
-import { buildSampleAddon, createTestSample } from '@/test/support/buildTestAddon';
 import { buildBlockAddon } from '@/test/support/itemFixtures';
 import { readAddon } from '@/test/support/readAddon';
 import { createWorld } from '@/test/support/simulator/createWorld';
+import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
 
 async function compileComponents(spriteId, overrides = {}) {

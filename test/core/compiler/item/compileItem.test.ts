@@ -7,9 +7,9 @@ import { createVanillaReference } from '@/core/mod/reference';
 import { createBitmap } from '@/core/paint/bitmap';
 import { packColor } from '@/core/paint/color';
 import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
-import { buildSampleAddon, createTestSample } from '@/test/support/buildTestAddon';
 import { buildItemAddon, createTestItem } from '@/test/support/itemFixtures';
 import { readAddon } from '@/test/support/readAddon';
+import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
 
 async function compileComponents(itemType, overrides = {}) {

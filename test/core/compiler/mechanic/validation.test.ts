@@ -5,8 +5,8 @@ import { modSchema } from '@/core/mod/modSchema';
 import { createVanillaReference } from '@/core/mod/reference';
 import { createAllMechanicsSample } from '@/dev/samples/mechanicSamples';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
-import { buildSampleAddon } from '@/test/support/buildTestAddon';
 import { readAddon } from '@/test/support/readAddon';
+import { buildSampleAddon } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
 
 import { buildMechanicAddon } from './mechanicWorld';

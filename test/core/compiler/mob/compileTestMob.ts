@@ -7,8 +7,8 @@ import { compileMob } from '@/core/compiler/mob/compileMob';
 import { DEFAULT_MOB_SETTINGS } from '@/core/mod/mob/mobEdits';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
-import { createTestSample } from '@/test/support/buildTestAddon';
 import { readAddon } from '@/test/support/readAddon';
+import { createTestSample } from '@/test/support/testSample';
 
 /** Creates the compiler input for one mob, `ns:rex`: a zombie's body with the default settings, unless overridden. */
 export function createTestMobInput(overrides = {}) {

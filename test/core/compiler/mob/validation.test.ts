@@ -12,7 +12,7 @@ import {
 } from '@/core/mod/mob/mobSchema';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
-import { buildSampleAddon, createTestSample } from '@/test/support/buildTestAddon';
+import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
 
 const MOVEMENTS = [...LOCOMOTIONS.map((locomotion) => ({ locomotion })), { canFly: true }];

@@ -1,5 +1,5 @@
-import { buildSampleAddon, createTestSample } from '../../../support/buildTestAddon';
 import { createWorld } from '../../../support/simulator/createWorld';
+import { buildSampleAddon, createTestSample } from '../../../support/testSample';
 
 /** Exports the elements, joins a world and taps the ground at the origin with the placer of `structureName`. */
 export async function placeInWorld(createElements, structureName, { yaw = 0, difficulty = 'Normal' } = {}) {

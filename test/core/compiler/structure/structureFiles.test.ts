@@ -5,9 +5,9 @@ import { modSchema } from '@/core/mod/modSchema';
 import { THEMES } from '@/core/mod/structure/structureSchema';
 import { createStructuresSample } from '@/dev/samples/structureSamples';
 
-import { buildSampleAddon, createTestSample } from '../../../support/buildTestAddon';
 import { createTestStructure } from '../../../support/createTestStructure';
 import { readAddon } from '../../../support/readAddon';
+import { buildSampleAddon, createTestSample } from '../../../support/testSample';
 import { validateAddon } from '../../../support/validateAddon';
 
 // With its margin, the file of this plan is 7 blocks wide and 6 deep.

@@ -6,9 +6,9 @@ import { buildWorld } from '@/core/compiler/world/buildWorld';
 import { createTexturedMob } from '@/core/mod/mob/createTexturedMob';
 import { createCompilerInput } from '@/dev/samples/sampleMod';
 
-import { createTestSample } from '../../../support/buildTestAddon';
 import { readAddon } from '../../../support/readAddon';
 import { readWorld } from '../../../support/readWorld';
+import { createTestSample } from '../../../support/testSample';
 import { validateAddon } from '../../../support/validateAddon';
 import { joinWorld } from '../mechanic/mechanicWorld';
 

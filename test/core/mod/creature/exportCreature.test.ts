@@ -8,8 +8,8 @@ import { layOutModel } from '@/core/model/layOutModel';
 import { applyBodyEdits, createCreatureSample } from '@/dev/samples/creatureSamples';
 import { createSampleContext } from '@/dev/samples/sampleMod';
 import { createTestPart } from '@/test/core/model/createTestPart';
-import { buildSampleAddon, createTestSample } from '@/test/support/buildTestAddon';
 import { readGeometry } from '@/test/support/readGeometry';
+import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
 
 import { createTestBody } from './testBody';

@@ -1,7 +1,7 @@
 import { isArmor } from '@/core/mod/item/isItem';
 import { createArmorSet } from '@/core/mod/item/itemEdits';
 import { listMatchingArmor } from '@/core/mod/item/listMatchingArmor';
-import { createTestSample } from '@/test/support/buildTestAddon';
+import { createTestSample } from '@/test/support/testSample';
 
 it('tells two sets with the same default textures apart', () => {
     const { mod } = createTestSample((context) => [

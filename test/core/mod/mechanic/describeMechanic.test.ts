@@ -1,7 +1,7 @@
 import { describeMechanic } from '@/core/mod/mechanic/describeMechanic';
 import { createAction } from '@/core/mod/mechanic/ruleEdits';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
-import { createTestSample } from '@/test/support/buildTestAddon';
+import { createTestSample } from '@/test/support/testSample';
 
 import { createTestMechanic } from '../../compiler/mechanic/mechanicWorld';
 

@@ -3,7 +3,7 @@ import { generateRandomMob } from '@/core/mod/mob/generateRandomMob';
 import { mobSchema } from '@/core/mod/mob/mobSchema';
 import { createSampleContext } from '@/dev/samples/sampleMod';
 
-import { createTestSample } from '../../../support/buildTestAddon';
+import { createTestSample } from '../../../support/testSample';
 
 const RANDOM_VALUES = [0, 0.15, 0.25, 0.35, 0.45, 0.55, 0.65, 0.75, 0.85, 0.999];
 
