@@ -1,26 +1,22 @@
 import { strFromU8, zlibSync } from 'fflate';
 
 import { createBitmap, getRgbaBytes, type Bitmap } from './bitmap';
-import { concatBytes, encodeUint32, readPngChunks, writePngChunks } from './pngChunks';
-import { readPngHeader, RGBA_COLOR_TYPE } from './pngHeader';
-import { createSampleConverter } from './pngSamples';
+import { indexPixels } from './indexPixels';
+import { concatBytes, readPngChunks, writePngChunks, type PngChunk } from './pngChunks';
+import { encodePngHeader, INDEXED_COLOR_TYPE, readPngHeader, RGBA_COLOR_TYPE } from './pngHeader';
+import { createSampleConverter, encodePalette } from './pngSamples';
 import { readScanlines } from './pngScanlines';
 
-// Bit depth 8, RGBA, deflate compression, standard filters, no interlacing.
-const RGBA8_FORMAT = Uint8Array.of(8, RGBA_COLOR_TYPE, 0, 0, 0);
-
-/** Encodes unfiltered RGBA8 rows at the fastest deflate level. */
+/**
+ * Encodes unfiltered rows at the fastest deflate level. Up to 256 colours it writes a palette, as many of the game's
+ * own textures have, which leaves a quarter of the bytes to deflate.
+ */
 export function encodePng(bitmap: Bitmap): Uint8Array {
-    const rgbaBytes = getRgbaBytes(bitmap);
-    const rowByteCount = bitmap.width * 4;
-    // Each scanline starts with its filter type, which stays 0 (none).
-    const scanlines = new Uint8Array((rowByteCount + 1) * bitmap.height);
-    for (let y = 0; y < bitmap.height; y++) {
-        scanlines.set(rgbaBytes.subarray(y * rowByteCount, (y + 1) * rowByteCount), y * (rowByteCount + 1) + 1);
-    }
+    const indexedPixels = indexPixels(bitmap.pixels);
     return writePngChunks([
-        { type: 'IHDR', data: concatBytes([encodeUint32(bitmap.width), encodeUint32(bitmap.height), RGBA8_FORMAT]) },
-        { type: 'IDAT', data: zlibSync(scanlines, { level: 1 }) },
+        encodePngHeader(bitmap, indexedPixels ? INDEXED_COLOR_TYPE : RGBA_COLOR_TYPE),
+        ...(indexedPixels ? encodePalette(indexedPixels.palette) : []),
+        encodeImageData(indexedPixels?.indices ?? getRgbaBytes(bitmap), bitmap.height),
         { type: 'IEND', data: new Uint8Array() },
     ]);
 }
@@ -35,13 +31,23 @@ export function decodePng(bytes: Uint8Array): Bitmap {
     const bitmap = createBitmap(header.width, header.height);
     for (const { samples, pixelCount, y, startX, stepX } of readScanlines(header, compressedData)) {
         const colors = convertSamples(samples, pixelCount);
-        for (let index = 0; index < pixelCount; index++) {
-            bitmap.pixels[y * header.width + startX + index * stepX] = colors[index];
-        }
+        const offset = y * header.width + startX;
+        if (stepX === 1) bitmap.pixels.set(colors, offset);
+        else for (let index = 0; index < pixelCount; index++) bitmap.pixels[offset + index * stepX] = colors[index];
     }
     return bitmap;
 }
 
 export function createPngDataUri(png: Uint8Array): string {
     return `data:image/png;base64,${btoa(strFromU8(png, true))}`;
+}
+
+function encodeImageData(samples: Uint8Array, rowCount: number): PngChunk {
+    const rowByteCount = samples.length / rowCount;
+    // Each scanline starts with its filter type, which stays 0 (none).
+    const scanlines = new Uint8Array(samples.length + rowCount);
+    for (let y = 0; y < rowCount; y++) {
+        scanlines.set(samples.subarray(y * rowByteCount, (y + 1) * rowByteCount), y * (rowByteCount + 1) + 1);
+    }
+    return { type: 'IDAT', data: zlibSync(scanlines, { level: 1 }) };
 }

@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 
-import { createDataView, hasPngSignature } from './pngChunks';
+import type { Bitmap } from './bitmap';
+import { concatBytes, createDataView, encodeUint32, hasPngSignature, type PngChunk } from './pngChunks';
 
 export type PngHeader = {
     width: number;
@@ -39,4 +40,10 @@ export function readPngHeader(bytes: Uint8Array): PngHeader {
     }
     const bitsPerPixel = bitDepth * format.channelCount;
     return { width, height, bitDepth, colorType, bitsPerPixel, isInterlaced: view.getUint8(12) === 1 };
+}
+
+export function encodePngHeader({ width, height }: Bitmap, colorType: number): PngChunk {
+    // Bit depth 8, deflate compression, standard filters, no interlacing.
+    const format = Uint8Array.of(8, colorType, 0, 0, 0);
+    return { type: 'IHDR', data: concatBytes([encodeUint32(width), encodeUint32(height), format]) };
 }

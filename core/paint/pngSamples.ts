@@ -19,12 +19,25 @@ export function createSampleConverter(header: PngHeader, chunks: PngChunk[]): Sa
     return createPaletteConverter(bitDepth, palette, transparency);
 }
 
+export function encodePalette(palette: Uint32Array): PngChunk[] {
+    const rgbaBytes = new Uint8Array(palette.buffer);
+    return [
+        { type: 'PLTE', data: rgbaBytes.filter((_, index) => index % 4 < 3) },
+        { type: 'tRNS', data: rgbaBytes.filter((_, index) => index % 4 === 3) },
+    ];
+}
+
 /** `alphas` has one byte for each of the first entries of `palette`. */
 function createPaletteConverter(bitDepth: number, palette: Uint8Array, alphas?: Uint8Array): SampleConverter {
-    const colors = range(2 ** bitDepth).map((index) =>
+    const paletteColors = Uint32Array.from(range(palette.length / 3), (index) =>
         packColor(palette[index * 3], palette[index * 3 + 1], palette[index * 3 + 2], alphas?.at(index)),
     );
-    return (samples, pixelCount) => range(pixelCount).map((index) => colors[readSample(samples, index, bitDepth)]);
+    return (samples, pixelCount) => {
+        const indices = bitDepth === 8 ? samples : range(pixelCount).map((x) => readSample(samples, x, bitDepth));
+        const colors = new Uint32Array(pixelCount);
+        for (let x = 0; x < pixelCount; x++) colors[x] = paletteColors[indices[x]];
+        return colors;
+    };
 }
 
 /** `transparentColor` has 16 bits per channel, whatever the image's `bitDepth`. */

@@ -32,9 +32,19 @@ function countDifferencesFromPngjs(png) {
 describe('encodePng', () => {
     it.each([
         ['16×16 with 200 colours', generateBitmap(16, 16, (x, y) => packColor((y * 16 + x) % 200, 7, 9))],
+        ['16×16 with 256 alpha values', generateBitmap(16, 16, (x, y) => packColor(5, 7, 9, y * 16 + x))],
         ['64×64 noise', createNoiseBitmap(64, 64)],
     ])('keeps every pixel of %s', (_, bitmap) => {
         expect(decodeWithPngjs(encodePng(bitmap))).toEqual(getRgbaBytes(bitmap));
+    });
+
+    it.each([
+        [256, 3],
+        [257, 6],
+    ])('for %d colours, writes colour type %d', (colorCount, expectedColorType) => {
+        const bitmap = generateBitmap(colorCount, 1, (x) => packColor(x % 256, x >> 8, 0));
+
+        expect(PNG.sync.read(Buffer.from(encodePng(bitmap))).colorType).toBe(expectedColorType);
     });
 });
 
