@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { ProgressListener } from '@/core/progress/progressListener';
 
-const RENDER_INTERVAL_MS = 100;
+const RENDER_INTERVAL_MS = 50;
 
 /** The progress of an operation that occupies the JavaScript thread. `startProgress` returns the listener of one run. */
 export function useProgress(): { progress: number; startProgress: () => ProgressListener } {

@@ -3,6 +3,7 @@ import { createDefaultSkin } from '@/core/mod/mob/createDefaultSkin';
 import type { TextureLoader } from '@/core/mod/textureSchema';
 import { renderModel } from '@/core/model/renderModel';
 import type { Bitmap } from '@/core/paint/bitmap';
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 import { renderBlockThumbnail } from './blockThumbnail';
 import { renderItemThumbnail } from './itemThumbnail';
@@ -14,11 +15,13 @@ export async function renderElementThumbnail(
     element: ModElement,
     loadTexture: TextureLoader,
     sizePx: number,
+    onProgress?: ProgressListener,
 ): Promise<Bitmap> {
     switch (element.kind) {
         case 'mob':
         case 'creature': {
             const skin = element.skin ? await loadTexture(element.skin) : createDefaultSkin(element);
+            await onProgress?.(1 / 2);
             return renderModel(element.model.parts, skin, sizePx);
         }
         case 'weapon':
@@ -33,6 +36,6 @@ export async function renderElementThumbnail(
         case 'mechanic':
             return renderMechanicThumbnail(element, sizePx);
         case 'structure':
-            return renderStructureThumbnail(element, sizePx);
+            return renderStructureThumbnail(element, sizePx, onProgress);
     }
 }

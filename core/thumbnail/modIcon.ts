@@ -4,6 +4,7 @@ import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
 import { mixColors, parseHexColor } from '@/core/paint/color';
 import { drawBitmap } from '@/core/paint/drawBitmap';
 import { resizeNearest } from '@/core/paint/resizeBitmap';
+import type { ProgressListener } from '@/core/progress/progressListener';
 
 import { CATEGORY_GRADIENTS, getElementCategory, type ElementCategory } from './elementCategory';
 import { renderElementThumbnail } from './elementThumbnail';
@@ -12,7 +13,12 @@ const EMPTY_MOD_CATEGORY: ElementCategory = 'structure';
 const ICON_MARGIN_RATIO = 1 / 8;
 
 /** Returns the painted icon, or else the first element on the gradient of its category. */
-export async function renderModIcon(mod: Mod, loadTexture: TextureLoader, sizePx = PACK_ICON_SIZE_PX): Promise<Bitmap> {
+export async function renderModIcon(
+    mod: Mod,
+    loadTexture: TextureLoader,
+    sizePx = PACK_ICON_SIZE_PX,
+    onProgress?: ProgressListener,
+): Promise<Bitmap> {
     if (mod.icon) return resizeNearest(await loadTexture(mod.icon), sizePx, sizePx);
 
     const firstElement = mod.elements.at(0);
@@ -20,12 +26,8 @@ export async function renderModIcon(mod: Mod, loadTexture: TextureLoader, sizePx
 
     const icon = renderGradient(getElementCategory(firstElement), sizePx);
     const marginPx = sizePx * ICON_MARGIN_RATIO;
-    drawBitmap(
-        icon,
-        await renderElementThumbnail(firstElement, loadTexture, sizePx - 2 * marginPx),
-        marginPx,
-        marginPx,
-    );
+    const thumbnail = await renderElementThumbnail(firstElement, loadTexture, sizePx - 2 * marginPx, onProgress);
+    drawBitmap(icon, thumbnail, marginPx, marginPx);
     return icon;
 }
 

@@ -1,13 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useStorage } from '@/context/StorageContext';
-import { buildAddon } from '@/core/compiler/buildAddon';
-import { buildWorld } from '@/core/compiler/world/buildWorld';
 import { freezeIdentifiers } from '@/core/mod/identifiers';
 import { incrementVersion } from '@/core/mod/version';
 import { useProgress } from '@/hooks/useProgress';
 import { useTranslate } from '@/hooks/useTranslate';
-import { exportMod } from '@/storage/exportMod';
+import { exportMod, type ExportFormat } from '@/storage/exportMod';
 
 import { useModDrafts } from './useModDrafts';
 
@@ -19,15 +17,13 @@ export function useExportMod(modId: string) {
     const { progress, startProgress } = useProgress();
 
     const mutation = useMutation({
-        async mutationFn(format: 'addon' | 'world') {
+        async mutationFn(format: ExportFormat) {
             const onProgress = startProgress();
             const draft = getDraft(modId);
             const mod = { ...freezeIdentifiers(draft), version: incrementVersion(draft.version) };
             setDraft(mod);
             await onProgress(0);
-            return exportMod(storage, mod, translate, (input) =>
-                format === 'world' ? buildWorld(input, new Date(), onProgress) : buildAddon(input, onProgress),
-            );
+            return exportMod(storage, mod, translate, { format, onProgress });
         },
     });
     return { ...mutation, progress };

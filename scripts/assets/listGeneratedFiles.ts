@@ -31,7 +31,7 @@ export async function listGeneratedFiles(): Promise<GeneratedFile[]> {
         ...(await createExampleFiles()),
         ...createItemFiles(),
         ...createMechanicFiles(),
-        ...createStructureFiles(),
+        ...(await createStructureFiles()),
         ...createProfileFiles(),
         ...createImageSet('mob', mobBitmaps),
         ...createImageSet('item', itemBitmaps),

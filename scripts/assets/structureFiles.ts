@@ -23,17 +23,28 @@ const THEME_SAMPLE_GRID = `
     #W#D#W#
 `;
 
-export function createStructureFiles(): GeneratedFile[] {
-    const templateBitmaps = mapValues(STRUCTURE_TEMPLATES, (template) =>
-        renderTemplate(template, TEMPLATE_IMAGE_SIZE_PX),
-    );
-    const themeBitmaps = mapValues(DEFAULT_ROOF_STYLES, (roofStyle, theme) =>
-        renderTemplate({ theme, roofStyle, floorGrids: [THEME_SAMPLE_GRID], legend: {} }, THEME_IMAGE_SIZE_PX),
-    );
-    return [...createImageSet('structure', templateBitmaps), ...createImageSet('theme', themeBitmaps)];
+export async function createStructureFiles(): Promise<GeneratedFile[]> {
+    const themeSamples = mapValues(DEFAULT_ROOF_STYLES, (roofStyle, theme) => ({
+        theme,
+        roofStyle,
+        floorGrids: [THEME_SAMPLE_GRID],
+        legend: {},
+    }));
+    return [
+        ...createImageSet('structure', await renderTemplates(STRUCTURE_TEMPLATES, TEMPLATE_IMAGE_SIZE_PX)),
+        ...createImageSet('theme', await renderTemplates(themeSamples, THEME_IMAGE_SIZE_PX)),
+    ];
 }
 
-function renderTemplate(template: StructureTemplate, sizePx: number): Bitmap {
-    const image = renderStructureThumbnail(buildTemplatePlan(template, randomUUID), sizePx * SUPERSAMPLING_FACTOR);
-    return downsampleBitmap(image, SUPERSAMPLING_FACTOR);
+async function renderTemplates(
+    templates: Record<string, StructureTemplate>,
+    sizePx: number,
+): Promise<Record<string, Bitmap>> {
+    const bitmaps: Record<string, Bitmap> = {};
+    for (const [name, template] of Object.entries(templates)) {
+        const plan = buildTemplatePlan(template, randomUUID);
+        const image = await renderStructureThumbnail(plan, sizePx * SUPERSAMPLING_FACTOR);
+        bitmaps[name] = downsampleBitmap(image, SUPERSAMPLING_FACTOR);
+    }
+    return bitmaps;
 }

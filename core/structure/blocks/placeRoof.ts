@@ -34,18 +34,14 @@ export function placeSlopedRoof(volume: BlockVolume, { cellIndices, ceilingY }: 
     const eaveSides = style === 'gable' ? gableSides : DIRECTIONS;
     const positions = cellIndices.map(getCellPosition);
     const areaKeys = new Set(positions.map(getPositionKey));
-    const roofPositions = new Map(
-        positions.flatMap(listSurroundingPositions).map((position) => [getPositionKey(position), position]),
-    );
+    const roofPositions = addEaves(positions);
     const chimneyKey = style === 'gable' ? getPositionKey({ x: maxX - 2, z: maxZ - 2 }) : undefined;
 
     function measureEaveDistance(position: Position, side: Direction): number {
+        const key = getPositionKey(position);
+        const keyStep = getPositionKey(offsetPosition(position, side)) - key;
         let distance = 0;
-        while (
-            distance < MAX_SLOPE_HEIGHT &&
-            roofPositions.has(getPositionKey(offsetPosition(position, side, distance + 1)))
-        )
-            distance++;
+        while (distance < MAX_SLOPE_HEIGHT && roofPositions.has(key + keyStep * (distance + 1))) distance++;
         return distance;
     }
 
@@ -97,6 +93,16 @@ function getPositionKey({ x, z }: Position): number {
     return z * 2 * GRID_SIZE + x;
 }
 
-function listSurroundingPositions({ x, z }: Position): Position[] {
-    return EAVE_OFFSETS.flatMap((offsetX) => EAVE_OFFSETS.map((offsetZ) => ({ x: x + offsetX, z: z + offsetZ })));
+/** Returns `positions` and the eight neighbours of each, by their key. */
+function addEaves(positions: Position[]): Map<number, Position> {
+    const positionsByKey = new Map<number, Position>();
+    for (const { x, z } of positions) {
+        for (const offsetX of EAVE_OFFSETS) {
+            for (const offsetZ of EAVE_OFFSETS) {
+                const position = { x: x + offsetX, z: z + offsetZ };
+                positionsByKey.set(getPositionKey(position), position);
+            }
+        }
+    }
+    return positionsByKey;
 }

@@ -12,7 +12,8 @@ type Box = { origin: Vector3; size: Vector3 };
 export type BlockShape = {
     /** `isOnBoundary` marks a quad that the neighbouring block can hide. */
     quads: (Quad & { isOnBoundary: boolean })[];
-    isFullCube: boolean;
+    /** The faces of neighbouring blocks that this one hides: `top` is the top of the block below it. */
+    coveredFaces: Partial<Record<FaceName, true>>;
 };
 
 type FaceTextures = Partial<Record<FaceName, TextureName>>;
@@ -35,12 +36,15 @@ const WEB_PLANES: Box[] = [
 const FACES_BY_DIRECTION: Record<Direction, FaceName> = { north: 'back', east: 'left', south: 'front', west: 'right' };
 const NORMAL_AXES: Record<FaceName, number> = { right: 0, left: 0, top: 1, bottom: 1, front: 2, back: 2 };
 
+const ALL_FACES = { right: true, left: true, top: true, bottom: true, front: true, back: true } as const;
+
+export const EMPTY_SHAPE: BlockShape = { quads: [], coveredFaces: {} };
 export const GROUND_SHAPE = createShape([CUBE], 'grassSide', { top: 'grassTop' });
 
 export function createBlockShape(block: StructureBlock): BlockShape {
     switch (block.type) {
         case 'air':
-            return { quads: [], isFullCube: false };
+            return EMPTY_SHAPE;
         case 'wall':
         case 'corner':
         case 'floor':
@@ -86,7 +90,9 @@ function orientBox(box: Box, direction: Direction): Box {
 }
 
 function createShape(boxes: Box[], texture: TextureName, faceTextures: FaceTextures = {}): BlockShape {
-    return { quads: boxes.flatMap((box) => listBoxQuads(box, texture, faceTextures)), isFullCube: boxes[0] === CUBE };
+    const quads = boxes.flatMap((box) => listBoxQuads(box, texture, faceTextures));
+    if (boxes.includes(CUBE)) return { quads, coveredFaces: ALL_FACES };
+    return { quads, coveredFaces: boxes.includes(SLAB) ? { top: true } : {} };
 }
 
 /** Each face shows the whole of its texture. */

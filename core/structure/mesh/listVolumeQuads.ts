@@ -5,8 +5,8 @@ import type { Vector3 } from '@/core/model/modelSchema';
 import type { Quad } from '@/core/model/quads';
 
 import { BLOCK_SIZE_PX } from './blockAtlas';
-import { createBlockShape, GROUND_SHAPE, type BlockShape } from './blockShapes';
-import { FLOOR_HEIGHT, getBlockCoordinates, type BlockVolume, type StructureBlock } from '../blocks/blockVolume';
+import { createBlockShape, EMPTY_SHAPE, GROUND_SHAPE, type BlockShape } from './blockShapes';
+import { FLOOR_HEIGHT, type BlockVolume, type StructureBlock } from '../blocks/blockVolume';
 
 export const NO_CUT = Infinity;
 
@@ -14,7 +14,7 @@ export const NO_CUT = Infinity;
 const CUT_WALL_HEIGHT = 2;
 
 /** Stands in for the air of a closed room, so that the faces around it are culled. */
-const CLOSED_ROOM_SHAPE: BlockShape = { quads: [], isFullCube: true };
+const CLOSED_ROOM_SHAPE: BlockShape = { quads: [], coveredFaces: GROUND_SHAPE.coveredFaces };
 
 const NEIGHBOR_OFFSETS: Record<FaceName, Vector3> = {
     right: [-1, 0, 0],
@@ -39,30 +39,40 @@ export function listVolumeQuads(
     const shapes = listShapes(volume, cutFloorIndex * FLOOR_HEIGHT, faceNames);
     const quads: Quad[] = [];
 
-    function isOccluding(x: number, y: number, z: number): boolean {
-        if (y < 0) return true;
-        if (x < 0 || x >= sizeX || y >= sizeY || z < 0 || z >= sizeZ) return false;
-        return shapes[(x * sizeY + y) * sizeZ + z]?.isFullCube ?? false;
+    function addVisibleQuads(shape: BlockShape, x: number, y: number, z: number): void {
+        for (const quad of shape.quads) {
+            if (quad.isOnBoundary && isCovered(quad.face.name, x, y, z)) continue;
+            quads.push(translateQuad(quad, x * BLOCK_SIZE_PX, y * BLOCK_SIZE_PX, -z * BLOCK_SIZE_PX));
+        }
     }
 
-    shapes.forEach((shape, index) => {
-        if (!shape || shape.quads.length === 0) return;
-        const { x, y, z } = getBlockCoordinates(volume, index);
-        const translateCorner = (corner: Vector3): Vector3 => [
-            corner[0] + x * BLOCK_SIZE_PX,
-            corner[1] + y * BLOCK_SIZE_PX,
-            corner[2] - z * BLOCK_SIZE_PX,
-        ];
-        for (const { face, corners, isOnBoundary } of shape.quads) {
-            const offset = NEIGHBOR_OFFSETS[face.name];
-            if (isOnBoundary && isOccluding(x + offset[0], y + offset[1], z + offset[2])) continue;
-            quads.push({ face, corners: corners.map(translateCorner) });
+    function isCovered(faceName: FaceName, blockX: number, blockY: number, blockZ: number): boolean {
+        const offset = NEIGHBOR_OFFSETS[faceName];
+        const x = blockX + offset[0];
+        const y = blockY + offset[1];
+        const z = blockZ + offset[2];
+        if (y < 0) return true;
+        if (x < 0 || x >= sizeX || y >= sizeY || z < 0 || z >= sizeZ) return false;
+        return shapes[(x * sizeY + y) * sizeZ + z].coveredFaces[faceName] === true;
+    }
+
+    let blockIndex = 0;
+    for (let x = 0; x < sizeX; x++) {
+        for (let y = 0; y < sizeY; y++) {
+            for (let z = 0; z < sizeZ; z++) {
+                const shape = shapes[blockIndex++];
+                if (shape.quads.length > 0) addVisibleQuads(shape, x, y, z);
+            }
         }
-    });
+    }
     return quads;
 }
 
-function listShapes(volume: BlockVolume, cutFloorY: number, faceNames: readonly FaceName[]): (BlockShape | null)[] {
+function translateQuad({ face, corners }: Quad, x: number, y: number, z: number): Quad {
+    return { face, corners: corners.map((corner) => [corner[0] + x, corner[1] + y, corner[2] + z]) };
+}
+
+function listShapes(volume: BlockVolume, cutFloorY: number, faceNames: readonly FaceName[]): BlockShape[] {
     const { blocks, sizeY, sizeZ } = volume;
     const groundShape = selectFaces(GROUND_SHAPE, faceNames);
     const getShapeByValue = memoize((block: StructureBlock) => selectFaces(createBlockShape(block), faceNames), {
@@ -73,8 +83,8 @@ function listShapes(volume: BlockVolume, cutFloorY: number, faceNames: readonly 
 
     return blocks.map((block, index) => {
         const y = Math.floor(index / sizeZ) % sizeY;
-        if (y > cutFloorY + CUT_WALL_HEIGHT) return null;
-        if (block === null) return y === 0 ? groundShape : null;
+        if (y > cutFloorY + CUT_WALL_HEIGHT) return EMPTY_SHAPE;
+        if (block === null) return y === 0 ? groundShape : EMPTY_SHAPE;
         const isRoomSpace = block.type === 'lantern' || (block.type === 'air' && block.isIndoors);
         return isRoomSpace && y < cutFloorY ? CLOSED_ROOM_SHAPE : getShape(block);
     });
