@@ -24,9 +24,9 @@ export async function createPackEntries(
 }
 
 export function createZipEntries(files: PackFiles, pathPrefix = ''): Zippable {
-    return Object.fromEntries(
-        Object.entries(files).map(([path, content]) => [pathPrefix + path, encodeContent(content)]),
-    );
+    const entries: Zippable = {};
+    for (const path in files) entries[pathPrefix + path] = encodeContent(files[path]);
+    return entries;
 }
 
 function encodeContent(content: FileContent): Uint8Array {

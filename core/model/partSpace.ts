@@ -4,6 +4,7 @@ import type { Part, Vector3 } from './modelSchema';
 import { calculatePartMatrices, REST_POSE, type Pose } from './partMatrices';
 import { getPart } from './partTree';
 import { getBoxCenter } from './pivot';
+import type { Bounds } from './quads';
 import { AXES, createVector } from './vector';
 
 /** Returns the centre of a part after its own rotation and those of its ancestors. */
@@ -38,12 +39,25 @@ export function isPointInsideModel(parts: Part[], point: Vector3): boolean {
     });
 }
 
+/** Returns, by part index, the axis-aligned bounds of each posed box. */
+export function calculatePartBounds(parts: Part[], pose: Pose): Bounds[] {
+    return calculatePartMatrices(parts, pose).map((matrix, index) => transformBox(parts[index], matrix));
+}
+
 export function calculateLowestY(parts: Part[], pose: Pose): number {
-    const lowestYs = calculatePartMatrices(parts, pose).map((matrix, index) => {
-        const { origin, size } = parts[index];
-        // Element 4 × axis + 1 is the height that one pixel along that axis gains.
-        const corner = createVector((axis) => origin[axis] + (matrix[4 * axis + 1] < 0 ? size[axis] : 0));
-        return vec3.transformMat4(corner, corner, matrix)[1];
-    });
-    return Math.min(...lowestYs);
+    return Math.min(...calculatePartBounds(parts, pose).map(({ min }) => min[1]));
+}
+
+function transformBox({ origin, size }: Part, matrix: mat4): Bounds {
+    const min: Vector3 = [...origin];
+    vec3.transformMat4(min, min, matrix);
+    const max: Vector3 = [...min];
+    for (const edgeAxis of AXES) {
+        for (const axis of AXES) {
+            const extent = matrix[4 * edgeAxis + axis] * size[edgeAxis];
+            if (extent < 0) min[axis] += extent;
+            else max[axis] += extent;
+        }
+    }
+    return { min, max };
 }

@@ -13,10 +13,11 @@ export type Bounds = { min: Vector3; max: Vector3 };
 /** Lists the faces of `part` before rotation, moved outwards by `inflationPx`. */
 export function listPartQuads(part: Part, inflationPx: number): Quad[] {
     function getCorner(face: Face, column: number, row: number): Vector3 {
-        const [x, y, z] = getFacePoint(face, column, row).map(
-            (offset, axis) => part.origin[axis] + offset + (offset === 0 ? -inflationPx : inflationPx),
-        );
-        return [x, y, z];
+        const corner = getFacePoint(face, column, row);
+        for (let axis = 0; axis < 3; axis++) {
+            corner[axis] += part.origin[axis] + (corner[axis] === 0 ? -inflationPx : inflationPx);
+        }
+        return corner;
     }
 
     return listFaces(part).map((face) => ({
@@ -36,8 +37,8 @@ export function listPosedQuads(parts: Part[], pose: Pose = REST_POSE): Quad[] {
     const inflations = calculateInflations(parts);
     return parts.flatMap((part, index) => {
         const quads = listPartQuads(part, inflations[index]);
-        for (const corner of quads.flatMap((quad) => quad.corners)) {
-            vec3.transformMat4(corner, corner, matrices[index]);
+        for (const { corners } of quads) {
+            for (const corner of corners) vec3.transformMat4(corner, corner, matrices[index]);
         }
         return quads;
     });
@@ -56,6 +57,10 @@ export function calculateBounds(points: Vector3[]): Bounds {
         }
     }
     return { min, max };
+}
+
+export function combineBounds(boxes: Bounds[]): Bounds {
+    return calculateBounds([...boxes.map(({ min }) => min), ...boxes.map(({ max }) => max)]);
 }
 
 export function calculateModelBounds(parts: Part[]): Bounds {

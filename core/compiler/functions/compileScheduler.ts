@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { WORLD_SCORE_HOLDER } from '@/pack-script/protocol';
 
 import type { PackContent } from '../packContent';
@@ -19,12 +21,12 @@ export function compileScheduler(content: PackContent, namespace: string): PackC
             ...scope.createFunctionFiles({
                 run_tick: [
                     // There is no "initialised" flag, because an updated mod would never get its new objectives.
-                    ...[timerObjective, ...objectives].map((name) => `scoreboard objectives add ${name} dummy`),
-                    ...tickCommands,
+                    ...uniq([timerObjective, ...objectives]).map((name) => `scoreboard objectives add ${name} dummy`),
+                    ...uniq(tickCommands),
                     `execute if entity @a run scoreboard players add ${timer} 1`,
                     `execute if score ${timer} matches ${TICKS_PER_SECOND}.. run function ${scope.getFunctionPath('run_second')}`,
                 ],
-                run_second: [`scoreboard players set ${timer} 0`, ...secondCommands],
+                run_second: [`scoreboard players set ${timer} 0`, ...uniq(secondCommands)],
             }),
         },
     };

@@ -1,7 +1,7 @@
 import { deriveName } from '@/core/mod/identifiers';
 import { getItemName } from '@/core/mod/item/getItemName';
 import type { Mob } from '@/core/mod/mob/mobSchema';
-import { buildAnimations } from '@/core/model/animation/buildAnimations';
+import { buildAnimations, buildSitAnimation } from '@/core/model/animation/buildAnimations';
 
 import { buildLootTable, getLootTablePath } from '../buildLootTable';
 import { combinePackContents } from '../combinePackContents';
@@ -11,6 +11,7 @@ import type { PackContent, PackFiles } from '../packContent';
 import { compileAppearance } from './appearance/compileAppearance';
 import { getProjectileNames, getProjectileStyle } from './behavior/attack';
 import { buildMobFragments } from './behavior/buildMobFragments';
+import { canSit } from './behavior/targeting';
 import { buildSoundsFile } from './buildSoundsFile';
 import { buildSpawnRules, hasSpawnRules } from './buildSpawnRules';
 import { compileProjectile } from './compileProjectile';
@@ -24,7 +25,8 @@ const JOIN_TAME_ITEM_COUNT = 32;
 export function compileMob(mob: Mob, context: CompileContext, extraFragments: EntityFragment[] = []): PackContent {
     const name = context.getName(mob.id);
     const identifier = `${context.namespace}:${name}`;
-    const metrics = measureModel(mob.model.parts);
+    const { parts } = mob.model;
+    const metrics = measureModel(parts);
     const fragments = [...buildMobFragments(mob, metrics, context), ...extraFragments];
     const appearance = compileAppearance(
         {
@@ -33,7 +35,7 @@ export function compileMob(mob: Mob, context: CompileContext, extraFragments: En
             metrics,
             scale: mob.scale,
             texturePng: context.getTexturePng(mob.skin),
-            animations: buildAnimations(mob.model.parts),
+            animations: [...buildAnimations(parts), ...(canSit(mob) ? [buildSitAnimation(parts)] : [])],
             spawnEggColors: mob.skin,
         },
         context,

@@ -36,9 +36,12 @@ export function buildAnimations(parts: Part[]): Animation[] {
         { name: 'swim', weightInput: 'isInWater', channels: buildSwimChannels(rig) },
         { name: 'tail', weightInput: null, channels: buildTailChannels(rig, 12, TAIL_WAVE) },
         { name: 'look', weightInput: null, channels: buildLookChannels(rig) },
-        { name: 'sit', weightInput: 'isSitting', channels: buildSitChannels(rig, parts) },
     ];
     return animations.filter(({ channels }) => channels.length > 0);
+}
+
+export function buildSitAnimation(parts: Part[]): Animation {
+    return { name: 'sit', weightInput: 'isSitting', channels: buildSitChannels(buildRig(parts), parts) };
 }
 
 function buildIdleChannels(rig: Rig): Channel[] {

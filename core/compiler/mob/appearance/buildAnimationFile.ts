@@ -1,5 +1,3 @@
-import { groupBy, mapValues } from 'es-toolkit';
-
 import { FORMAT_VERSIONS } from '@/core/compiler/formatVersions';
 import {
     AXIS_INDICES,
@@ -8,6 +6,9 @@ import {
     type InputName,
     type Wave,
 } from '@/core/model/animation/animation';
+
+/** A Molang expression for each axis of each animated property. */
+type Bone = Partial<Record<Channel['property'], (string | 0)[]>>;
 
 const INPUT_EXPRESSIONS: Record<InputName, string> = {
     timeSeconds: 'query.life_time',
@@ -38,20 +39,18 @@ export function buildAnimateScript(animations: Animation[]): (string | object)[]
     );
 }
 
+/** Sums the channels of each axis. An axis without one stays 0. */
 function buildBones({ channels }: Animation): object {
-    const channelsByPartId = groupBy(channels, ({ partId }) => partId);
-    return mapValues(channelsByPartId, (partChannels) => {
-        const channelsByProperty = groupBy(partChannels, ({ property }) => property);
-        return mapValues(channelsByProperty, formatVector);
-    });
-}
-
-/** Returns the sum of `channels` on each axis, with 0 for an axis that has none. */
-function formatVector(channels: Channel[]): (string | number)[] {
-    return Object.keys(AXIS_INDICES).map((axis) => {
-        const terms = channels.filter((channel) => channel.axis === axis).map(formatChannel);
-        return terms.length > 0 ? terms.join(' + ') : 0;
-    });
+    const bonesByPartId = new Map<string, Bone>();
+    for (const channel of channels) {
+        const bone = bonesByPartId.get(channel.partId) ?? {};
+        bonesByPartId.set(channel.partId, bone);
+        const vector = (bone[channel.property] ??= [0, 0, 0]);
+        const axisIndex = AXIS_INDICES[channel.axis];
+        const term = formatChannel(channel);
+        vector[axisIndex] = vector[axisIndex] === 0 ? term : `${vector[axisIndex]} + ${term}`;
+    }
+    return Object.fromEntries(bonesByPartId);
 }
 
 function formatChannel({ amplitude, signal }: Channel): string {

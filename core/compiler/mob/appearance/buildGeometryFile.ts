@@ -36,26 +36,30 @@ function buildVisibleBounds({ min, max }: Bounds, scale: number): object {
     };
 }
 
-/** Builds one bone per part, with each parent before its children. */
+/** Builds one bone per part, with each parent before its children. As in the game's files, zero fields are left out. */
 function buildBones(parts: Part[], offsetY: number): object[] {
     const inflations = calculateInflations(parts);
+    const bones: object[] = [];
 
-    function translatePoint([x, y, z]: Vector3): number[] {
-        return [x, y + offsetY, z].map((coordinate) => round(coordinate, 3));
+    function translatePoint(point: Vector3): Vector3 {
+        return [round(point[0], 3), round(point[1] + offsetY, 3), round(point[2], 3)];
     }
 
-    function buildSubtree(part: Part, parent?: Part): object[] {
-        const inflate = round(inflations[parts.indexOf(part)], 3);
-        const bone = {
-            name: part.id,
-            parent: parent?.id,
-            pivot: translatePoint(getPivot(part, parent)),
-            rotation: part.rotation,
-            cubes: [{ origin: translatePoint(part.origin), size: part.size, uv: part.uv, inflate }],
-        };
-        const children = parts.filter(({ parentId }) => parentId === part.id);
-        return [bone, ...children.flatMap((child) => buildSubtree(child, part))];
+    function addChildBones(parent?: Part): void {
+        parts.forEach((part, index) => {
+            if (part.parentId !== (parent?.id ?? null)) return;
+            const inflate = inflations[index] > 0 ? round(inflations[index], 3) : undefined;
+            bones.push({
+                name: part.id,
+                parent: parent?.id,
+                pivot: translatePoint(getPivot(part, parent)),
+                rotation: part.rotation.some((degrees) => degrees !== 0) ? part.rotation : undefined,
+                cubes: [{ origin: translatePoint(part.origin), size: part.size, uv: part.uv, inflate }],
+            });
+            addChildBones(part);
+        });
     }
 
-    return parts.filter(({ parentId }) => parentId === null).flatMap((root) => buildSubtree(root));
+    addChildBones();
+    return bones;
 }

@@ -39,8 +39,6 @@ export function compileClientEntity(entity: ClientEntity, namespace: string): Pa
             },
             [`models/entity/${fileName}`]: buildGeometry(geometryId),
             [`${texturePath}.png`]: texturePng,
-        },
-        resourceFileFragments: {
             [`render_controllers/${namespace}_default.json`]: {
                 format_version: FORMAT_VERSIONS.renderController,
                 render_controllers: { [renderControllerId]: RENDER_CONTROLLER },

@@ -2,7 +2,7 @@ import { clamp, round } from 'es-toolkit';
 
 import type { MobSettings } from '@/core/mod/mob/mobSchema';
 import { PIXELS_PER_BLOCK, type PartType } from '@/core/model/modelSchema';
-import { calculateBounds } from '@/core/model/quads';
+import { combineBounds } from '@/core/model/quads';
 
 import { getBoundsSize, type ModelMetrics } from '../measureModel';
 import { getProjectileStyle } from './attack';
@@ -17,8 +17,7 @@ const MAX_CHASING_FLYER_SIZE_BLOCKS = 1.5;
 
 export function calculateCollisionBox(mob: MobSettings, { bounds, partBounds }: ModelMetrics): CollisionBox {
     const solidParts = partBounds.filter(({ type }) => SOLID_PART_TYPES.includes(type));
-    const solidBounds =
-        solidParts.length > 0 ? calculateBounds(solidParts.flatMap(({ min, max }) => [min, max])) : bounds;
+    const solidBounds = solidParts.length > 0 ? combineBounds(solidParts) : bounds;
     const [widthPx, , depthPx] = getBoundsSize(solidBounds);
     const isChasingFlyer = mob.canFly && mob.behavior !== 'peaceful' && getProjectileStyle(mob) === null;
     const maxScaledSize = isChasingFlyer ? MAX_CHASING_FLYER_SIZE_BLOCKS : Infinity;

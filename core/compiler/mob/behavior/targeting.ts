@@ -82,6 +82,11 @@ function buildTemptGoal(mob: MobSettings, itemId: string): Components {
     };
 }
 
+/** A mount cannot sit, because sitting and mounting use the same button. */
+export function canSit({ behavior, isRideable }: MobSettings): boolean {
+    return behavior === 'tameable' && !isRideable;
+}
+
 function buildTamedComponents(mob: MobSettings): Components {
     return {
         'minecraft:is_tamed': {},
@@ -94,7 +99,6 @@ function buildTamedComponents(mob: MobSettings): Components {
             start_distance: 10,
             stop_distance: 2,
         },
-        // Sitting and mounting use the same button.
-        ...(!mob.isRideable && { 'minecraft:sittable': {}, 'minecraft:behavior.stay_while_sitting': { priority: 2 } }),
+        ...(canSit(mob) && { 'minecraft:sittable': {}, 'minecraft:behavior.stay_while_sitting': { priority: 2 } }),
     };
 }

@@ -1,7 +1,7 @@
 import { mapValues, sumBy } from 'es-toolkit';
 import Molang from 'molangjs';
 
-import { buildAnimations } from '@/core/model/animation/buildAnimations';
+import { buildAnimations, buildSitAnimation } from '@/core/model/animation/buildAnimations';
 import { evaluatePose, evaluatePreviewPose } from '@/core/model/animation/evaluatePose';
 import { TEST_BODIES } from '@/test/core/model/animation/testBodies';
 
@@ -23,7 +23,7 @@ function mapChannels(parts, getValue): Record<string, number> {
 
 /** Sums the weighted animations of the exported `scripts.animate`, as the game does. */
 function evaluateExportedPose(parts, queries) {
-    const { resourcePack } = compileTestMob({ model: createTestModel(parts) });
+    const { resourcePack } = compileTestMob({ model: createTestModel(parts), behavior: 'tameable' });
     const { description } = resourcePack.readJson('entity/ns_rex.json')['minecraft:client_entity'];
     const { animations } = resourcePack.readJson('animations/ns_rex.json');
     const evaluateMolang = (expression) => new Molang().parse(String(expression), { ...STANDING_QUERIES, ...queries });
@@ -57,7 +57,7 @@ describe.each(Object.entries(TEST_BODIES))('the exported Molang of a %s', (_, pa
 
     it('equals the pose of a mob that sits and looks at a target', () => {
         const queries = { 'query.is_sitting': 1, 'query.target_x_rotation': 20, 'query.target_y_rotation': -35 };
-        const pose = evaluatePose(buildAnimations(parts), {
+        const pose = evaluatePose([...buildAnimations(parts), buildSitAnimation(parts)], {
             timeSeconds: 1.2,
             distanceMoved: 0,
             speedRatio: 0,
@@ -71,4 +71,12 @@ describe.each(Object.entries(TEST_BODIES))('the exported Molang of a %s', (_, pa
 
         expect(evaluateExportedPose(parts, queries)).toEqual(createPoseMatcher(parts, pose));
     });
+});
+
+it('leaves the sit animation out for a mob that cannot sit', () => {
+    const { resourcePack } = compileTestMob({ behavior: 'hostile' });
+
+    expect(Object.keys(resourcePack.readJson('animations/ns_rex.json').animations)).not.toContain(
+        'animation.ns.rex.sit',
+    );
 });

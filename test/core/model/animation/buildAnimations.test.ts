@@ -1,11 +1,13 @@
-import { buildAnimations } from '@/core/model/animation/buildAnimations';
+import { buildAnimations, buildSitAnimation } from '@/core/model/animation/buildAnimations';
 
 import { createTestLimb, createTestPart } from '../createTestPart';
 import { TEST_BODIES } from './testBodies';
 
 /** Returns the amplitudes of one animation by `<partId>.<property>.<axis>`. */
 function getAmplitudes(parts, animationName) {
-    const { channels } = buildAnimations(parts).find(({ name }) => name === animationName);
+    const { channels } = [...buildAnimations(parts), buildSitAnimation(parts)].find(
+        ({ name }) => name === animationName,
+    );
     return Object.fromEntries(
         channels.map(({ partId, property, axis, amplitude }) => [`${partId}.${property}.${axis}`, amplitude]),
     );
