@@ -9,9 +9,15 @@ import { DIRECTIONS, type Direction } from '../direction';
 /** In pixels of model space, where x increases to the east and z to the north. */
 type Box = { origin: Vector3; size: Vector3 };
 
+export type BlockQuad = Quad & {
+    /** The neighbouring block can hide the quad. */
+    isOnBoundary: boolean;
+    /** Its box reaches the opposite side too, so a neighbour of the same shape hides the quad. */
+    spansBlock: boolean;
+};
+
 export type BlockShape = {
-    /** `isOnBoundary` marks a quad that the neighbouring block can hide. */
-    quads: (Quad & { isOnBoundary: boolean })[];
+    quads: BlockQuad[];
     /** The faces of neighbouring blocks that this one hides: `top` is the top of the block below it. */
     coveredFaces: Partial<Record<FaceName, true>>;
 };
@@ -96,7 +102,7 @@ function createShape(boxes: Box[], texture: TextureName, faceTextures: FaceTextu
 }
 
 /** Each face shows the whole of its texture. */
-function listBoxQuads({ origin, size }: Box, texture: TextureName, faceTextures: FaceTextures): BlockShape['quads'] {
+function listBoxQuads({ origin, size }: Box, texture: TextureName, faceTextures: FaceTextures): BlockQuad[] {
     return listFaces({ size, uv: [0, 0] }).map((face) => {
         const corners = [0, face.rect.height]
             .flatMap((row) => [getFacePoint(face, 0, row), getFacePoint(face, face.rect.width, row)])
@@ -106,6 +112,7 @@ function listBoxQuads({ origin, size }: Box, texture: TextureName, faceTextures:
             face: { ...face, rect: { x, y: 0, width: BLOCK_SIZE_PX, height: BLOCK_SIZE_PX } },
             corners,
             isOnBoundary: corners[0][NORMAL_AXES[face.name]] % BLOCK_SIZE_PX === 0,
+            spansBlock: size[NORMAL_AXES[face.name]] === BLOCK_SIZE_PX,
         };
     });
 }

@@ -39,21 +39,21 @@ export function listVolumeQuads(
     const shapes = listShapes(volume, cutFloorIndex * FLOOR_HEIGHT, faceNames);
     const quads: Quad[] = [];
 
-    function addVisibleQuads(shape: BlockShape, x: number, y: number, z: number): void {
-        for (const quad of shape.quads) {
-            if (quad.isOnBoundary && isCovered(quad.face.name, x, y, z)) continue;
-            quads.push(translateQuad(quad, x * BLOCK_SIZE_PX, y * BLOCK_SIZE_PX, -z * BLOCK_SIZE_PX));
-        }
+    function getShape(x: number, y: number, z: number): BlockShape {
+        if (y < 0) return GROUND_SHAPE;
+        if (x < 0 || x >= sizeX || y >= sizeY || z < 0 || z >= sizeZ) return EMPTY_SHAPE;
+        return shapes[(x * sizeY + y) * sizeZ + z];
     }
 
-    function isCovered(faceName: FaceName, blockX: number, blockY: number, blockZ: number): boolean {
-        const offset = NEIGHBOR_OFFSETS[faceName];
-        const x = blockX + offset[0];
-        const y = blockY + offset[1];
-        const z = blockZ + offset[2];
-        if (y < 0) return true;
-        if (x < 0 || x >= sizeX || y >= sizeY || z < 0 || z >= sizeZ) return false;
-        return shapes[(x * sizeY + y) * sizeZ + z].coveredFaces[faceName] === true;
+    function addVisibleQuads(shape: BlockShape, x: number, y: number, z: number): void {
+        for (const quad of shape.quads) {
+            const faceName = quad.face.name;
+            const offset = NEIGHBOR_OFFSETS[faceName];
+            const neighbor = getShape(x + offset[0], y + offset[1], z + offset[2]);
+            if (quad.isOnBoundary && neighbor.coveredFaces[faceName]) continue;
+            if (quad.spansBlock && neighbor === shape) continue;
+            quads.push(translateQuad(quad, x * BLOCK_SIZE_PX, y * BLOCK_SIZE_PX, -z * BLOCK_SIZE_PX));
+        }
     }
 
     let blockIndex = 0;
