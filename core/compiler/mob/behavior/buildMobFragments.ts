@@ -13,6 +13,8 @@ import { buildTargetingFragment } from './targeting';
 // A zombie has 10 hearts and gives 5 experience points.
 const EXPERIENCE_PER_HEART = 0.5;
 
+const PLAYER_SPACE_HEIGHT_BLOCKS = 2;
+
 const LAVA_DAMAGE = { filters: { test: 'in_lava', subject: 'self', value: true }, cause: 'lava', damage_per_tick: 4 };
 
 /** Lists the fragments of a mob's behaviour entity. Among its goals, the lower `priority` number wins. */
@@ -43,7 +45,12 @@ function buildCommonFragment(mob: Mob, collisionBox: CollisionBox, context: Comp
             'minecraft:pushable': { is_pushable: true, is_pushable_by_piston: true },
             'minecraft:nameable': {},
             ...(mob.behavior !== 'hostile' && { 'minecraft:leashable': {} }),
-            'minecraft:breathable': { total_supply: 15, suffocate_time: 0 },
+            'minecraft:breathable': {
+                total_supply: 15,
+                suffocate_time: 0,
+                // A tall mob that spawns in a room would suffocate in its ceiling.
+                ...(collisionBox.height * mob.scale > PLAYER_SPACE_HEIGHT_BLOCKS && { breathes_solids: true }),
+            },
             'minecraft:follow_range': { value: 32, max: 32 },
             'minecraft:ambient_sound_interval': { value: 8, range: 16, event_name: 'ambient' },
             'minecraft:experience_reward': { on_death: `query.last_hit_by_player ? ${experience} : 0` },

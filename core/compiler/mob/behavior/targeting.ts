@@ -1,13 +1,14 @@
 import { round } from 'es-toolkit';
 
 import type { CompileContext } from '@/core/compiler/compileContext';
-import type { MobSettings } from '@/core/mod/mob/mobSchema';
+import { HEALTH_POINTS_PER_HEART, type MobSettings } from '@/core/mod/mob/mobSchema';
 
 import { createGroupSwap, createSelfTrigger, type Components, type EntityFragment } from '../entityFragment';
 import { calculateGoalMultiplier } from './speed';
 
 const PANIC_MULTIPLIER = 1.25;
 const TEMPT_RADIUS_BLOCKS = 16;
+const FULL_HEAL_ITEM_COUNT = 5;
 
 const NEUTRAL_COMPONENTS: Components = { 'minecraft:behavior.hurt_by_target': { priority: 3 } };
 const HOSTILE_COMPONENTS: Components = {
@@ -61,7 +62,7 @@ function buildTamingFragment(mob: MobSettings, { namespace, resolveReference }: 
     return {
         // The base repeats `wildComponents`, because a custom spawn event replaces `entity_spawned`.
         components: { ...NEUTRAL_COMPONENTS, ...wildComponents, ...buildTemptGoal(mob, tameItemId) },
-        componentGroups: { [wildGroup]: wildComponents, [tamedGroup]: buildTamedComponents(mob) },
+        componentGroups: { [wildGroup]: wildComponents, [tamedGroup]: buildTamedComponents(mob, tameItemId) },
         events: {
             'minecraft:entity_spawned': { add: { component_groups: [wildGroup] } },
             [tameEvent]: createGroupSwap(wildGroup, tamedGroup),
@@ -87,10 +88,12 @@ export function canSit({ behavior, isRideable }: MobSettings): boolean {
     return behavior === 'tameable' && !isRideable;
 }
 
-function buildTamedComponents(mob: MobSettings): Components {
+function buildTamedComponents(mob: MobSettings, tameItemId: string): Components {
+    const healAmount = Math.ceil((mob.healthHearts * HEALTH_POINTS_PER_HEART) / FULL_HEAL_ITEM_COUNT);
     return {
         'minecraft:is_tamed': {},
         'minecraft:persistent': {},
+        'minecraft:healable': { items: [{ item: tameItemId, heal_amount: healAmount }] },
         // A harmless pet would only die in its owner's fights.
         ...(mob.attackDamage > 0 && OWNER_DEFENSE_GOALS),
         'minecraft:behavior.follow_owner': {

@@ -111,3 +111,10 @@ describe('loot', () => {
         expect(components['minecraft:loot']).toBeUndefined();
     });
 });
+
+it.each([
+    [1, undefined],
+    [2, true],
+])('gives a zombie of scale %d breathes_solids: %s', (scale, expected) => {
+    expect(compileTestEntity({ scale }).components['minecraft:breathable'].breathes_solids).toBe(expected);
+});

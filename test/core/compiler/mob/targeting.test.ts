@@ -48,6 +48,16 @@ describe('a tameable mob', () => {
         });
     });
 
+    it('heals a fifth of its health for each tame item once tamed', () => {
+        const tameItem = { source: 'vanilla', id: 'minecraft:apple' };
+
+        const entity = compileTestEntity({ behavior: 'tameable', healthHearts: 20, tameItem });
+
+        expect(entity.component_groups['ns:tamed']['minecraft:healable']).toEqual({
+            items: [{ item: 'minecraft:apple', heal_amount: 8 }],
+        });
+    });
+
     it.each(['persistent', 'sittable', 'behavior.follow_owner'])('gains %s when tamed', (name) => {
         const entity = compileTestEntity({ behavior: 'tameable' });
 
