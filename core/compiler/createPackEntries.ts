@@ -1,5 +1,6 @@
-import { strToU8, type Zippable } from 'fflate';
+import { strToU8 } from 'fflate';
 
+import type { ZipEntries } from '@/core/archive/buildDeflatedZip';
 import { getNamespaceSuffix } from '@/core/mod/identifiers';
 import type { ProgressListener } from '@/core/progress/progressListener';
 
@@ -13,7 +14,7 @@ type PackEntryOptions = { behaviorPrefix?: string; resourcePrefix?: string; onPr
 export async function createPackEntries(
     input: CompilerInput,
     { behaviorPrefix = '', resourcePrefix = '', onProgress }: PackEntryOptions,
-): Promise<Zippable> {
+): Promise<ZipEntries> {
     const { behaviorFiles, resourceFiles } = await compileMod(input, onProgress);
     // Short directory names keep every path of an add-on within the 80 characters that consoles allow.
     const suffix = getNamespaceSuffix(input.mod);
@@ -23,8 +24,8 @@ export async function createPackEntries(
     );
 }
 
-export function createZipEntries(files: PackFiles, pathPrefix = ''): Zippable {
-    const entries: Zippable = {};
+export function createZipEntries(files: PackFiles, pathPrefix = ''): ZipEntries {
+    const entries: ZipEntries = {};
     for (const path in files) entries[pathPrefix + path] = encodeContent(files[path]);
     return entries;
 }

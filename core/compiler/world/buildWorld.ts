@@ -1,5 +1,4 @@
-import { zipSync } from 'fflate';
-
+import { buildDeflatedZip } from '@/core/archive/buildDeflatedZip';
 import { getNamespace } from '@/core/mod/identifiers';
 import type { Mod } from '@/core/mod/modSchema';
 import { formatVersion } from '@/core/mod/version';
@@ -14,6 +13,9 @@ import { encodeLevelDat } from './encodeLevelDat';
 // deepslate encodes each half of a surrogate pair separately, which is not UTF-8. Emoji joiners go with them.
 const UNENCODABLE_PATTERN = /[\uD800-\uDFFF]|\u200D|\uFE0F/g;
 
+// The share of the progress bar that compiling takes. Deflating takes the rest.
+const COMPILE_PROGRESS_RATIO = 0.25;
+
 /** Zips a flat world that has both packs of a mod embedded and active. The game generates its chunks on first load. */
 export async function buildWorld(
     input: CompilerInput,
@@ -24,23 +26,22 @@ export async function buildWorld(
     const mod = { ...input.mod, givesItemsOnJoin: true };
     const levelName = getLevelName(mod);
     const levelDat = encodeLevelDat(levelName, exportedAt);
+    const onCompileProgress: ProgressListener = async (progress) => onProgress?.(progress * COMPILE_PROGRESS_RATIO);
     const packEntries = await createPackEntries(
         { ...input, mod },
-        { behaviorPrefix: 'behavior_packs/', resourcePrefix: 'resource_packs/', onProgress },
+        { behaviorPrefix: 'behavior_packs/', resourcePrefix: 'resource_packs/', onProgress: onCompileProgress },
     );
-    return {
-        fileName: getExportFileName(mod, 'mcworld'),
-        bytes: zipSync({
-            ...createZipEntries({
-                'level.dat': levelDat,
-                'level.dat_old': levelDat,
-                'levelname.txt': levelName,
-                'world_behavior_packs.json': [{ pack_id: mod.behaviorPackUuid, version: mod.version }],
-                'world_resource_packs.json': [{ pack_id: mod.resourcePackUuid, version: mod.version }],
-            }),
-            ...packEntries,
-        }),
-    };
+    const worldEntries = createZipEntries({
+        'level.dat': levelDat,
+        'level.dat_old': levelDat,
+        'levelname.txt': levelName,
+        'world_behavior_packs.json': [{ pack_id: mod.behaviorPackUuid, version: mod.version }],
+        'world_resource_packs.json': [{ pack_id: mod.resourcePackUuid, version: mod.version }],
+    });
+    const bytes = await buildDeflatedZip({ ...worldEntries, ...packEntries }, async (progress) =>
+        onProgress?.(COMPILE_PROGRESS_RATIO + progress * (1 - COMPILE_PROGRESS_RATIO)),
+    );
+    return { fileName: getExportFileName(mod, 'mcworld'), bytes };
 }
 
 function getLevelName(mod: Mod): string {
