@@ -2,7 +2,6 @@ import { str as calculateCrc32 } from 'crc-32';
 
 import type { Structure } from '@/core/mod/structure/structureSchema';
 
-import { getRotatedName } from './compilePlacer';
 import type { StructureScope } from './structureScope';
 import { BIOME_FILTERS } from '../biomeFilters';
 import { FORMAT_VERSIONS } from '../formatVersions';
@@ -21,7 +20,7 @@ export function compileGeneration(structure: Structure, scope: StructureScope, n
     const identifier = scope.qualifyName(scope.name);
     const poolIdentifier = `${identifier}_pool`;
     const fileName = `${namespace}_${scope.name}.json`;
-    const location = `${namespace}/${getRotatedName(scope, 'south')}`;
+    const location = `${namespace}/${scope.getRotatedName('south')}`;
     const spacing = SPACING_CHUNKS[generationRarity];
     return {
         behaviorFiles: {

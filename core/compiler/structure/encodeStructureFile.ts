@@ -10,16 +10,13 @@ import {
     NbtString,
     type NbtTag,
 } from 'deepslate/nbt';
-import { mapValues, memoize } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
 import type { Theme } from '@/core/mod/structure/structureSchema';
-import {
-    getBlockCoordinates,
-    type BlockVolume,
-    type SpawnPoint,
-    type StructureBlock,
-} from '@/core/structure/blocks/blockVolume';
+import type { SpawnPoint } from '@/core/structure/blocks/blockVolume';
 
+import { NbtIntList } from './NbtIntList';
+import { KEEP_WORLD_BLOCK, type Container, type PalettedVolume } from './palettedVolume';
 import { resolveGameBlock, type GameBlock } from './resolveGameBlock';
 import { RESIDENT_MARKER_NAME, type StructureScope } from './structureScope';
 
@@ -29,43 +26,23 @@ const STRUCTURE_FORMAT_VERSION = 1;
 const BLOCK_DATA_VERSION = 18168865;
 const DISPENSER_ARROW_COUNT = 64;
 
-const KEEP_WORLD_BLOCK = new NbtInt(-1);
-
 /** Encodes `volume` as an `.mcstructure` file. */
-export function encodeStructureFile(volume: BlockVolume, theme: Theme, scope: StructureScope): Uint8Array {
-    const palette: NbtCompound[] = [];
-    const positionData = new NbtCompound();
-    const addPaletteEntry = memoize((block: GameBlock) => new NbtInt(palette.push(createPaletteEntry(block)) - 1), {
-        getCacheKey: (block) => JSON.stringify(block),
-    });
-    const indexTags = new Map<StructureBlock | null, NbtInt>();
-    for (const block of new Set(volume.blocks)) {
-        if (block) indexTags.set(block, addPaletteEntry(resolveGameBlock(block, theme, scope)));
-    }
-
-    const blockLayer = volume.blocks.map((block, index) => {
-        if (block?.type === 'chest' || block?.type === 'dispenser') {
-            const contents =
-                block.type === 'chest'
-                    ? createChestTags(scope.getChestTablePath(block.chestId))
-                    : createDispenserTags();
-            const coordinates = mapValues(getBlockCoordinates(volume, index), (value) => new NbtInt(value));
-            const blockEntity = createCompound({ ...contents, isMovable: NbtByte.ONE, ...coordinates });
-            positionData.set(String(index), createCompound({ block_entity_data: blockEntity }));
-        }
-        return indexTags.get(block) ?? KEEP_WORLD_BLOCK;
-    });
-    const waterLayer = new Array<NbtInt>(blockLayer.length).fill(KEEP_WORLD_BLOCK);
-
+export function encodeStructureFile(volume: PalettedVolume, theme: Theme, scope: StructureScope): Uint8Array {
+    const { sizeX, sizeY, sizeZ, palette, paletteIndices, spawnPoints } = volume;
+    const waterIndices = new Int32Array(paletteIndices.length).fill(KEEP_WORLD_BLOCK);
+    const paletteEntries = palette.map((block) => createPaletteEntry(resolveGameBlock(block, theme, scope)));
     const file = NbtFile.create({ littleEndian: true });
     file.root = createCompound({
         format_version: new NbtInt(STRUCTURE_FORMAT_VERSION),
-        size: NbtList.make(NbtInt, [volume.sizeX, volume.sizeY, volume.sizeZ]),
+        size: NbtList.make(NbtInt, [sizeX, sizeY, sizeZ]),
         structure: createCompound({
-            block_indices: new NbtList([new NbtList(blockLayer), new NbtList(waterLayer)]),
-            entities: new NbtList(volume.spawnPoints.map((point) => createMarkerEntity(point, scope))),
+            block_indices: new NbtList([new NbtIntList(paletteIndices), new NbtIntList(waterIndices)]),
+            entities: new NbtList(spawnPoints.map((point) => createMarkerEntity(point, scope))),
             palette: createCompound({
-                default: createCompound({ block_palette: new NbtList(palette), block_position_data: positionData }),
+                default: createCompound({
+                    block_palette: new NbtList(paletteEntries),
+                    block_position_data: createPositionData(volume, scope),
+                }),
             }),
         }),
         structure_world_origin: NbtList.make(NbtInt, [0, 0, 0]),
@@ -88,6 +65,27 @@ function createPaletteEntry({ identifier, states }: GameBlock): NbtCompound {
 function createStateTag(value: string | number | boolean): NbtTag {
     if (typeof value === 'string') return new NbtString(value);
     return typeof value === 'number' ? new NbtInt(value) : new NbtByte(value);
+}
+
+/** Holds each block entity under the index of its block. */
+function createPositionData({ sizeY, sizeZ, containers }: PalettedVolume, scope: StructureScope): NbtCompound {
+    const positionData = new NbtCompound();
+    for (const container of containers) {
+        const blockIndex = (container.x * sizeY + container.y) * sizeZ + container.z;
+        const blockEntity = createBlockEntity(container, scope);
+        positionData.set(String(blockIndex), createCompound({ block_entity_data: blockEntity }));
+    }
+    return positionData;
+}
+
+function createBlockEntity({ x, y, z, block }: Container, scope: StructureScope): NbtCompound {
+    return createCompound({
+        ...(block.type === 'chest' ? createChestTags(scope.getChestTablePath(block.chestId)) : createDispenserTags()),
+        isMovable: NbtByte.ONE,
+        x: new NbtInt(x),
+        y: new NbtInt(y),
+        z: new NbtInt(z),
+    });
 }
 
 function createChestTags(lootTablePath: string): Record<string, NbtTag> {

@@ -6,6 +6,7 @@ import {
     type LockColor,
     type Structure,
 } from '@/core/mod/structure/structureSchema';
+import type { Direction } from '@/core/structure/direction';
 import { CELL_COUNT } from '@/core/structure/grid';
 import { listKeyHolders } from '@/core/structure/reachability';
 
@@ -19,6 +20,8 @@ export const RESIDENT_MARKER_NAME = 'resident_marker';
 export type StructureScope = FunctionScope & {
     name: string;
     qualifyName: (name: string) => string;
+    /** Names the structure file that a player who faces `direction` gets. */
+    getRotatedName: (direction: Direction) => string;
     getKeyName: (color: LockColor) => string;
     getLockName: (color: LockColor) => string;
     getTrapName: (kind: HiddenTrapKind) => string;
@@ -47,6 +50,7 @@ export function createStructureScope(
         name,
         getLocationIndex,
         qualifyName: (localName) => `${namespace}:${localName}`,
+        getRotatedName: (direction) => `${name}_${direction}`,
         getKeyName: (color) => deriveName(name, 'key', LOCK_COLORS.indexOf(color)),
         getLockName: (color) => deriveName(name, 'lock', LOCK_COLORS.indexOf(color)),
         getTrapName: (kind) => deriveName(name, 'trap', HIDDEN_TRAP_KINDS.indexOf(kind)),

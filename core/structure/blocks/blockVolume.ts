@@ -1,6 +1,6 @@
 import type { HiddenTrapKind, LockColor } from '@/core/mod/structure/structureSchema';
 
-import { rotateDirection, type Direction, type Position } from '../direction';
+import type { Direction, Position } from '../direction';
 
 /** A block by its purpose. The theme decides which of the game's blocks it becomes. */
 export type StructureBlock =
@@ -52,30 +52,4 @@ export function setColumn(volume: BlockVolume, position: Position, bottomY: numb
     for (let offset = 0; offset < blocks.length; offset++) {
         volume.blocks[bottomIndex + offset * volume.sizeZ] = blocks[offset];
     }
-}
-
-/** Returns `volume` turned a quarter clockwise. */
-export function rotateVolume({ origin, sizeX, sizeY, sizeZ, blocks, spawnPoints }: BlockVolume): BlockVolume {
-    const rotatedBlocks: BlockVolume['blocks'] = [];
-    for (let z = sizeZ - 1; z >= 0; z--) {
-        for (let y = 0; y < sizeY; y++) {
-            for (let x = 0; x < sizeX; x++) {
-                const block = blocks[(x * sizeY + y) * sizeZ + z];
-                const isOriented = block !== null && 'direction' in block;
-                rotatedBlocks.push(isOriented ? { ...block, direction: rotateDirection(block.direction, 1) } : block);
-            }
-        }
-    }
-    return {
-        origin,
-        sizeX: sizeZ,
-        sizeY,
-        sizeZ: sizeX,
-        blocks: rotatedBlocks,
-        spawnPoints: spawnPoints.map((point) => ({
-            ...point,
-            x: sizeZ - 1 - point.z,
-            z: point.x,
-        })),
-    };
 }
