@@ -1,6 +1,6 @@
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { delay } from 'es-toolkit';
-import { createRef, Fragment, useImperativeHandle, useState, type ComponentType, type PropsWithChildren } from 'react';
+import { createRef, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,25 +16,18 @@ export async function showFakeAd(): Promise<void> {
     overlayRef.current?.setIsVisible(false);
 }
 
-type FakeAdOverlayProps = {
-    /** Wraps the ad, whose overlay otherwise fills the whole window. */
-    frame?: ComponentType<PropsWithChildren>;
-};
-
 /** Covers the screen, open sheets included, while `showFakeAd` runs. */
-export function FakeAdOverlay({ frame: Frame = Fragment }: FakeAdOverlayProps) {
+export function FakeAdOverlay() {
     const [isVisible, setIsVisible] = useState(false);
     useImperativeHandle(overlayRef, () => ({ setIsVisible }));
     if (!isVisible) return null;
 
     return (
         <TrueSheetOverlay>
-            <Frame>
-                <View style={styles.ad}>
-                    <AppText variant="title">Test ad</AppText>
-                    <AppText color={colors.textMuted}>A video ad plays here.</AppText>
-                </View>
-            </Frame>
+            <View style={styles.ad}>
+                <AppText variant="title">Test ad</AppText>
+                <AppText color={colors.textMuted}>A video ad plays here.</AppText>
+            </View>
         </TrueSheetOverlay>
     );
 }

@@ -14,8 +14,9 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     const executablePath =
         process.env.CHROMIUM_PATH ??
         EXECUTABLE_CANDIDATES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-    if (!executablePath)
+    if (!executablePath) {
         throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+    }
 
     return { executablePath, args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'] };
 }

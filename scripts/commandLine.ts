@@ -1,7 +1,18 @@
 import { resolve } from 'node:path';
+import { parseArgs, type ParseArgsConfig } from 'node:util';
 
-export function exitWithUsage(usage: string): never {
-    console.error(`Usage: ${usage}`);
+/** Parses the process's arguments, and exits with `usage` if `config` does not allow them. */
+export function parseCommandLine<Config extends ParseArgsConfig>(usage: string, config: Config) {
+    try {
+        return parseArgs(config);
+    } catch (error) {
+        if (error instanceof TypeError) exitWithUsage(usage, error.message);
+        throw error;
+    }
+}
+
+export function exitWithUsage(usage: string, reason = 'Invalid arguments'): never {
+    console.error(`${reason}\nUsage: ${usage}`);
     process.exit(2);
 }
 

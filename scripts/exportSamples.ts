@@ -12,7 +12,9 @@ import { createZombieSample } from '@/dev/samples/mobSamples';
 import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
 import { createCompilerInput } from '@/dev/samples/sampleMod';
 
-import { exitWithUsage, resolveUserPath } from './commandLine';
+import { exitWithUsage, parseCommandLine, resolveUserPath } from './commandLine';
+
+const USAGE = 'npm run export:samples -- <outputDirectory>';
 
 async function exportSamples(outputDirectory: string): Promise<void> {
     async function writeSample(fileName: string, sample: ModBundle, buildFile = buildAddon): Promise<void> {
@@ -32,4 +34,6 @@ async function exportSamples(outputDirectory: string): Promise<void> {
     await writeSample('zombie.mcworld', createZombieSample(), (input) => buildWorld(input, new Date()));
 }
 
-void exportSamples(resolveUserPath(process.argv.at(2) ?? exitWithUsage('npm run export:samples -- <outputDirectory>')));
+const { positionals } = parseCommandLine(USAGE, { allowPositionals: true });
+if (positionals.length !== 1) exitWithUsage(USAGE, `Expected 1 outputDirectory, got ${positionals.length}`);
+void exportSamples(resolveUserPath(positionals[0]));

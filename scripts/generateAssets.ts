@@ -3,6 +3,9 @@ import { dirname } from 'node:path';
 
 import { GENERATED_DIRECTORY, type GeneratedFile } from './assets/generatedFile';
 import { listGeneratedFiles } from './assets/listGeneratedFiles';
+import { parseCommandLine } from './commandLine';
+
+const USAGE = 'npm run generate:assets -- [--list-outdated]';
 
 function isOutdated({ path, content }: GeneratedFile): boolean {
     return !existsSync(path) || !readFileSync(path).equals(Buffer.from(content));
@@ -18,8 +21,9 @@ function writeGeneratedFiles(files: GeneratedFile[]): void {
 }
 
 async function generateAssets(): Promise<void> {
+    const { values } = parseCommandLine(USAGE, { options: { 'list-outdated': { type: 'boolean' } } });
     const files = await listGeneratedFiles();
-    if (process.argv.includes('--list-outdated')) {
+    if (values['list-outdated']) {
         for (const { path } of files.filter(isOutdated)) console.log(path);
     } else {
         writeGeneratedFiles(files);

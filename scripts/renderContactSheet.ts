@@ -3,22 +3,22 @@ import { chromium } from '@playwright/test';
 import { colors } from '@/components/ui/theme';
 import { isMobBaseId, MOB_BASE_IDS, MOB_BASES, type MobBaseId } from '@/core/catalog/mobs/mobBases';
 import { THREE_QUARTER_VIEW } from '@/core/model/presentation';
-import { encodePng } from '@/core/paint/png';
+import { createPngDataUri, encodePng } from '@/core/paint/png';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
 
 import { renderModelArt } from './assets/renderArt';
 import { getChromiumLaunchOptions } from './chromium';
-import { exitWithUsage, resolveUserPath } from './commandLine';
+import { exitWithUsage, parseCommandLine, resolveUserPath } from './commandLine';
 
-const USAGE = `npm run contact-sheet -- <output.png> [baseId...]\nBase ids: ${MOB_BASE_IDS.join(' ')}`;
+const USAGE = 'npm run contact-sheet -- <outputPath> [baseId...]';
 const VIEWS = [THREE_QUARTER_VIEW, { yawDegrees: -125, pitchDegrees: 25 }];
 const IMAGE_SIZE_PX = 150;
-const MAX_COLUMN_COUNT = 6;
+const COLUMN_COUNT = 6;
 
 function createFigureHtml(baseId: MobBaseId): string {
     const images = VIEWS.map((view) => {
         const png = encodePng(renderModelArt(MOB_BASES[baseId], IMAGE_SIZE_PX, view));
-        return `<img src="data:image/png;base64,${Buffer.from(png).toString('base64')}">`;
+        return `<img src="${createPngDataUri(png)}">`;
     });
     return `<div style="padding: 6px">${images.join('')}<div>${translateToEnglish(`mob.${baseId}.name`)}</div></div>`;
 }
@@ -27,7 +27,7 @@ async function renderContactSheet(outputPath: string, baseIds: MobBaseId[]): Pro
     const browser = await chromium.launch(getChromiumLaunchOptions());
     const page = await browser.newPage();
     await page.setContent(`
-        <main style="display: inline-grid; grid-template-columns: repeat(${MAX_COLUMN_COUNT}, max-content);
+        <main style="display: inline-grid; grid-template-columns: repeat(${COLUMN_COUNT}, max-content);
             background: ${colors.surface}; color: ${colors.text}; font: 15px sans-serif; text-align: center">
             ${baseIds.map(createFigureHtml).join('')}
         </main>`);
@@ -35,6 +35,11 @@ async function renderContactSheet(outputPath: string, baseIds: MobBaseId[]): Pro
     await browser.close();
 }
 
-const [outputPath = exitWithUsage(USAGE), ...requestedIds] = process.argv.slice(2);
-if (!requestedIds.every(isMobBaseId)) exitWithUsage(USAGE);
-void renderContactSheet(resolveUserPath(outputPath), requestedIds.length > 0 ? requestedIds : MOB_BASE_IDS);
+function parseBaseId(baseId: string): MobBaseId {
+    if (isMobBaseId(baseId)) return baseId;
+    return exitWithUsage(USAGE, `baseId must be one of ${MOB_BASE_IDS.join(', ')}; got ${baseId}`);
+}
+
+const [outputPath = '', ...baseIds] = parseCommandLine(USAGE, { allowPositionals: true }).positionals;
+if (!outputPath.endsWith('.png')) exitWithUsage(USAGE, `outputPath must end with .png, got "${outputPath}"`);
+void renderContactSheet(resolveUserPath(outputPath), baseIds.length > 0 ? baseIds.map(parseBaseId) : MOB_BASE_IDS);

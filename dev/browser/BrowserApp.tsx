@@ -7,7 +7,6 @@ import type { Services } from '@/services/Services';
 
 import { FakeAdOverlay } from '../FakeAdOverlay';
 import { createBrowserServices } from './browserServices';
-import { PhoneFrame } from './PhoneFrame';
 
 const servicesPromise = attemptAsync<Services, Error>(() => createBrowserServices(window.location.search));
 
@@ -15,9 +14,9 @@ export default function BrowserApp() {
     const [error, services] = use(servicesPromise);
 
     return (
-        <PhoneFrame>
+        <>
             {error ? <Notice tone="error" text={error.message} /> : <AppRoot services={services} />}
-            <FakeAdOverlay frame={PhoneFrame} />
-        </PhoneFrame>
+            <FakeAdOverlay />
+        </>
     );
 }

@@ -54,8 +54,9 @@ export function applyBodyEdits(body: Body, selectedPartId: string | null, edits:
     let state: BuilderState = { body, selectedPartId };
     for (const edit of edits) {
         const result = applyBodyEdit(state, edit);
-        if ('exceededLimit' in result)
+        if ('exceededLimit' in result) {
             throw new RangeError(`edit ${edit.type} exceeds the ${result.exceededLimit} limit`);
+        }
         state = result.state;
     }
     return state.body;

@@ -1,4 +1,3 @@
-import { createIntl } from 'react-intl';
 import { NIL as NIL_UUID } from 'uuid';
 
 import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
@@ -9,13 +8,11 @@ import { describeTexture } from '@/core/mod/describeTexture';
 import { applyEdit, type Edit, type EditContext } from '@/core/mod/modEdit';
 import type { Mod } from '@/core/mod/modSchema';
 import { decodePng, encodePng } from '@/core/paint/png';
-import type { Translate } from '@/core/text/message';
 import { renderModIcon } from '@/core/thumbnail/modIcon';
-import englishMessages from '@/i18n/messages/en.json';
+import { createTranslate } from '@/i18n/createTranslate';
+import { FALLBACK_LOCALE } from '@/i18n/locales';
 
-const englishIntl = createIntl({ locale: 'en', messages: englishMessages });
-
-export const translateToEnglish: Translate = (id, values) => englishIntl.formatMessage({ id }, values);
+export const translateToEnglish = createTranslate(FALLBACK_LOCALE);
 
 /** Creates an edit context whose ids depend only on `seed`, and which encodes added textures into `texturePngs`. */
 export function createSampleContext(seed: string, texturePngs = new Map<string, Uint8Array>()): EditContext {

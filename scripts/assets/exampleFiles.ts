@@ -10,10 +10,10 @@ import { renderElementThumbnail } from '@/core/thumbnail/elementThumbnail';
 import { createExampleSample } from '@/dev/samples/exampleSamples';
 
 import { createImageSet, type GeneratedFile } from './generatedFile';
+import { SUPERSAMPLING_FACTOR } from './renderArt';
 
 const COVER_WIDTH_PX = 600;
 const COVER_HEIGHT_PX = 400;
-const SUPERSAMPLING_FACTOR = 2;
 
 const MODEL_SIZE_PX = 336;
 // A sprite fills its square, while a model leaves a margin.

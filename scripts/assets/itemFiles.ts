@@ -15,16 +15,13 @@ import { listPosedQuads, type Quad } from '@/core/model/quads';
 import { renderQuads } from '@/core/model/renderModel';
 import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
 import { drawBitmap } from '@/core/paint/drawBitmap';
-import { downsampleBitmap } from '@/core/paint/resizeBitmap';
 
 import { createImageSet, type GeneratedFile } from './generatedFile';
-import { renderSquareSprite } from './renderArt';
-import { createVanillaNamesModule } from './vanillaNamesModule';
+import { renderSquareSprite, renderSupersampled } from './renderArt';
 
 type Mesh = { quads: Quad[]; texture: Bitmap };
 
 const IMAGE_SIZE_PX = 256;
-const SUPERSAMPLING_FACTOR = 2;
 const ATLAS_CELL_SIZE_PX = 64;
 
 export function createItemFiles(): GeneratedFile[] {
@@ -39,7 +36,6 @@ export function createItemFiles(): GeneratedFile[] {
     );
     const armorEntries = listItemSpriteIds('helmet').map((setId) => [setId, renderArmorSet(setId)] as const);
     return [
-        createVanillaNamesModule(),
         ...createImageSet('sprite', Object.fromEntries(spriteEntries)),
         ...createImageSet('armor', Object.fromEntries(armorEntries)),
         ...createImageSet('block', mapValues(DEFAULT_BLOCK_SPRITES, renderBlock)),
@@ -58,8 +54,7 @@ function renderArmorSet(spriteId: ArmorSetId): Bitmap {
             texture: createWornBitmap({ itemType, spriteId, texture: null }),
         })),
     ]);
-    const image = renderQuads(quads, texture, IMAGE_SIZE_PX * SUPERSAMPLING_FACTOR, THREE_QUARTER_VIEW);
-    return downsampleBitmap(image, SUPERSAMPLING_FACTOR);
+    return renderSupersampled(IMAGE_SIZE_PX, (sizePx) => renderQuads(quads, texture, sizePx, THREE_QUARTER_VIEW));
 }
 
 /** Stacks the textures in one atlas, because `renderQuads` takes a single texture. */

@@ -12,13 +12,16 @@ import { createCreatureFiles } from './creatureFiles';
 import { createExampleFiles } from './exampleFiles';
 import { createImageSet, type GeneratedFile } from './generatedFile';
 import { createItemFiles } from './itemFiles';
+import { createLicenseFile } from './licenseFile';
 import { createMechanicFiles } from './mechanicFiles';
-import { createProfileFiles } from './profileFiles';
+import { createPackScriptModule } from './packScriptModule';
 import { renderModelArt, renderSquareSprite } from './renderArt';
 import { createStructureFiles } from './structureFiles';
+import { createVanillaNamesModule } from './vanillaNamesModule';
 
 const MOB_IMAGE_SIZE_PX = 320;
 const ITEM_IMAGE_SIZE_PX = 144;
+const TILE_IMAGE_SIZE_PX = 288;
 const LOGO_IMAGE_SIZE_PX = 80;
 
 export async function listGeneratedFiles(): Promise<GeneratedFile[]> {
@@ -26,23 +29,25 @@ export async function listGeneratedFiles(): Promise<GeneratedFile[]> {
     const itemBitmaps = mapValues(COMMON_ITEM_ICONS, (icon) => renderItemIcon(icon, ITEM_IMAGE_SIZE_PX));
     const oreSprite = DEFAULT_BLOCK_SPRITES.ore.side;
     return [
+        createLicenseFile(),
+        createPackScriptModule(),
+        createVanillaNamesModule(),
         ...createAppIcons(),
         ...createCreatureFiles(),
         ...(await createExampleFiles()),
         ...createItemFiles(),
         ...createMechanicFiles(),
         ...(await createStructureFiles()),
-        ...createProfileFiles(),
         ...createImageSet('mob', mobBitmaps),
         ...createImageSet('item', itemBitmaps),
         ...createImageSet('interface', {
             logo: renderSquareSprite(LOGO_SPRITE, LOGO_IMAGE_SIZE_PX),
             heart: renderSquareSprite(HEART_SPRITE, ITEM_IMAGE_SIZE_PX),
-            sword: renderSquareSprite(DEFAULT_ITEM_SPRITES.sword.flameBlade, ITEM_IMAGE_SIZE_PX),
-            chestplate: renderSquareSprite(DEFAULT_ITEM_SPRITES.chestplate.ice, ITEM_IMAGE_SIZE_PX),
-            shard: renderSquareSprite(DEFAULT_ITEM_SPRITES.shard.dragonShard, ITEM_IMAGE_SIZE_PX),
-            burger: renderSquareSprite(DEFAULT_ITEM_SPRITES.food.burger, ITEM_IMAGE_SIZE_PX),
-            ore: renderItemIcon({ shape: 'cube', top: oreSprite, side: oreSprite }, ITEM_IMAGE_SIZE_PX),
+            sword: renderSquareSprite(DEFAULT_ITEM_SPRITES.sword.flameBlade, TILE_IMAGE_SIZE_PX),
+            chestplate: renderSquareSprite(DEFAULT_ITEM_SPRITES.chestplate.ice, TILE_IMAGE_SIZE_PX),
+            shard: renderSquareSprite(DEFAULT_ITEM_SPRITES.shard.dragonShard, TILE_IMAGE_SIZE_PX),
+            burger: renderSquareSprite(DEFAULT_ITEM_SPRITES.food.burger, TILE_IMAGE_SIZE_PX),
+            ore: renderItemIcon({ shape: 'cube', top: oreSprite, side: oreSprite }, TILE_IMAGE_SIZE_PX),
         }),
     ];
 }

@@ -1,30 +1,23 @@
 import { BOLT_SPRITE, FLAME_SPRITE, MOON_SPRITE } from '@/core/catalog/sprites/mechanicSprites';
 import { MECHANIC_TEMPLATES, type MechanicTemplate } from '@/core/mod/mechanic/mechanicSchema';
 import type { Bitmap } from '@/core/paint/bitmap';
-import { downsampleBitmap } from '@/core/paint/resizeBitmap';
 import { renderMechanicThumbnail } from '@/core/thumbnail/mechanicThumbnail';
 
 import { createImageSet, type GeneratedFile } from './generatedFile';
-import { createPackScriptModule } from './packScriptModule';
-import { renderSquareSprite } from './renderArt';
+import { renderSquareSprite, renderSupersampled } from './renderArt';
 
 const TEMPLATE_IMAGE_SIZE_PX = 320;
 const SPRITE_IMAGE_SIZE_PX = 192;
-const SUPERSAMPLING_FACTOR = 2;
 
 export function createMechanicFiles(): GeneratedFile[] {
-    return [
-        createPackScriptModule(),
-        ...createImageSet('mechanic', {
-            ...Object.fromEntries(MECHANIC_TEMPLATES.map((template) => [template, renderTemplateArt(template)])),
-            bolt: renderSquareSprite(BOLT_SPRITE, SPRITE_IMAGE_SIZE_PX),
-            flame: renderSquareSprite(FLAME_SPRITE, SPRITE_IMAGE_SIZE_PX),
-            moon: renderSquareSprite(MOON_SPRITE, SPRITE_IMAGE_SIZE_PX),
-        }),
-    ];
+    return createImageSet('mechanic', {
+        ...Object.fromEntries(MECHANIC_TEMPLATES.map((template) => [template, renderTemplateArt(template)])),
+        bolt: renderSquareSprite(BOLT_SPRITE, SPRITE_IMAGE_SIZE_PX),
+        flame: renderSquareSprite(FLAME_SPRITE, SPRITE_IMAGE_SIZE_PX),
+        moon: renderSquareSprite(MOON_SPRITE, SPRITE_IMAGE_SIZE_PX),
+    });
 }
 
 function renderTemplateArt(template: MechanicTemplate): Bitmap {
-    const image = renderMechanicThumbnail({ template }, TEMPLATE_IMAGE_SIZE_PX * SUPERSAMPLING_FACTOR);
-    return downsampleBitmap(image, SUPERSAMPLING_FACTOR);
+    return renderSupersampled(TEMPLATE_IMAGE_SIZE_PX, (sizePx) => renderMechanicThumbnail({ template }, sizePx));
 }

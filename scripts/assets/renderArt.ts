@@ -7,11 +7,16 @@ import { renderModel } from '@/core/model/renderModel';
 import type { Bitmap } from '@/core/paint/bitmap';
 import { downsampleBitmap, resizeNearest } from '@/core/paint/resizeBitmap';
 
-const SUPERSAMPLING_FACTOR = 2;
+export const SUPERSAMPLING_FACTOR = 2;
+
+/** Calls `render` at a multiple of `sizePx` and shrinks the result, which smooths its edges. */
+export function renderSupersampled(sizePx: number, render: (renderSizePx: number) => Bitmap): Bitmap {
+    return downsampleBitmap(render(sizePx * SUPERSAMPLING_FACTOR), SUPERSAMPLING_FACTOR);
+}
 
 export function renderModelArt(art: ModelArt, sizePx: number, view?: ViewAngles): Bitmap {
-    const image = renderModel(buildBaseModel(art).parts, paintBaseSkin(art), sizePx * SUPERSAMPLING_FACTOR, view);
-    return downsampleBitmap(image, SUPERSAMPLING_FACTOR);
+    const { parts } = buildBaseModel(art);
+    return renderSupersampled(sizePx, (renderSizePx) => renderModel(parts, paintBaseSkin(art), renderSizePx, view));
 }
 
 export function renderSquareSprite(sprite: Sprite, sizePx: number): Bitmap {

@@ -10,10 +10,10 @@ import { downsampleBitmap } from '@/core/paint/resizeBitmap';
 import { renderStructureThumbnail } from '@/core/thumbnail/structureThumbnail';
 
 import { createImageSet, type GeneratedFile } from './generatedFile';
+import { SUPERSAMPLING_FACTOR } from './renderArt';
 
 const TEMPLATE_IMAGE_SIZE_PX = 480;
 const THEME_IMAGE_SIZE_PX = 288;
-const SUPERSAMPLING_FACTOR = 2;
 
 const THEME_SAMPLE_GRID = `
     #######

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 const POLLING = { intervalMs: 50, requiredIdleCount: 3, maxCount: 60 };
 
-/** Waits until sheets have settled and thumbnails have loaded. Gives up on a page that keeps changing. */
+/** Waits until sheets have settled and thumbnails have loaded. Returns after `maxCount` polls of a page that keeps changing. */
 export async function waitForStablePage(page: Page): Promise<void> {
     await page.locator('[role="heading"]').first().waitFor({ state: 'attached' });
     await page.evaluate(async ({ intervalMs, requiredIdleCount, maxCount }) => {

@@ -1,6 +1,9 @@
 import type { PreviewDriver } from '../preview/PreviewDriver';
 
-/** A walk through the app from a fresh install. It calls `captureState` at each screen or state worth a picture. */
+/**
+ * A sequence of user actions from a fresh install. `npm run screenshots` saves an image at each call of
+ * `captureState`, and the accessibility tests audit the page there.
+ */
 export type Scenario = {
     name: string;
     /** The preview URL to start at. */

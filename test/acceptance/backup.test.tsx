@@ -65,7 +65,7 @@ async function readLaunchedVersion(services) {
     return readAddon(await readLaunchedFile(services)).behaviorPack.readJson('manifest.json').header.version;
 }
 
-describe('10: backup, delete both mods, restore', () => {
+describe('backup, delete both mods, restore', () => {
     it('brings back 2 mods with their elements', async () => {
         const services = await renderApp({ samples: [petSample, monsterSample] });
         await backUpMods(services);

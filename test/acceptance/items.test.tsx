@@ -37,7 +37,7 @@ async function exportBehaviorFile(services, path) {
     return readAddon(await readLaunchedFile(services)).behaviorPack.readJson(path);
 }
 
-describe('6: a shaped recipe of two shards and a stick', () => {
+describe('a shaped recipe of two shards and a stick', () => {
     it('exports a recipe whose result is the staff', async () => {
         const services = await renderModEditor(createTestSample(() => []));
         await addQuestItem('Dragon Shard');

@@ -58,7 +58,7 @@ async function collectEnglishTexts(mod) {
     return uniq(texts).filter((text) => ENGLISH_ONLY_TEXTS.has(text) && !modJson.includes(JSON.stringify(text)));
 }
 
-describe('check 12: switching the language to Spanish', () => {
+describe('switching the language to Spanish', () => {
     it('names the tabs in Spanish', async () => {
         await renderSpanishApp();
 

@@ -11,7 +11,7 @@ async function openNewZombie() {
     return services;
 }
 
-describe('1: a fresh install', () => {
+describe('a fresh install', () => {
     it('shows "No mods yet" and a Create button in My Mods', async () => {
         await renderApp();
 
@@ -22,7 +22,7 @@ describe('1: a fresh install', () => {
     });
 });
 
-describe('2: a mob from the zombie base', () => {
+describe('a mob from the zombie base', () => {
     it('is the one element in the Mod Editor', async () => {
         await openNewZombie();
 
@@ -48,7 +48,7 @@ describe('2: a mob from the zombie base', () => {
     });
 });
 
-describe('3: a mob with no skin', () => {
+describe('a mob with no skin', () => {
     it('has an error that links to the skin field', async () => {
         await openNewZombie();
         await pressButton('Done');
@@ -70,7 +70,7 @@ describe('3: a mob with no skin', () => {
     });
 });
 
-describe('4: a drop with min 5 and max 2', () => {
+describe('a drop with min 5 and max 2', () => {
     it('has an error on that drop', async () => {
         await openNewZombie();
         await pressButton('Use starter look');

@@ -23,7 +23,7 @@ async function exportPurplePixels(services) {
     return findPngPixels(resourcePack.readBytes(texturePath), PALETTE_PURPLE);
 }
 
-describe('5: drawing on a sword at x = 2 with mirror on', () => {
+describe('drawing on a sword at x = 2 with mirror on', () => {
     it('fills x = 13 as well', async () => {
         const services = await openSwordWithMirror();
 

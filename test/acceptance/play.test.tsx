@@ -6,7 +6,7 @@ import { readAddon } from '../support/readAddon';
 import { pressButton, readLaunchedFile, renderModEditor } from '../support/renderApp';
 import { validateAddon } from '../support/validateAddon';
 
-describe('7: Play without the game', () => {
+describe('Play without the game', () => {
     it('shows the install message, and neither an ad nor a file', async () => {
         const services = await renderModEditor(createZombieSample());
         services.gameLauncher.isGameInstalled.mockResolvedValue(false);
@@ -19,7 +19,7 @@ describe('7: Play without the game', () => {
     });
 });
 
-describe('8: Play in airplane mode', () => {
+describe('Play in airplane mode', () => {
     it('hands a valid add-on to the game without an ad', async () => {
         const services = await renderModEditor(createZombieSample());
         services.networkMonitor.isOffline.mockResolvedValue(true);
@@ -32,7 +32,7 @@ describe('8: Play in airplane mode', () => {
     });
 });
 
-describe('9: the exported file', () => {
+describe('the exported file', () => {
     async function exportManifests() {
         const services = await renderModEditor(createZombieSample());
         await pressButton('Play in game');

@@ -7,7 +7,7 @@ async function addLootEntry(itemName) {
     await pressButton(itemName);
 }
 
-describe('11: a chest with 3 loot entries', () => {
+describe('a chest with 3 loot entries', () => {
     it('exports a loot table with 3 entries', async () => {
         const services = await renderApp();
         await pressButton('Build from Scratch');

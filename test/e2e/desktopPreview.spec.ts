@@ -2,14 +2,26 @@ import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
 
-test.use({ viewport: { width: 1400, height: 1200 }, deviceScaleFactor: 1, hasTouch: false, isMobile: false });
+test.use({ viewport: { width: 1400, height: 1200 }, hasTouch: false, isMobile: false });
 
-test('a sheet opens inside the phone frame of a tall desktop window', async ({ page, driver }) => {
+test('a sheet opens at a phone’s width in a desktop window', async ({ page }) => {
     await page.goto('/');
+    const phone = page.frameLocator('iframe');
 
-    await driver.getControl('button', 'category.mob').click();
+    await phone.getByRole('button', { name: 'Mob', exact: true }).click();
 
-    const newModButton = driver.getControl('button', 'destination.newMod');
+    const newModButton = phone.getByRole('button', { name: 'New mod' });
     await expect(newModButton).toBeInViewport({ ratio: 1 });
     await expect(newModButton).toHaveCSS('width', '358px');
+});
+
+test('a reload of a desktop window keeps the open screen', async ({ page }) => {
+    await page.goto('/');
+    const modsTab = page.frameLocator('iframe').getByRole('tab', { name: 'My Mods' });
+    await modsTab.click();
+    await page.waitForURL('/mods');
+
+    await page.reload();
+
+    await expect(modsTab).toHaveAttribute('aria-selected', 'true');
 });

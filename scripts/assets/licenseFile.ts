@@ -22,7 +22,7 @@ const lockfileSchema = z.object({
 });
 
 /** Creates the licence list of the About screen. Packages with the same licence text share one entry. */
-export function createProfileFiles(): GeneratedFile[] {
+export function createLicenseFile(): GeneratedFile {
     const groups = Object.values(groupBy(listProductionPackages(), ({ licenseId, text }) => `${licenseId}\n${text}`));
     const entries = groups.map((packages) => ({
         packageNames: uniq(packages.map(({ name }) => name)),
@@ -32,7 +32,7 @@ export function createProfileFiles(): GeneratedFile[] {
     // Deflating saves 0.4 MB of bytecode. Sorting brings similar texts within its 32 KB window.
     const deflatedJson = deflateSync(strToU8(JSON.stringify(sortBy(entries, ['licenseId']))), { level: 9 });
     const content = JSON.stringify({ deflatedJsonBase64: Buffer.from(deflatedJson).toString('base64') }, null, 4);
-    return [{ path: `${GENERATED_DIRECTORY}/licenses.json`, content: `${content}\n` }];
+    return { path: `${GENERATED_DIRECTORY}/licenses.json`, content: `${content}\n` };
 }
 
 /** Omits optional packages, because the operating system of the build machine decides which are installed. */
