@@ -8,7 +8,7 @@ test('a sheet opens at a phone’s width in a desktop window', async ({ page }) 
     await page.goto('/');
     const phone = page.frameLocator('iframe');
 
-    await phone.getByRole('button', { name: 'Mob', exact: true }).click();
+    await phone.getByRole('button', { name: /^Mob(,|$)/ }).click();
 
     const newModButton = phone.getByRole('button', { name: 'New mod' });
     await expect(newModButton).toBeInViewport({ ratio: 1 });
