@@ -19,16 +19,13 @@ export type Picture = Subject & { count?: number };
 
 type ScenePictureProps = { picture: Picture; size: number };
 
-// A mob leaves much of its square empty, so everything else is drawn smaller to weigh the same.
-const ICON_SIZE_RATIO = 0.72;
-
 export function ScenePicture({ picture, size }: ScenePictureProps) {
     const translate = useTranslate();
     const { count = 1 } = picture;
 
     return (
         <View style={[styles.frame, { width: size, height: size }]}>
-            <SubjectImage picture={picture} size={'mob' in picture ? size : Math.round(size * ICON_SIZE_RATIO)} />
+            <SubjectImage picture={picture} size={Math.round(size * getSizeRatio(picture))} />
             {count > 1 && (
                 <View style={styles.badge}>
                     <AppText variant="smallLabel">{translate('mechanic.times', { count })}</AppText>
@@ -36,6 +33,12 @@ export function ScenePicture({ picture, size }: ScenePictureProps) {
             )}
         </View>
     );
+}
+
+/** A mob leaves much of its square empty and a tile fills it, so each is scaled to look as large as a sprite. */
+function getSizeRatio(picture: Picture): number {
+    if ('mob' in picture) return 1;
+    return 'item' in picture || 'image' in picture ? 0.72 : 0.6;
 }
 
 function SubjectImage({ picture, size }: ScenePictureProps) {

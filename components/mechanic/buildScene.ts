@@ -1,6 +1,7 @@
 import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
 import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { MECHANIC_IMAGES } from '@/assets/generated/mechanicImages';
+import { DEFAULT_ENEMY } from '@/core/mod/mechanic/createMechanic';
 import type { Mechanic } from '@/core/mod/mechanic/mechanicSchema';
 import type { Action, Trigger } from '@/core/mod/mechanic/ruleSchema';
 
@@ -46,12 +47,14 @@ export function buildScene(mechanic: Mechanic): Scene {
             };
         case 'fireSword':
             return createSymmetricScene({ item: mechanic.item }, [{ image: MECHANIC_IMAGES.flame }]);
-        case 'cursedBlade':
+        case 'cursedBlade': {
+            const healing = mechanic.healingLevel > 0 ? [{ image: INTERFACE_IMAGES.heart }] : [];
             return {
-                left: [{ effectId: mechanic.victimEffectId }],
+                left: [{ mob: DEFAULT_ENEMY }, { effectId: mechanic.victimEffectId }],
                 center: { item: mechanic.item },
-                right: [{ effectId: mechanic.wielderEffectId }],
+                right: [...healing, { effectId: mechanic.wielderEffectId }],
             };
+        }
         case 'healingTotem':
             return createSymmetricScene({ item: mechanic.item }, [{ image: INTERFACE_IMAGES.heart }]);
         case 'trader': {

@@ -6,9 +6,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useNavigateUp } from '@/components/editor/useNavigateUp';
 import { ViewModeSwitch, type ViewMode } from '@/components/scene/ViewModeSwitch';
 import { AppHeader } from '@/components/shell/AppHeader';
-import { getModRoute, navigateBack } from '@/components/shell/navigation';
+import { getCheckRoute, getModRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -37,10 +38,11 @@ export function StructureEditor({ structure }: { structure: Structure }) {
     const [selectedFloorIndex, setSelectedFloorIndex] = useState(parseCellField(highlightedField)?.floorIndex ?? 0);
     // Undo and deletion can remove the selected floor.
     const floorIndex = clamp(selectedFloorIndex, 0, structure.floors.length - 1);
-    const { editPlan, undoRedoProps } = usePlanHistory(structure, floorIndex, setSelectedFloorIndex);
+    const { editPlan, recordModEdit, undoRedoProps } = usePlanHistory(structure, floorIndex, setSelectedFloorIndex);
     const planControls = usePlanControls(structure.floors, highlightedField);
     const panelProps = { structure, floorIndex, onSelectFloor: setSelectedFloorIndex, editPlan };
 
+    const returnToCheck = useNavigateUp(getCheckRoute(mod.id));
     const openMod = () => router.dismissTo(getModRoute(mod.id));
 
     return (
@@ -58,7 +60,7 @@ export function StructureEditor({ structure }: { structure: Structure }) {
                             <IconButton
                                 label={translate('common.done')}
                                 icon={Check}
-                                onPress={highlightedField ? navigateBack : openMod}
+                                onPress={highlightedField ? returnToCheck : openMod}
                             />
                         </Row>
                     }
@@ -88,7 +90,12 @@ export function StructureEditor({ structure }: { structure: Structure }) {
                 />
             </Row>
             {viewMode === 'flat' ? (
-                <PlanPanel {...panelProps} controls={planControls} highlightedField={highlightedField} />
+                <PlanPanel
+                    {...panelProps}
+                    controls={planControls}
+                    highlightedField={highlightedField}
+                    onFix={recordModEdit}
+                />
             ) : (
                 <PreviewPanel {...panelProps} />
             )}

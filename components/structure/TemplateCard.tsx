@@ -25,7 +25,7 @@ const MIN_TEXT_AREA_WIDTH = 224;
 
 export function TemplateCard({ templateId, onPress }: TemplateCardProps) {
     const translate = useTranslate();
-    const imageSize = clamp(useWindowDimensions().width - MIN_TEXT_AREA_WIDTH, 96, 200);
+    const imageSize = clamp(useWindowDimensions().width - MIN_TEXT_AREA_WIDTH, 96, 288);
     const name = translate(`structure.template.${templateId}.name`);
     const description = translate(`structure.template.${templateId}.description`);
     const floorCountText = translate('structure.floorCount', {

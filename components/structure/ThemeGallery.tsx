@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { THEME_IMAGES } from '@/assets/generated/themeImages';
@@ -12,11 +12,14 @@ import { createEmptyStructure } from '@/core/mod/structure/createStructure';
 import { THEMES } from '@/core/mod/structure/structureSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
+const MIN_WIDE_WINDOW_WIDTH = 600;
+
 /** Starts an empty plan in the chosen theme. */
 export function ThemeGallery({ modId }: { modId?: string }) {
     const translate = useTranslate();
     const insets = useSafeAreaInsets();
     const openNewElement = useOpenNewElement(modId);
+    const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
 
     return (
         <Screen
@@ -30,12 +33,12 @@ export function ThemeGallery({ modId }: { modId?: string }) {
         >
             <ScrollView contentContainerStyle={[styles.grid, { paddingBottom: insets.bottom + 4 }]}>
                 {THEMES.map((theme) => (
-                    <View key={theme} style={styles.cell}>
+                    <View key={theme} style={{ width: isWide ? '33.3%' : '50%' }}>
                         <PictureCard
                             label={translate(`structure.theme.${theme}`)}
                             onPress={() => openNewElement((context) => [createEmptyStructure(theme, context)])}
                         >
-                            <SquareImage source={THEME_IMAGES[theme]} size={112} />
+                            <SquareImage source={THEME_IMAGES[theme]} size={isWide ? 184 : 112} />
                         </PictureCard>
                     </View>
                 ))}
@@ -46,5 +49,4 @@ export function ThemeGallery({ modId }: { modId?: string }) {
 
 const styles = StyleSheet.create({
     grid: { padding: 4, flexDirection: 'row', flexWrap: 'wrap' },
-    cell: { width: '50%' },
 });

@@ -61,7 +61,7 @@ function checkKindRules(element: ModElement, mod: Mod): ElementProblem[] {
         case 'mechanic':
             return checkMechanic(element, mod);
         case 'structure':
-            return checkStructure(element);
+            return checkStructure(element, mod);
     }
 }
 

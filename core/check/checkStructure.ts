@@ -1,12 +1,14 @@
 import { createElementEdit } from '@/core/mod/elementEdits';
 import type { Edit } from '@/core/mod/modEdit';
+import type { Mod } from '@/core/mod/modSchema';
 import { formatCellField } from '@/core/mod/structure/cellField';
 import { isStructure } from '@/core/mod/structure/isStructure';
 import { assignReachableKeyHolder } from '@/core/mod/structure/keyEdits';
 import type { Structure } from '@/core/mod/structure/structureSchema';
-import { addLadderSupport } from '@/core/mod/structure/tileEdits';
+import { addLadderSupport, drawTiles, type TileStroke } from '@/core/mod/structure/tileEdits';
 import { findPlanDefects, type PlanDefect } from '@/core/structure/findPlanDefects';
 
+import { checkResidentHeights } from './checkResidentHeights';
 import type { ElementProblem } from './problem';
 
 const WARNING_KINDS: PlanDefect['kind'][] = [
@@ -24,10 +26,13 @@ const NO_BIOMES_PROBLEM: ElementProblem = {
     detailId: 'problem.structure.noBiomes.detail',
 };
 
-export function checkStructure(structure: Structure): ElementProblem[] {
-    const problems = findPlanDefects(structure.floors).map((defect) => describeDefect(defect, structure.id));
+export function checkStructure(structure: Structure, mod: Mod): ElementProblem[] {
     const lacksBiomes = structure.generatesNaturally && structure.generationBiomes.length === 0;
-    return lacksBiomes ? [...problems, NO_BIOMES_PROBLEM] : problems;
+    return [
+        ...findPlanDefects(structure.floors).map((defect) => describeDefect(defect, structure.id)),
+        ...checkResidentHeights(structure, mod),
+        ...(lacksBiomes ? [NO_BIOMES_PROBLEM] : []),
+    ];
 }
 
 function describeDefect(defect: PlanDefect, structureId: string): ElementProblem {
@@ -44,6 +49,8 @@ function describeDefect(defect: PlanDefect, structureId: string): ElementProblem
 function createFix(defect: PlanDefect, structureId: string): ElementProblem['fix'] {
     const { floorIndex, cellIndex } = defect;
     const createEdit = (edit: Edit<Structure>) => createElementEdit(structureId, isStructure, edit);
+    const createDrawEdit = (stroke: TileStroke) =>
+        createEdit(({ floors }, { generateId }) => drawTiles(floors, stroke, generateId));
 
     if (defect.kind === 'invertedLoot') {
         const { entryIndex, counts } = defect;
@@ -56,6 +63,14 @@ function createFix(defect: PlanDefect, structureId: string): ElementProblem['fix
                 if (entry) Object.assign(entry, { minCount: counts.maxCount, maxCount: counts.minCount });
             }),
         };
+    }
+    if ('doorIndex' in defect && defect.doorIndex !== undefined) {
+        const edit = createDrawEdit({ floorIndex, cellIndices: [defect.doorIndex], kind: 'door' });
+        return { labelId: 'problem.structure.noEntrance.fix', edit };
+    }
+    if ('ladderIndex' in defect && defect.ladderIndex !== undefined) {
+        const edit = createDrawEdit({ floorIndex: floorIndex - 1, cellIndices: [defect.ladderIndex], kind: 'ladder' });
+        return { labelId: 'problem.structure.unreachableFloor.fix', edit };
     }
     if (defect.kind === 'unsupportedLadder' && defect.isFixable) {
         return {

@@ -1,16 +1,19 @@
 import { listHeldKeys } from '@/core/mod/structure/keyEdits';
 import type { Floor, LockColor } from '@/core/mod/structure/structureSchema';
 
-import { calculateCellBounds, CELL_INDICES, findNearestCell, getCentralCell } from './grid';
+import { findDoorCell, findLadderCell } from './accessRepairs';
+import { CELL_INDICES, getCentralCell } from './grid';
 import { findLadderSupport, findPillarCell } from './orientation';
 import { findReachableCells, listKeyHolders, type CellLocation } from './reachability';
 import { detectRooms, isCovered, type FloorLayout } from './rooms';
 import { EMPTY_TILES, isLadderExit, listTileCells, TILES } from './tiles';
 
+/** `doorIndex` is a cell of the defect's floor, and `ladderIndex` one of the floor below, that would give access. */
 export type PlanDefect = CellLocation &
     (
-        | { kind: 'empty' | 'noEntrance' | 'unreachableFloor' | 'unreachableRoom' }
-        | { kind: 'blockedLadder' | 'emptyChest' | 'outdoorResident' }
+        | { kind: 'empty' | 'blockedLadder' | 'emptyChest' | 'outdoorResident' }
+        | { kind: 'noEntrance' | 'unreachableRoom'; doorIndex?: number }
+        | { kind: 'unreachableFloor'; ladderIndex?: number }
         | { kind: 'unsupportedLadder'; isFixable: boolean }
         | { kind: 'missingKey' | 'unreachableKey'; color: LockColor; isFixable: boolean }
         | { kind: 'invertedLoot'; entryIndex: number; counts: { minCount: number; maxCount: number } }
@@ -40,24 +43,41 @@ function findAccessDefects(floors: Floor[], layouts: FloorLayout[]): PlanDefect[
     }));
     const isReached = findReachableCells(floors, unlockedLayouts);
     const defects: PlanDefect[] = [];
-    for (const [floorIndex, { tiles, rooms }] of layouts.entries()) {
-        const closedRooms = rooms.filter((room) => !room.some((cellIndex) => isReached[floorIndex][cellIndex]));
-        if (rooms.length > 0 && closedRooms.length === rooms.length) {
-            // The floors above are cut off for the same reason.
-            return floorIndex === 0
-                ? [{ kind: 'noEntrance', floorIndex, cellIndex: suggestEntranceCell(tiles, rooms.flat()) }]
-                : [...defects, { kind: 'unreachableFloor', floorIndex, cellIndex: getCentralCell(rooms[0]) }];
+    for (const [floorIndex, layout] of layouts.entries()) {
+        const { tiles, rooms } = layout;
+        const findDoor = (cells: number[]) => findDoorCell(layout, cells, isReached[floorIndex], floorIndex === 0);
+        const closedRooms = rooms.filter((room) => !isRoomReached(room, tiles, isReached[floorIndex]));
+        if (rooms.length === 0 || closedRooms.length < rooms.length) {
+            for (const room of closedRooms) {
+                const cellIndex = getCentralCell(room);
+                defects.push({ kind: 'unreachableRoom', floorIndex, cellIndex, doorIndex: findDoor(room) });
+            }
+            continue;
         }
-        for (const room of closedRooms)
-            defects.push({ kind: 'unreachableRoom', floorIndex, cellIndex: getCentralCell(room) });
+
+        // The floors above are cut off for the same reason.
+        const cellIndex = getCentralCell(rooms[0]);
+        if (floorIndex === 0) {
+            const doorIndex = findDoor(rooms.flat());
+            return [{ kind: 'noEntrance', floorIndex, cellIndex: doorIndex ?? cellIndex, doorIndex }];
+        }
+        const ladderIndex = findLadderCell(
+            floors[floorIndex - 1].tiles,
+            tiles,
+            rooms.flat(),
+            isReached[floorIndex - 1],
+        );
+        return [...defects, { kind: 'unreachableFloor', floorIndex, cellIndex, ladderIndex }];
     }
     return defects;
 }
 
-/** Returns the wall nearest to the middle of the south side. */
-function suggestEntranceCell(tiles: string, roomCells: number[]): number {
-    const { minX, maxX, maxZ } = calculateCellBounds(roomCells);
-    return findNearestCell(listTileCells(tiles, 'wall'), { x: (minX + maxX) / 2, z: maxZ + 1 }) ?? roomCells[0];
+/** A chest that blocks the doorway is reached, but the rest of its room is not. */
+function isRoomReached(room: number[], tiles: string, isReached: Uint8Array): boolean {
+    return (
+        room.some((cellIndex) => isReached[cellIndex] && tiles[cellIndex] !== TILES.chest) ||
+        room.every((cellIndex) => isReached[cellIndex])
+    );
 }
 
 function findKeyDefects(floors: Floor[], layouts: FloorLayout[]): PlanDefect[] {

@@ -1,5 +1,6 @@
-import { listLineCells, listOutlineCells } from './grid';
-import { isBarrier, type TileKind } from './tiles';
+import { findNearestCell, getCellPosition, listLineCells, listOutlineCells } from './grid';
+import { detectRooms, NO_ROOM } from './rooms';
+import { isBarrier, listTileCells, type TileKind } from './tiles';
 
 export const TOOLS = [
     'select',
@@ -16,6 +17,11 @@ export const TOOLS = [
 
 export type Tool = (typeof TOOLS)[number];
 export type DrawingTool = Exclude<Tool, 'select'>;
+
+/** Tells whether the tiles that `tool` draws have settings. */
+export function isFeatureTool(tool: Tool): boolean {
+    return tool === 'chest' || tool === 'trap' || tool === 'keyDoor';
+}
 
 /** Lists the cells that `tool` covers for a drag through the cells of `path`, which must not be empty. */
 export function listStrokeCells(tool: DrawingTool, path: number[]): number[] {
@@ -38,13 +44,44 @@ export function listStrokeCells(tool: DrawingTool, path: number[]): number[] {
     }
 }
 
-/** Returns what a finished drag draws. A room keeps the doors and windows of the walls that it shares. */
+/**
+ * Returns what a finished drag draws. A room keeps the doors and windows of the walls that it shares, and a ladder,
+ * trap or chest never opens a wall.
+ */
 export function resolveStroke(
     tool: DrawingTool,
     path: number[],
     tiles: string,
 ): { kind: TileKind; cellIndices: number[] } {
     const cellIndices = listStrokeCells(tool, path);
-    if (tool === 'room') return { kind: 'wall', cellIndices: cellIndices.filter((index) => !isBarrier(tiles[index])) };
-    return { kind: tool === 'erase' ? 'empty' : tool, cellIndices };
+    const openCells = cellIndices.filter((cellIndex) => !isBarrier(tiles[cellIndex]));
+    switch (tool) {
+        case 'room':
+            return { kind: 'wall', cellIndices: openCells };
+        case 'ladder':
+        case 'trap':
+        case 'chest': {
+            const adjacentIndex = openCells.length === 0 ? findAdjacentEmptyCell(tiles, cellIndices[0]) : undefined;
+            return { kind: tool, cellIndices: adjacentIndex === undefined ? openCells : [adjacentIndex] };
+        }
+        case 'erase':
+            return { kind: 'empty', cellIndices };
+        case 'wall':
+        case 'window':
+        case 'door':
+        case 'keyDoor':
+            return { kind: tool, cellIndices };
+    }
+}
+
+/** Searches the eight cells around `cellIndex`, and prefers one in a room. */
+function findAdjacentEmptyCell(tiles: string, cellIndex: number): number | undefined {
+    const center = getCellPosition(cellIndex);
+    const { roomIndices } = detectRooms(tiles);
+    const adjacentCells = listTileCells(tiles, 'empty').filter((emptyIndex) => {
+        const { x, z } = getCellPosition(emptyIndex);
+        return Math.abs(x - center.x) <= 1 && Math.abs(z - center.z) <= 1;
+    });
+    const roomCells = adjacentCells.filter((emptyIndex) => roomIndices[emptyIndex] !== NO_ROOM);
+    return findNearestCell(roomCells, center) ?? findNearestCell(adjacentCells, center);
 }

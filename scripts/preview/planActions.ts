@@ -16,12 +16,23 @@ export async function startTemplate(driver: PreviewDriver, templateId: Structure
     await driver.getControl('radio', 'structure.tool.select').waitFor();
 }
 
+/** From the Create tab to an empty plan. */
+export async function startEmptyPlan(driver: PreviewDriver): Promise<void> {
+    await driver.startNewMod('customStructure');
+    await driver.tapButton('structure.theme.wood');
+    await driver.getControl('radio', 'structure.tool.select').waitFor();
+}
+
 export async function selectTool(driver: PreviewDriver, tool: Tool): Promise<void> {
     await driver.getControl('radio', `structure.tool.${tool}`).tap();
 }
 
 /** Returns the page point that is `offset` cells from the centre of the plan's viewport. */
-export async function getPlanPoint(driver: PreviewDriver, offset: Position, view = EMPTY_PLAN_VIEW) {
+export async function getPlanPoint(
+    driver: PreviewDriver,
+    offset: Position,
+    view = EMPTY_PLAN_VIEW,
+): Promise<{ x: number; y: number }> {
     const plan = driver.getControl('img', 'structure.plan.label', { floorNumber: view.floorNumber });
     const corner = await driver.getPoint(plan, 0, 0);
     const center = await driver.getPoint(plan, 0.5, 0.5);

@@ -1,10 +1,17 @@
 import { kebabCase } from 'es-toolkit';
 
-import { MECHANIC_TEMPLATES, type MechanicTemplate } from '@/core/mod/mechanic/mechanicSchema';
-import type { ActionType } from '@/core/mod/mechanic/ruleSchema';
+import { createDefaultKit, createDefaultTrades } from '@/core/mod/mechanic/createMechanic';
+import {
+    MAX_KIT_STACK_COUNT,
+    MAX_TRADE_COUNT,
+    MECHANIC_TEMPLATES,
+    type MechanicTemplate,
+} from '@/core/mod/mechanic/mechanicSchema';
+import { MAX_ACTION_COUNT, type ActionType } from '@/core/mod/mechanic/ruleSchema';
 import type { MessageId } from '@/core/text/message';
 
 import type { Scenario } from './scenario';
+import { addItems, showText } from '../preview/listActions';
 import type { PreviewDriver } from '../preview/PreviewDriver';
 
 export const MECHANIC_SCENARIOS: Scenario[] = [
@@ -34,6 +41,36 @@ export const MECHANIC_SCENARIOS: Scenario[] = [
             await driver.tapButton('common.done');
             await driver.getControl('switch', 'mod.givesItemsOnJoin').scrollIntoViewIfNeeded();
             await captureState('mod');
+        },
+    },
+    {
+        name: 'mechanic-deleted',
+        path: '/',
+        async run(driver, captureState) {
+            await createMechanic(driver, 'necromancer');
+            const name = driver.translate('mechanic.necromancer.defaultMobName');
+            await driver.tapButton('common.done');
+            await driver.tapButton('common.moreActions', { name });
+            await driver.tapButton('common.delete');
+            await driver.tapButton('elementInUse.confirm');
+            await driver.tapButton('mechanic.necromancer.name');
+            await driver.getControl('button', 'mechanic.necromancer.addMob').waitFor();
+            await captureState('boss');
+        },
+    },
+    {
+        name: 'mechanic-limits',
+        path: '/',
+        async run(driver, captureState) {
+            await createMechanic(driver, 'starterKit');
+            await addItems(driver, 'mechanic.starterKit.addStack', MAX_KIT_STACK_COUNT - createDefaultKit().length);
+            await showText(driver, driver.translate('mechanic.starterKit.limit', { max: MAX_KIT_STACK_COUNT }));
+            await captureState('kit');
+            await driver.page.goto('/');
+            await createMechanic(driver, 'trader');
+            await addItems(driver, 'mechanic.trader.addTrade', MAX_TRADE_COUNT - createDefaultTrades().length);
+            await showText(driver, driver.translate('mechanic.trader.limit', { max: MAX_TRADE_COUNT }));
+            await captureState('trades');
         },
     },
     {
@@ -67,6 +104,12 @@ export const MECHANIC_SCENARIOS: Scenario[] = [
                 await addAction(driver, type);
                 await captureState(type);
             }
+            await showText(driver, driver.translate('rule.actionLimit', { max: MAX_ACTION_COUNT }));
+            await captureState('limit');
+            await driver.tapButton('trigger.itemUsed');
+            await driver.tapButton('trigger.playerJoined');
+            await driver.getControl('switch', 'trigger.isFirstJoinOnly').scrollIntoViewIfNeeded();
+            await captureState('join-trigger');
         },
     },
 ];

@@ -1,17 +1,21 @@
+import { MAX_LOOT_ENTRY_COUNT } from '@/core/mod/structure/structureSchema';
+
 import type { Scenario } from './scenario';
-import { dragOnPlan, selectTool, startTemplate, tapPlan } from '../preview/planActions';
+import { addItems, showText } from '../preview/listActions';
+import { dragOnPlan, selectTool, startEmptyPlan, startTemplate, tapPlan } from '../preview/planActions';
+import type { PreviewDriver } from '../preview/PreviewDriver';
+import { waitForStablePage } from '../preview/waitForStablePage';
 
 // The tower is 11 cells wide, and the plan shows one more cell on each side.
-const TOWER_VIEW_CELLS = 13;
+const TOWER_VIEW_CELL_COUNT = 13;
 
 export const STRUCTURE_SCENARIOS: Scenario[] = [
     {
         name: 'structure-gallery',
         path: '/',
         async run(driver, captureState) {
-            await captureState('tiles');
             await driver.startNewMod('structure');
-            await driver.getControl('button', 'structure.template.house.name').waitFor();
+            await driver.getControl('heading', 'structure.gallery.title').waitFor();
             await captureState('templates');
             await driver.tapButton('structure.template.house.name');
             await captureState('boss-question');
@@ -20,6 +24,9 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await captureState('house');
             await driver.getControl('radio', 'structure.floor', { floorNumber: 1 }).tap();
             await captureState('cut-away');
+            await driver.page.goto('/');
+            await startTemplate(driver, 'dungeon');
+            await captureState('dungeon');
         },
     },
     {
@@ -27,10 +34,9 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
         path: '/',
         async run(driver, captureState) {
             async function captureSheet(stateName: string, x: number, z: number): Promise<void> {
-                await tapPlan(driver, { x, z }, { floorNumber: 2, viewCellCount: TOWER_VIEW_CELLS });
+                await tapPlan(driver, { x, z }, { floorNumber: 2, viewCellCount: TOWER_VIEW_CELL_COUNT });
                 await captureState(stateName);
-                await driver.tapButton('common.done');
-                await driver.page.getByRole('dialog').waitFor({ state: 'hidden' });
+                await closeSheet(driver);
             }
 
             await startTemplate(driver, 'tower');
@@ -42,8 +48,13 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await captureSheet('room', 0, 2);
             await captureState('selected-room');
             await driver.tapButton('structure.settings');
-            await driver.getControl('switch', 'spawn.enabled').tap();
             await captureState('settings');
+            await driver.getControl('switch', 'spawn.enabled').tap();
+            await captureState('generation');
+            await driver.getControl('checkbox', 'biome.plains').tap();
+            await driver.getControl('checkbox', 'biome.forest').tap();
+            await showText(driver, driver.translate('problem.structure.noBiomes.detail'));
+            await captureState('no-biomes');
         },
     },
     {
@@ -66,4 +77,57 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await captureState('floor-menu');
         },
     },
+    {
+        name: 'structure-features',
+        path: '/',
+        async run(driver, captureState) {
+            /** The first tap draws the tile, and the second opens its settings. */
+            async function openNewFeature(tool: 'keyDoor' | 'trap' | 'chest', x: number, z: number): Promise<void> {
+                await selectTool(driver, tool);
+                await tapPlan(driver, { x, z });
+                await waitForStablePage(driver.page);
+                await tapPlan(driver, { x, z });
+                await waitForStablePage(driver.page);
+            }
+
+            await startEmptyPlan(driver);
+            await dragOnPlan(driver, { x: -3.5, z: -3.5 }, { x: 3.5, z: 2.5 });
+            await openNewFeature('keyDoor', 0.5, 2.5);
+            await captureState('no-key-holder');
+            await closeSheet(driver);
+            await openNewFeature('trap', -1.5, -1.5);
+            await driver.getControl('radio', 'structure.trap.tnt').tap();
+            await showText(driver, driver.translate('structure.trap.tnt.warning'));
+            await captureState('tnt');
+            await closeSheet(driver);
+            await selectTool(driver, 'select');
+            await tapPlan(driver, { x: 0.5, z: 0.5 });
+            await captureState('empty-room');
+            await driver.tapButton('structure.resident.addBoss');
+            await captureState('boss');
+            await closeSheet(driver);
+            await openNewFeature('chest', 2.5, -2.5);
+            await captureState('empty-chest');
+            await addItems(driver, 'structure.loot.add', MAX_LOOT_ENTRY_COUNT);
+            await showText(driver, driver.translate('structure.limit.loot', { max: MAX_LOOT_ENTRY_COUNT }));
+            await captureState('loot-limit');
+        },
+    },
+    {
+        name: 'structure-largest',
+        path: '/?samples=1',
+        async run(driver, captureState) {
+            await driver.openMod('Structures');
+            await driver.tapRow('Sand Palace');
+            await driver.getControl('radio', 'structure.tool.select').waitFor();
+            await captureState('plan');
+            await driver.tapButton('structure.floor.add');
+            await captureState('floor-limit');
+        },
+    },
 ];
+
+async function closeSheet(driver: PreviewDriver): Promise<void> {
+    await driver.tapButton('common.done');
+    await driver.page.getByRole('dialog').waitFor({ state: 'hidden' });
+}

@@ -109,13 +109,33 @@ it('brings a removed action back with Undo', async () => {
     expect(screen.getByRole('heading', { name: /lightning/i })).toBeOnTheScreen();
 });
 
-it('keeps the gift that moves under the second tap of a double tap', async () => {
+it('keeps a later edit when a removed entry is brought back', async () => {
+    await renderElementEditor(createMechanicSample('starterKit'));
+    await pressButton('Remove Iron Sword');
+    await pressButton('Add an item');
+    await pressButton('Diamond');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText(/gets 5 gifts/)).toBeOnTheScreen();
+});
+
+it('ignores a second Remove tap right after the first', async () => {
     await renderElementEditor(createMechanicSample('starterKit'));
 
     await pressButton('Remove Iron Sword');
     await pressButton('Remove Iron Pickaxe');
 
     expect(screen.getAllByRole('button', { name: /^Remove / })).toHaveLength(3);
+});
+
+it('gives the weapon of a mechanic to a player who joins', async () => {
+    const services = await renderModEditor(createMechanicSample('fireSword'));
+
+    const { world, player } = await playInSimulator(services);
+    world.runSeconds(10);
+
+    expect(world.getInventory(player)).toEqual({ 'test_000000:flame_blade': 1 });
 });
 
 it('hands nothing out on joining once the switch is off', async () => {

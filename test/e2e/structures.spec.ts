@@ -32,14 +32,25 @@ test('a room drawn by touch reaches the game as a valid add-on', async ({ driver
     expect(readBuildingWidth(addon)).toBe(8);
 });
 
-test('a pinch zooms the plan without drawing', async ({ driver }) => {
+async function spreadFingers(driver) {
     const getPoint = (x) => getPlanPoint(driver, { x, z: 0 });
+    await driver.dragFingers([await getPoint(-1), await getPoint(-5)], [await getPoint(1), await getPoint(5)]);
+}
+
+test('a pinch draws nothing', async ({ driver }) => {
     await selectTool(driver, 'wall');
 
-    await driver.dragFingers([await getPoint(-1), await getPoint(-5)], [await getPoint(1), await getPoint(5)]);
+    await spreadFingers(driver);
 
     await expect(driver.getControl('button', 'common.undo')).toBeDisabled();
+});
+
+test('a drag covers fewer cells after a pinch has zoomed in', async ({ driver }) => {
+    await selectTool(driver, 'wall');
+    await spreadFingers(driver);
+
     await dragOnPlan(driver, { x: -3.5, z: 0.5 }, { x: 3.5, z: 0.5 });
+
     const addon = await driver.captureDownload(() => driver.tapButton('play.game'));
-    expect(readBuildingWidth(addon)).toBeLessThan(6);
+    expect(readBuildingWidth(addon)).toBe(4);
 });

@@ -29,7 +29,7 @@ export function createTestStructure(floorGrids, { legend = {}, ...fields } = {})
 }
 
 /** Returns the index of the cell that is `x` columns and `z` rows from the building's north-west corner. */
-export function getPlanCell({ floors }, x, z) {
+export function getPlanCellIndex({ floors }, x, z) {
     const { minX, minZ } = calculatePlanBounds(floors);
     return getCellIndex({ x: minX + x, z: minZ + z });
 }

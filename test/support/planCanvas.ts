@@ -7,10 +7,13 @@ export function getPlan() {
     return screen.getByLabelText(/^Plan of floor/);
 }
 
+export async function layOutPlan() {
+    fireEvent(getPlan(), 'layout', { nativeEvent: { layout: { width: 360, height: 360 } } });
+    await flushUpdates();
+}
+
 export async function tapPlanCenter() {
-    fireEvent(getPlan(), 'layout', {
-        nativeEvent: { layout: { width: 360, height: 360 } },
-    });
+    await layOutPlan();
     act(() => fireGestureHandler(getByGestureTestId('plan-tap'), [{ x: 181, y: 181 }]));
     await flushUpdates();
 }

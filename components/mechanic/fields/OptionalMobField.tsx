@@ -1,16 +1,12 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-
+import { AddMobButton } from '@/components/editor/AddMobButton';
 import { FormField } from '@/components/editor/EditorForm';
 import { MobRow } from '@/components/editor/MobRow';
 import { RemoveButton } from '@/components/editor/RemoveButton';
-import { Button } from '@/components/ui/Button';
 import { useOpenMod } from '@/context/OpenModContext';
 import { getMobName } from '@/core/mod/mob/mobReference';
 import type { Reference } from '@/core/mod/reference';
 import type { MessageId } from '@/core/text/message';
 import { useTranslate } from '@/hooks/useTranslate';
-import { MobPickerSheet } from '@/sheets/MobPickerSheet';
 
 type OptionalMobFieldProps = {
     name: string;
@@ -24,7 +20,6 @@ type OptionalMobFieldProps = {
 export function OptionalMobField({ name, subtitleId, addLabelId, mob, onChange }: OptionalMobFieldProps) {
     const translate = useTranslate();
     const mod = useOpenMod();
-    const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     return (
         <FormField name={name}>
@@ -36,14 +31,7 @@ export function OptionalMobField({ name, subtitleId, addLabelId, mob, onChange }
                     onChange={onChange}
                 />
             ) : (
-                <Button label={translate(addLabelId)} icon={Plus} onPress={() => setIsPickerOpen(true)} />
-            )}
-            {isPickerOpen && (
-                <MobPickerSheet
-                    title={translate('mobPicker.pickMob')}
-                    onSelect={onChange}
-                    onClose={() => setIsPickerOpen(false)}
-                />
+                <AddMobButton labelId={addLabelId} onSelect={onChange} />
             )}
         </FormField>
     );

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { FormField } from '@/components/editor/EditorForm';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { showUndoToast } from '@/components/ui/toasts';
 import { createAction } from '@/core/mod/mechanic/ruleEdits';
 import { ACTION_TYPES, MAX_ACTION_COUNT, type Action, type Trigger } from '@/core/mod/mechanic/ruleSchema';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -14,19 +13,17 @@ import { ActionFields } from './ActionFields';
 import { ACTION_ICONS } from './ruleIcons';
 import { TargetField } from './TargetField';
 import { RemovableCard } from '../fields/RemovableCard';
+import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
+import { useRemoveEntry } from '../useRemoveEntry';
 
-type ActionListProps = { actions: Action[]; trigger: Trigger; onChange: (actions: Action[]) => void };
 type ActionCardProps = { action: Action; trigger: Trigger; onChange: (action: Action) => void; onRemove: () => void };
 
-export function ActionList({ actions, trigger, onChange }: ActionListProps) {
+export function ActionList({ mechanic }: MechanicProps<'rule'>) {
+    const { actions, trigger } = mechanic;
     const translate = useTranslate();
+    const { setFields } = useEditMechanic(mechanic);
+    const removeAction = useRemoveEntry(mechanic, (rule) => rule.actions, MAX_ACTION_COUNT);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-    function removeAction(index: number): void {
-        onChange(actions.toSpliced(index, 1));
-        const name = translate(`action.${actions[index].type}`);
-        showUndoToast(translate('common.deleted', { name }), () => onChange(actions));
-    }
 
     return (
         <>
@@ -35,8 +32,8 @@ export function ActionList({ actions, trigger, onChange }: ActionListProps) {
                     <ActionCard
                         action={action}
                         trigger={trigger}
-                        onChange={(changedAction) => onChange(actions.with(index, changedAction))}
-                        onRemove={() => removeAction(index)}
+                        onChange={(changedAction) => setFields({ actions: actions.with(index, changedAction) })}
+                        onRemove={() => removeAction(index, translate(`action.${action.type}`))}
                     />
                 </FormField>
             ))}
@@ -56,7 +53,7 @@ export function ActionList({ actions, trigger, onChange }: ActionListProps) {
                         label: translate(`action.${value}`),
                         description: translate(`action.${value}.description`),
                     }))}
-                    onSelect={(type) => onChange([...actions, createAction(type, translate)])}
+                    onSelect={(type) => setFields({ actions: [...actions, createAction(type, translate)] })}
                     onClose={() => setIsPickerOpen(false)}
                 />
             )}

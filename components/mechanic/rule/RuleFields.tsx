@@ -20,11 +20,7 @@ export function RuleFields({ mechanic }: MechanicProps<'rule'>) {
             <SectionHeading titleId="rule.trigger" />
             <TriggerFields mechanic={mechanic} />
             <SectionHeading titleId="rule.actions" />
-            <ActionList
-                actions={mechanic.actions}
-                trigger={mechanic.trigger}
-                onChange={(actions) => setFields({ actions })}
-            />
+            <ActionList mechanic={mechanic} />
             {hasNearbyTarget(mechanic) && (
                 <RadiusSlider value={mechanic.radiusBlocks} onChange={(radiusBlocks) => setFields({ radiusBlocks })} />
             )}

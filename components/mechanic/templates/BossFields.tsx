@@ -26,6 +26,7 @@ export function BossFields({ mechanic }: MechanicProps<'necromancer'>) {
 
     return (
         <>
+            <RoleMobField mechanic={mechanic} />
             {mob && (
                 <HealthSlider value={mob.healthHearts} onChange={(healthHearts) => setMobFields({ healthHearts })} />
             )}
@@ -53,7 +54,6 @@ export function BossFields({ mechanic }: MechanicProps<'necromancer'>) {
                 mob={mechanic.minion}
                 onChange={(minion) => setFields({ minion })}
             />
-            <RoleMobField mechanic={mechanic} />
             <RewardField mechanic={mechanic} />
         </>
     );

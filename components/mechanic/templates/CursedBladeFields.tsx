@@ -7,9 +7,9 @@ import { HEARTS_PER_HEALING_LEVEL } from '@/core/mod/mechanic/describeMechanic';
 import { BLADE_HEALING_LEVEL_RANGE, CURSE_SECONDS_RANGE } from '@/core/mod/mechanic/mechanicSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { ItemField } from '../fields/ItemField';
 import { DurationSlider } from '../fields/parameterSliders';
 import { SegmentedNumberField } from '../fields/SegmentedNumberField';
+import { WeaponField } from '../fields/WeaponField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 
 const HEALED_HEARTS = range(BLADE_HEALING_LEVEL_RANGE.max + 1).map((level) => level * HEARTS_PER_HEALING_LEVEL);
@@ -20,12 +20,7 @@ export function CursedBladeFields({ mechanic }: MechanicProps<'cursedBlade'>) {
 
     return (
         <>
-            <ItemField
-                name="item"
-                subtitleId="mechanic.weapon"
-                item={mechanic.item}
-                onChange={(item) => setFields({ item })}
-            />
+            <WeaponField mechanic={mechanic} />
             <EffectRow
                 effectId={mechanic.victimEffectId}
                 subtitle={translate('mechanic.cursedBlade.victimEffect')}

@@ -1,7 +1,7 @@
 import { ChanceSlider } from '@/components/editor/ChanceSlider';
 
-import { ItemField } from '../fields/ItemField';
 import { BurnTimeSlider } from '../fields/parameterSliders';
+import { WeaponField } from '../fields/WeaponField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
 
 export function FireSwordFields({ mechanic }: MechanicProps<'fireSword'>) {
@@ -9,12 +9,7 @@ export function FireSwordFields({ mechanic }: MechanicProps<'fireSword'>) {
 
     return (
         <>
-            <ItemField
-                name="item"
-                subtitleId="mechanic.weapon"
-                item={mechanic.item}
-                onChange={(item) => setFields({ item })}
-            />
+            <WeaponField mechanic={mechanic} />
             <BurnTimeSlider value={mechanic.burnSeconds} onChange={(burnSeconds) => setFields({ burnSeconds })} />
             <ChanceSlider value={mechanic.chancePercent} onChange={(chancePercent) => setFields({ chancePercent })} />
         </>

@@ -2,17 +2,22 @@ import { AddItemButton } from '@/components/editor/AddItemButton';
 import { FormField } from '@/components/editor/EditorForm';
 import { Notice } from '@/components/ui/Notice';
 import { TextCard } from '@/components/ui/TextCard';
+import { useOpenMod } from '@/context/OpenModContext';
+import { getItemName } from '@/core/mod/item/getItemName';
 import { MAX_KIT_STACK_COUNT } from '@/core/mod/mechanic/mechanicSchema';
 import { MAX_MESSAGE_LENGTH } from '@/core/mod/mechanic/ruleSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { StackField } from '../fields/StackField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
+import { useRemoveEntry } from '../useRemoveEntry';
 
 export function StarterKitFields({ mechanic }: MechanicProps<'starterKit'>) {
     const translate = useTranslate();
+    const mod = useOpenMod();
     const { setFields } = useEditMechanic(mechanic);
     const { stacks } = mechanic;
+    const removeStack = useRemoveEntry(mechanic, (kit) => kit.stacks, MAX_KIT_STACK_COUNT);
 
     return (
         <>
@@ -22,7 +27,7 @@ export function StarterKitFields({ mechanic }: MechanicProps<'starterKit'>) {
                         subtitleId="common.tapToChange"
                         stack={stack}
                         onChange={(changedStack) => setFields({ stacks: stacks.with(index, changedStack) })}
-                        onRemove={() => setFields({ stacks: stacks.toSpliced(index, 1) })}
+                        onRemove={() => removeStack(index, getItemName(stack.item, mod, translate))}
                     />
                 </FormField>
             ))}

@@ -1,25 +1,21 @@
 import { AddItemButton } from '@/components/editor/AddItemButton';
 import { FormField } from '@/components/editor/EditorForm';
 import { Notice } from '@/components/ui/Notice';
-import { showUndoToast } from '@/components/ui/toasts';
 import { createTrade } from '@/core/mod/mechanic/createMechanic';
 import { MAX_TRADE_COUNT } from '@/core/mod/mechanic/mechanicSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { RoleMobField } from '../fields/RoleMobField';
 import { useEditMechanic, type MechanicProps } from '../useEditMechanic';
+import { useRemoveEntry } from '../useRemoveEntry';
 import { TradeCard } from './TradeCard';
 
 export function TraderFields({ mechanic }: MechanicProps<'trader'>) {
     const translate = useTranslate();
     const { setFields } = useEditMechanic(mechanic);
     const { trades } = mechanic;
+    const removeTrade = useRemoveEntry(mechanic, (trader) => trader.trades, MAX_TRADE_COUNT);
     const getTradeTitle = (index: number) => translate('mechanic.trader.trade', { number: index + 1 });
-
-    function removeTrade(index: number): void {
-        setFields({ trades: trades.toSpliced(index, 1) });
-        showUndoToast(translate('common.deleted', { name: getTradeTitle(index) }), () => setFields({ trades }));
-    }
 
     return (
         <>
@@ -30,7 +26,7 @@ export function TraderFields({ mechanic }: MechanicProps<'trader'>) {
                         title={getTradeTitle(index)}
                         trade={trade}
                         onChange={(changedTrade) => setFields({ trades: trades.with(index, changedTrade) })}
-                        onRemove={() => removeTrade(index)}
+                        onRemove={() => removeTrade(index, getTradeTitle(index))}
                     />
                 </FormField>
             ))}

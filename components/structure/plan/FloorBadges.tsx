@@ -1,14 +1,18 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MobImage } from '@/components/common/MobImage';
+import type { Reference } from '@/core/mod/reference';
 import { listHeldKeys } from '@/core/mod/structure/keyEdits';
-import type { Floor } from '@/core/mod/structure/structureSchema';
+import type { Floor, LockColor } from '@/core/mod/structure/structureSchema';
 import { getCellPosition } from '@/core/structure/grid';
 
 import { CELL_SIZE } from './planPaths';
 import { KeyBadge } from '../KeyBadge';
 
 type FloorBadgesProps = { floors: Floor[]; floorIndex: number };
+type CellBadgeProps = { cellIndex: number; mob?: Reference; keyColors: LockColor[] };
 
 // The pictures are laid out large and scaled down, so that they stay sharp when the plan is zoomed in.
 const OVERSAMPLING_FACTOR = 3;
@@ -18,20 +22,31 @@ const LAYOUT_SIZE = CELL_SIZE * OVERSAMPLING_FACTOR;
 export function FloorBadges({ floors, floorIndex }: FloorBadgesProps) {
     const { chests, residents } = floors[floorIndex];
 
-    return [...chests, ...residents].map((holder) => {
-        const { x, z } = getCellPosition(holder.cellIndex);
-        return (
-            <View key={holder.id} style={[styles.cell, { left: x * CELL_SIZE, top: z * CELL_SIZE }]}>
-                {'mob' in holder && <MobImage mob={holder.mob} size={LAYOUT_SIZE * 1.3} />}
-                <View style={styles.keys}>
-                    {listHeldKeys(floors, holder.id).map((color) => (
-                        <KeyBadge key={color} color={color} size={LAYOUT_SIZE / 2} />
-                    ))}
-                </View>
-            </View>
-        );
-    });
+    return [...chests, ...residents].map((holder) => (
+        <CellBadge
+            key={holder.id}
+            cellIndex={holder.cellIndex}
+            mob={'mob' in holder ? holder.mob : undefined}
+            keyColors={listHeldKeys(floors, holder.id)}
+        />
+    ));
 }
+
+const CellBadge = memo(function CellBadge({ cellIndex, mob, keyColors }: CellBadgeProps) {
+    if (!mob && keyColors.length === 0) return null;
+
+    const { x, z } = getCellPosition(cellIndex);
+    return (
+        <View style={[styles.cell, { left: x * CELL_SIZE, top: z * CELL_SIZE }]}>
+            {mob && <MobImage mob={mob} size={LAYOUT_SIZE * 1.3} />}
+            <View style={styles.keys}>
+                {keyColors.map((color) => (
+                    <KeyBadge key={color} color={color} size={LAYOUT_SIZE / 2} />
+                ))}
+            </View>
+        </View>
+    );
+}, isEqual);
 
 const styles = StyleSheet.create({
     cell: {

@@ -3,18 +3,19 @@ import { clamp } from 'es-toolkit';
 import type { Position } from '@/core/structure/direction';
 import { GRID_SIZE, type CellBounds } from '@/core/structure/grid';
 
-/** Where the grid's top left corner is in the viewport, and how large a cell is, in points. */
-export type PlanView = { left: number; top: number; cellSize: number };
+/** The size of the viewport, where the grid's top left corner is in it, and how large a cell is, in points. */
+export type PlanView = { width: number; height: number; left: number; top: number; cellSize: number };
+
+/** The view before the first layout. */
+export const EMPTY_VIEW: PlanView = { width: 0, height: 0, left: 0, top: 0, cellSize: 0 };
 
 const MAX_CELL_SIZE = 64;
 const MIN_FRAMED_CELL_COUNT = 9;
 const FRAME_MARGIN_CELLS = 1;
 
-/** The zoom and pan of the plan. It reports each change to `onChange`, so that no gesture causes a React render. */
+/** The zoom and pan of the plan. It reports each change to `onChange`, so that no finger move causes a React render. */
 export class PlanCamera {
-    private view: PlanView = { left: 0, top: 0, cellSize: 1 };
-    private width = 0;
-    private height = 0;
+    private view = EMPTY_VIEW;
 
     constructor(private readonly onChange: (view: PlanView) => void) {}
 
@@ -22,21 +23,21 @@ export class PlanCamera {
         return this.view;
     }
 
-    /** The first layout frames `initialBounds`. A later one leaves the cells where they are. */
-    setViewportSize(width: number, height: number, initialBounds: CellBounds): void {
-        const isFirstLayout = this.width === 0;
-        this.width = width;
-        this.height = height;
-        if (isFirstLayout) this.frameBounds(initialBounds);
+    /** The first layout frames the result of `getInitialBounds`. A later one leaves the cells where they are. */
+    setViewportSize(width: number, height: number, getInitialBounds: () => CellBounds): void {
+        const isFirstLayout = this.view.width === 0;
+        this.view = { ...this.view, width, height };
+        if (isFirstLayout) this.frameBounds(getInitialBounds());
     }
 
     frameBounds({ minX, maxX, minZ, maxZ }: CellBounds): void {
+        const { width, height } = this.view;
         const columnCount = Math.max(maxX - minX + 1 + 2 * FRAME_MARGIN_CELLS, MIN_FRAMED_CELL_COUNT);
         const rowCount = Math.max(maxZ - minZ + 1 + 2 * FRAME_MARGIN_CELLS, MIN_FRAMED_CELL_COUNT);
-        const cellSize = Math.min(this.width / columnCount, this.height / rowCount, MAX_CELL_SIZE);
+        const cellSize = Math.min(width / columnCount, height / rowCount, MAX_CELL_SIZE);
         this.setView({
-            left: (this.width - (minX + maxX + 1) * cellSize) / 2,
-            top: (this.height - (minZ + maxZ + 1) * cellSize) / 2,
+            left: (width - (minX + maxX + 1) * cellSize) / 2,
+            top: (height - (minZ + maxZ + 1) * cellSize) / 2,
             cellSize,
         });
     }
@@ -46,8 +47,8 @@ export class PlanCamera {
     }
 
     /** Keeps the viewport point (`focalX`, `focalY`) on the same spot of the plan. */
-    zoomBy(factor: number, focalX = this.width / 2, focalY = this.height / 2): void {
-        const minCellSize = Math.min(this.width, this.height) / (GRID_SIZE + 2 * FRAME_MARGIN_CELLS);
+    zoomBy(factor: number, focalX = this.view.width / 2, focalY = this.view.height / 2): void {
+        const minCellSize = Math.min(this.view.width, this.view.height) / (GRID_SIZE + 2 * FRAME_MARGIN_CELLS);
         const cellSize = clamp(this.view.cellSize * factor, minCellSize, MAX_CELL_SIZE);
         const ratio = cellSize / this.view.cellSize;
         this.setView({
@@ -64,11 +65,14 @@ export class PlanCamera {
     }
 
     /** The centre of the viewport always stays on the grid. */
-    private setView({ left, top, cellSize }: PlanView): void {
+    private setView({ left, top, cellSize }: Omit<PlanView, 'width' | 'height'>): void {
+        const { width, height } = this.view;
         const gridSize = GRID_SIZE * cellSize;
         this.view = {
-            left: clamp(left, this.width / 2 - gridSize, this.width / 2),
-            top: clamp(top, this.height / 2 - gridSize, this.height / 2),
+            width,
+            height,
+            left: clamp(left, width / 2 - gridSize, width / 2),
+            top: clamp(top, height / 2 - gridSize, height / 2),
             cellSize,
         };
         this.onChange(this.view);

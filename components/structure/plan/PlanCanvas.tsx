@@ -1,6 +1,6 @@
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
     useAnimatedProps,
@@ -8,14 +8,15 @@ import Animated, {
     useSharedValue,
     type SharedValue,
 } from 'react-native-reanimated';
-import { Path, Svg } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { ResetViewButton } from '@/components/scene/ResetViewButton';
 import { ViewportControls } from '@/components/scene/ViewportControls';
 import { IconButton } from '@/components/ui/IconButton';
-import { colors, planColors } from '@/components/ui/theme';
+import { planColors } from '@/components/ui/theme';
 import type { Floor } from '@/core/mod/structure/structureSchema';
 import { calculatePlanBounds } from '@/core/structure/blocks/buildBlockVolume';
+import { GRID_SIZE } from '@/core/structure/grid';
 import type { FloorLayout } from '@/core/structure/rooms';
 import { EMPTY_TILES } from '@/core/structure/tiles';
 import type { Tool } from '@/core/structure/tools';
@@ -23,10 +24,11 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 import { createPlanGesture } from './createPlanGesture';
 import { FloorBadges } from './FloorBadges';
-import { FloorDrawing } from './FloorDrawing';
-import { GlyphLayer } from './GlyphLayer';
 import type { PlanCamera, PlanView } from './PlanCamera';
-import { CELL_SIZE, createOutlinePath, createViewportPath, GLYPHS, PLAN_SIZE } from './planPaths';
+import { PlanLayer } from './PlanLayer';
+import { CELL_SIZE, createGlyphPath, GLYPHS, PLAN_SIZE } from './planPaths';
+import { listFloorShapes, listMarkerShapes } from './planShapes';
+import { ShapeList } from './ShapeList';
 import { StrokeRecorder } from './StrokeRecorder';
 import { usePlanCursor } from './usePlanCursor';
 
@@ -45,6 +47,9 @@ type PlanCanvasProps = {
 
 const ZOOM_OUT_FACTOR = 0.7;
 
+/** The whole grid at a low resolution, which fills in around the sharp layer until the camera comes to rest. */
+const OVERVIEW: PlanView = { width: 256, height: 256, left: 0, top: 0, cellSize: 256 / GRID_SIZE };
+
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 export function PlanCanvas({
@@ -62,58 +67,75 @@ export function PlanCanvas({
     const cursorProps = usePlanCursor({ floors, layout, tool, onStroke });
     const previewPath = useSharedValue('');
     const [recorder] = useState(() => new StrokeRecorder());
+    const [restingView, setRestingView] = useState(() => camera.getView());
+    const { keyDoors } = floors[floorIndex];
+    const lowerTiles = floorIndex > 0 ? floors[floorIndex - 1].tiles : EMPTY_TILES;
+    const floorShapes = useMemo(() => listFloorShapes(layout, keyDoors, lowerTiles), [layout, keyDoors, lowerTiles]);
 
     const planStyle = useAnimatedStyle(() => {
         const { left, top, cellSize } = view.get();
         return { transform: [{ translateX: left }, { translateY: top }, { scale: cellSize / CELL_SIZE }] };
     });
     const previewProps = useAnimatedProps(() => ({ d: previewPath.get() }));
-    const showPreview = (cellIndices: number[]) => previewPath.set(createViewportPath(cellIndices, camera.getView()));
+    const showPreview = (cellIndices: number[]) => previewPath.set(createGlyphPath(cellIndices, GLYPHS.cell));
+    const updateRestingView = () => setRestingView(camera.getView());
+    const gesture = createPlanGesture({
+        camera,
+        recorder,
+        tool,
+        onPreview: showPreview,
+        onStroke,
+        onRelease: updateRestingView,
+    });
+
+    function handleLayout({ nativeEvent: { layout: size } }: LayoutChangeEvent): void {
+        camera.setViewportSize(size.width, size.height, () => calculatePlanBounds(floors));
+        updateRestingView();
+    }
+
+    function zoomOut(): void {
+        camera.zoomBy(ZOOM_OUT_FACTOR);
+        updateRestingView();
+    }
+
+    function resetView(): void {
+        camera.frameBounds(calculatePlanBounds(floors));
+        updateRestingView();
+    }
 
     return (
         <>
-            <GestureDetector gesture={createPlanGesture({ camera, recorder, tool, onPreview: showPreview, onStroke })}>
+            <GestureDetector gesture={gesture}>
                 <View
                     accessible
                     role="img"
                     aria-label={translate('structure.plan.label', { floorNumber: floorIndex + 1 })}
                     {...cursorProps}
                     collapsable={false}
-                    onLayout={({ nativeEvent: { layout: size } }) =>
-                        camera.setViewportSize(size.width, size.height, calculatePlanBounds(floors))
-                    }
+                    onLayout={handleLayout}
                     style={StyleSheet.absoluteFill}
                 >
-                    <Animated.View style={[styles.plan, planStyle]}>
-                        <Svg width={PLAN_SIZE} height={PLAN_SIZE}>
-                            <FloorDrawing
-                                layout={layout}
-                                keyDoors={floors[floorIndex].keyDoors}
-                                lowerTiles={floorIndex > 0 ? floors[floorIndex - 1].tiles : EMPTY_TILES}
-                            />
-                            <Path
-                                d={createOutlinePath(selectedCells)}
-                                stroke={colors.text}
-                                strokeWidth={1.6}
-                                strokeLinecap="round"
-                            />
-                            <GlyphLayer cellIndices={problemCells} glyph={GLYPHS.cell} stroke={colors.warning} />
-                            <GlyphLayer cellIndices={problemCells} glyph={GLYPHS.problemBadge} fill={colors.warning} />
-                            <GlyphLayer
-                                cellIndices={problemCells}
-                                glyph={GLYPHS.problemMark}
-                                stroke={colors.background}
-                            />
-                        </Svg>
-                        <FloorBadges floors={floors} floorIndex={floorIndex} />
-                    </Animated.View>
-                    {/* A separate view, because a phone rasterises a whole SVG again whenever a part of it changes. */}
-                    <Svg width="100%" height="100%" style={styles.preview}>
-                        <AnimatedPath
-                            animatedProps={previewProps}
-                            fill={tool === 'erase' ? planColors.erasePreview : planColors.drawPreview}
-                        />
-                    </Svg>
+                    {restingView.width > 0 && (
+                        <Animated.View style={[styles.plan, planStyle]}>
+                            <PlanLayer view={OVERVIEW}>
+                                <ShapeList shapes={floorShapes} />
+                            </PlanLayer>
+                            <PlanLayer view={restingView}>
+                                <ShapeList shapes={floorShapes} />
+                                <ShapeList shapes={listMarkerShapes(selectedCells, problemCells)} />
+                            </PlanLayer>
+                            <FloorBadges floors={floors} floorIndex={floorIndex} />
+                            {/* A layer of its own, so that a finger move does not rasterise the floor again. */}
+                            {tool !== 'select' && (
+                                <PlanLayer view={restingView}>
+                                    <AnimatedPath
+                                        animatedProps={previewProps}
+                                        fill={tool === 'erase' ? planColors.erasePreview : planColors.drawPreview}
+                                    />
+                                </PlanLayer>
+                            )}
+                        </Animated.View>
+                    )}
                 </View>
             </GestureDetector>
             <ViewportControls side="left">
@@ -121,11 +143,11 @@ export function PlanCanvas({
                     label={translate('structure.plan.zoomOut')}
                     icon={ZoomOut}
                     variant="overlay"
-                    onPress={() => camera.zoomBy(ZOOM_OUT_FACTOR)}
+                    onPress={zoomOut}
                 />
             </ViewportControls>
             <ViewportControls side="right">
-                <ResetViewButton onPress={() => camera.frameBounds(calculatePlanBounds(floors))} />
+                <ResetViewButton onPress={resetView} />
             </ViewportControls>
         </>
     );
@@ -139,5 +161,4 @@ const styles = StyleSheet.create({
         transformOrigin: 'top left',
         pointerEvents: 'none',
     },
-    preview: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,32 +1,46 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { planColors } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toasts';
+import type { Edit } from '@/core/mod/modEdit';
+import type { Mod } from '@/core/mod/modSchema';
 import { LOCK_COLORS, MAX_CHESTS_PER_FLOOR } from '@/core/mod/structure/structureSchema';
 import { countRemainingTiles, drawTiles } from '@/core/mod/structure/tileEdits';
 import { findFeature } from '@/core/structure/features';
 import { detectRooms } from '@/core/structure/rooms';
-import { resolveStroke, type DrawingTool } from '@/core/structure/tools';
+import { isFeatureTool, resolveStroke, type DrawingTool } from '@/core/structure/tools';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { FloorBar } from './FloorBar';
 import { PlanCanvas } from './PlanCanvas';
 import { PlanStatus } from './PlanStatus';
 import { ToolDock } from './ToolDock';
 import { useFloorProblems } from './useFloorProblems';
 import type { PlanControls } from './usePlanControls';
 import { CanvasFrame } from '../CanvasFrame';
-import { FloorBar, type FloorSelectionProps } from '../FloorBar';
+import type { PanelProps } from '../panelProps';
 import { FeatureSheet } from '../sheets/FeatureSheet';
 
-type PlanPanelProps = FloorSelectionProps & { controls: PlanControls; highlightedField: string };
+type PlanPanelProps = PanelProps & {
+    controls: PlanControls;
+    highlightedField: string;
+    onFix: (edit: Edit<Mod>) => void;
+};
 
 /** On a shorter screen, the tools take one row and the status row shows only first use and problems. */
 const MIN_REGULAR_HEIGHT = 660;
 
-export function PlanPanel({ controls, highlightedField, ...floorProps }: PlanPanelProps) {
-    const { structure, floorIndex, editPlan } = floorProps;
+export function PlanPanel({
+    structure,
+    floorIndex,
+    onSelectFloor,
+    editPlan,
+    controls,
+    highlightedField,
+    onFix,
+}: PlanPanelProps) {
     const { floors } = structure;
     const floor = floors[floorIndex];
     const { isBlank, tool, selectTool, selection, setSelection } = controls;
@@ -44,8 +58,12 @@ export function PlanPanel({ controls, highlightedField, ...floorProps }: PlanPan
     const selectedProblems = problems.filter(({ cellIndex }) => featureCells.includes(cellIndex));
     const shownProblem = selectedProblems.at(0) ?? (feature ? undefined : problems.at(0));
 
+    const selectRoomTool = useCallback(() => selectTool('room'), [selectTool]);
+
     function drawStroke(drawingTool: DrawingTool, path: number[]): void {
         const stroke = { floorIndex, ...resolveStroke(drawingTool, path, floor.tiles) };
+        const cellIndex = stroke.cellIndices.at(-1);
+        setSelection(isFeatureTool(drawingTool) && cellIndex !== undefined ? { floorIndex, cellIndex } : undefined);
         if (countRemainingTiles(floors, floorIndex, stroke.kind) > 0) {
             playSelectionHaptic();
             editPlan((plan, { generateId }) => drawTiles(plan.floors, stroke, generateId));
@@ -60,11 +78,12 @@ export function PlanPanel({ controls, highlightedField, ...floorProps }: PlanPan
     function handleStroke(path: number[]): void {
         const cellIndex = path[path.length - 1];
         const tappedFeature = path.length === 1 ? findFeature(floor, layout, cellIndex) : undefined;
-        const placesFeature = tool === 'chest' || tool === 'trap' || tool === 'keyDoor';
-        const opensSettings = tool === 'select' || (placesFeature && tappedFeature?.type === tool);
-        setSelection(tool === 'select' || placesFeature ? { floorIndex, cellIndex } : undefined);
-        if (opensSettings) setIsSheetOpen(tappedFeature !== undefined);
-        else drawStroke(tool, path);
+        if (tool === 'select' || (isFeatureTool(tool) && tappedFeature?.type === tool)) {
+            setSelection({ floorIndex, cellIndex });
+            setIsSheetOpen(tappedFeature !== undefined);
+        } else {
+            drawStroke(tool, path);
+        }
     }
 
     return (
@@ -82,7 +101,13 @@ export function PlanPanel({ controls, highlightedField, ...floorProps }: PlanPan
                     onStroke={handleStroke}
                 />
             </CanvasFrame>
-            <FloorBar {...floorProps} />
+            <FloorBar
+                floorCount={floors.length}
+                floorIndex={floorIndex}
+                onSelectFloor={onSelectFloor}
+                onAddFloor={selectRoomTool}
+                editPlan={editPlan}
+            />
             {(!isCompact || isBlank || shownProblem) && (
                 <PlanStatus
                     floors={floors}
@@ -90,6 +115,7 @@ export function PlanPanel({ controls, highlightedField, ...floorProps }: PlanPan
                     problem={shownProblem}
                     tool={tool}
                     onOpenFeature={() => setIsSheetOpen(true)}
+                    onFix={onFix}
                 />
             )}
             <ToolDock tool={tool} isCompact={isCompact} onSelect={selectTool} />

@@ -13,25 +13,43 @@ import { colors, layout } from '@/components/ui/theme';
 import { TONE_COLORS } from '@/components/ui/toneColors';
 import { useOpenMod } from '@/context/OpenModContext';
 import type { Problem } from '@/core/check/problem';
+import type { Edit } from '@/core/mod/modEdit';
+import type { Mod } from '@/core/mod/modSchema';
 import type { Floor } from '@/core/mod/structure/structureSchema';
 import type { Feature } from '@/core/structure/features';
 import type { Tool } from '@/core/structure/tools';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { FixableProblem } from './FixableProblem';
 import { getFeatureTitle, listFeatureFacts } from '../describeFeature';
 import { KeyBadge } from '../KeyBadge';
 import { TOOL_ICONS, TRAP_ICONS } from '../structureIcons';
 
-type PlanStatusProps = { floors: Floor[]; feature?: Feature; problem?: Problem; tool: Tool; onOpenFeature: () => void };
+type PlanStatusProps = {
+    floors: Floor[];
+    feature?: Feature;
+    problem?: Problem;
+    tool: Tool;
+    onOpenFeature: () => void;
+    onFix: (edit: Edit<Mod>) => void;
+};
 
 const PICTURE_SIZE = 36;
 
-/** The row under the plan: the selected feature, or else a problem, or else a hint for the tool. */
-export function PlanStatus({ floors, feature, problem, tool, onOpenFeature }: PlanStatusProps) {
+/** The row under the plan: the first there is of a problem with a fix, the selected feature, a problem and a hint. */
+export function PlanStatus({ floors, feature, problem, tool, onOpenFeature, onFix }: PlanStatusProps) {
     const translate = useTranslate();
     const mod = useOpenMod();
     const problemText = problem && translate(problem.detailId, problem.values);
 
+    if (problem?.fix) {
+        const { labelId, edit } = problem.fix;
+        return (
+            <View style={styles.status}>
+                <FixableProblem problem={problem} fixLabelId={labelId} onFix={() => onFix(edit)} />
+            </View>
+        );
+    }
     if (!feature) {
         return (
             <View style={styles.status}>

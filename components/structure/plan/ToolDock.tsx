@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
@@ -16,7 +17,7 @@ type ToolDockProps = {
 
 const COMPACT_TOOL_WIDTH = 64;
 
-export function ToolDock({ tool, isCompact, onSelect }: ToolDockProps) {
+export const ToolDock = memo(function ToolDock({ tool, isCompact, onSelect }: ToolDockProps) {
     const translate = useTranslate();
     const picker = (
         <View style={isCompact ? styles.singleRow : styles.twoRows}>
@@ -35,7 +36,7 @@ export function ToolDock({ tool, isCompact, onSelect }: ToolDockProps) {
     );
 
     return <ActionBar>{isCompact ? <ScrollView horizontal>{picker}</ScrollView> : picker}</ActionBar>;
-}
+});
 
 const styles = StyleSheet.create({
     singleRow: { width: TOOLS.length * COMPACT_TOOL_WIDTH },

@@ -13,6 +13,8 @@ type PlanGestureOptions = {
     onPreview: (cellIndices: number[]) => void;
     /** A tap is a stroke of one cell. */
     onStroke: (path: number[]) => void;
+    /** Called when the fingers lift, whether or not they moved the camera. */
+    onRelease: () => void;
 };
 
 const DRAG_THRESHOLD_POINTS = 8;
@@ -25,6 +27,7 @@ export function createPlanGesture({
     tool,
     onPreview,
     onStroke,
+    onRelease,
 }: PlanGestureOptions): ComposedGesture {
     function discardStroke(): void {
         recorder.clearStroke();
@@ -60,11 +63,15 @@ export function createPlanGesture({
         .onEnd((_, isSuccessful) => {
             if (isSuccessful && recorder.path) onStroke(recorder.path);
         })
-        .onFinalize(discardStroke);
+        .onFinalize(() => {
+            discardStroke();
+            onRelease();
+        });
 
     const pinchGesture = Gesture.Pinch()
         .runOnJS(true)
-        .onChange(({ scaleChange, focalX, focalY }) => camera.zoomBy(scaleChange, focalX, focalY));
+        .onChange(({ scaleChange, focalX, focalY }) => camera.zoomBy(scaleChange, focalX, focalY))
+        .onFinalize(onRelease);
 
     return Gesture.Race(tapGesture, Gesture.Simultaneous(panGesture, pinchGesture));
 }

@@ -1,14 +1,12 @@
 import { DIRECTIONS, type Direction } from '@/core/structure/direction';
-import { findNeighborIndex, getCellPosition, GRID_SIZE } from '@/core/structure/grid';
+import { CELL_INDICES, findNeighborIndex, getCellPosition, GRID_SIZE } from '@/core/structure/grid';
 
-import type { PlanView } from './PlanCamera';
-
-/** The plan is drawn at this size and then scaled as one view. */
+/** The size of a cell in plan coordinates. */
 export const CELL_SIZE = 24;
 export const PLAN_SIZE = GRID_SIZE * CELL_SIZE;
 
 /** SVG subpaths, each in relative commands that start from the top left corner of a cell. */
-export type Glyph = string[];
+type Glyph = string[];
 
 export const GLYPHS = {
     cell: ['h24v24h-24z'],
@@ -32,6 +30,10 @@ const EDGE_GLYPHS: Record<Direction, Glyph> = {
     west: ['v24'],
 };
 
+const CELL_MOVE_COMMANDS = CELL_INDICES.map(getCellPosition).map(({ x, z }) => `M${x * CELL_SIZE} ${z * CELL_SIZE}`);
+
+export const GROUND_PATH = `M0 0h${PLAN_SIZE}v${PLAN_SIZE}h${-PLAN_SIZE}z`;
+
 export const GRID_LINES_PATH = Array.from({ length: GRID_SIZE + 1 }, (_, index) => {
     const offset = index * CELL_SIZE;
     return `M${offset} 0v${PLAN_SIZE}M0 ${offset}h${PLAN_SIZE}`;
@@ -39,12 +41,9 @@ export const GRID_LINES_PATH = Array.from({ length: GRID_SIZE + 1 }, (_, index) 
 
 /** Returns one path that repeats `glyph` in each of `cellIndices`. */
 export function createGlyphPath(cellIndices: number[], glyph: Glyph): string {
-    let path = '';
-    for (const cellIndex of cellIndices) {
-        const { x, z } = getCellPosition(cellIndex);
-        for (const subpath of glyph) path += `M${x * CELL_SIZE} ${z * CELL_SIZE}${subpath}`;
-    }
-    return path;
+    if (cellIndices.length === 0) return '';
+    const moveCommands = cellIndices.map((cellIndex) => CELL_MOVE_COMMANDS[cellIndex]);
+    return glyph.map((subpath) => moveCommands.join(subpath) + subpath).join('');
 }
 
 export function createOutlinePath(cellIndices: number[]): string {
@@ -53,12 +52,4 @@ export function createOutlinePath(cellIndices: number[]): string {
         const edgeCells = cellIndices.filter((cellIndex) => !region.has(findNeighborIndex(cellIndex, direction)));
         return createGlyphPath(edgeCells, EDGE_GLYPHS[direction]);
     }).join('');
-}
-
-/** Returns a path that covers `cellIndices` in the coordinates of the viewport. */
-export function createViewportPath(cellIndices: number[], { left, top, cellSize }: PlanView): string {
-    return cellIndices
-        .map(getCellPosition)
-        .map(({ x, z }) => `M${left + x * cellSize} ${top + z * cellSize}h${cellSize}v${cellSize}h${-cellSize}z`)
-        .join('');
 }

@@ -14,12 +14,12 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 import { StructureViewport } from './StructureViewport';
 import { CanvasFrame } from '../CanvasFrame';
-import type { FloorSelectionProps } from '../FloorBar';
+import type { PanelProps } from '../panelProps';
 import { ROOF_ICONS } from '../structureIcons';
 
 type Level = number | 'exterior';
 
-export function PreviewPanel({ structure, floorIndex, onSelectFloor, editPlan }: FloorSelectionProps) {
+export function PreviewPanel({ structure, floorIndex, onSelectFloor, editPlan }: PanelProps) {
     const translate = useTranslate();
     const [isCutAway, setIsCutAway] = useState(false);
 
@@ -53,6 +53,7 @@ export function PreviewPanel({ structure, floorIndex, onSelectFloor, editPlan }:
                         horizontal
                         aria-label={translate('structure.theme')}
                         showsHorizontalScrollIndicator={false}
+                        contentContainerStyle={styles.themes}
                     >
                         {THEMES.map((theme) => (
                             <View key={theme} style={styles.theme}>
@@ -87,6 +88,7 @@ export function PreviewPanel({ structure, floorIndex, onSelectFloor, editPlan }:
 const styles = StyleSheet.create({
     levels: { marginBottom: 4 },
     options: { flex: 1, gap: 4 },
-    theme: { minWidth: 80 },
+    themes: { flexGrow: 1 },
+    theme: { minWidth: 80, flexGrow: 1 },
     themeImage: { marginTop: -4, marginBottom: -8 },
 });

@@ -1,8 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useIntl } from 'react-intl';
 
-import { Button } from '@/components/ui/Button';
+import { AddItemButton } from '@/components/editor/AddItemButton';
 import { Notice } from '@/components/ui/Notice';
 import { SliderField } from '@/components/ui/SliderField';
 import type { Reference } from '@/core/mod/reference';
@@ -10,7 +9,6 @@ import { formatCellField } from '@/core/mod/structure/cellField';
 import { DEFAULT_LOOT_WEIGHT } from '@/core/mod/structure/loot';
 import { MAX_LOOT_ENTRY_COUNT, ROLL_COUNT_RANGE, type Chest } from '@/core/mod/structure/structureSchema';
 import { useTranslate } from '@/hooks/useTranslate';
-import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
 
 import type { FeatureFieldsProps } from './featureFieldsProps';
 import { HeldKeys } from './HeldKeys';
@@ -21,7 +19,6 @@ export function ChestFields({ chest, floors, floorIndex, problems, editPlan }: F
     const { cellIndex, lootEntries } = chest;
     const intl = useIntl();
     const translate = useTranslate();
-    const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     function setFields(fields: Partial<Chest>): void {
         const chestIndex = floors[floorIndex].chests.indexOf(chest);
@@ -62,16 +59,9 @@ export function ChestFields({ chest, floors, floorIndex, problems, editPlan }: F
                 </Fragment>
             ))}
             {lootEntries.length < MAX_LOOT_ENTRY_COUNT ? (
-                <Button label={translate('structure.loot.add')} icon={Plus} onPress={() => setIsPickerOpen(true)} />
+                <AddItemButton labelId="structure.loot.add" onSelect={addEntry} />
             ) : (
                 <Notice tone="info" text={translate('structure.limit.loot', { max: MAX_LOOT_ENTRY_COUNT })} />
-            )}
-            {isPickerOpen && (
-                <ItemPickerSheet
-                    title={translate('itemPicker.title')}
-                    onSelect={addEntry}
-                    onClose={() => setIsPickerOpen(false)}
-                />
             )}
         </>
     );

@@ -1,10 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useIntl } from 'react-intl';
 import { StyleSheet } from 'react-native';
 
 import { MobRow } from '@/components/editor/MobRow';
+import { RemoveButton } from '@/components/editor/RemoveButton';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
+import { Icon } from '@/components/ui/Icon';
 import { SliderField } from '@/components/ui/SliderField';
 import { accentColors } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
@@ -31,18 +32,12 @@ export function ResidentCard({ resident, floors, onChange, onRemove }: ResidentC
             <MobRow
                 mob={resident.mob}
                 subtitle={translate('common.tapToChange')}
-                trailing={
-                    <IconButton
-                        label={translate('common.remove', { name })}
-                        icon={Trash}
-                        variant="muted"
-                        onPress={onRemove}
-                    />
-                }
+                trailing={<RemoveButton name={name} onPress={onRemove} />}
                 onChange={(mob) => onChange({ mob })}
             />
             <SliderField
                 label={translate('structure.resident.count')}
+                leading={<Icon source={Users} color={accentColors.green} />}
                 color={accentColors.green}
                 range={RESIDENT_COUNT_RANGE}
                 value={resident.count}

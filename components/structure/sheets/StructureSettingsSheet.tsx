@@ -1,12 +1,9 @@
 import { xor } from 'es-toolkit';
-import Check from 'lucide-react-native/icons/check';
 import Trees from 'lucide-react-native/icons/trees';
 
 import { NameField } from '@/components/editor/NameField';
-import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { accentColors } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
@@ -14,19 +11,19 @@ import { SPAWN_RARITIES } from '@/core/mod/mob/mobSchema';
 import { isStructure } from '@/core/mod/structure/isStructure';
 import { SURFACE_BIOMES, type Structure } from '@/core/mod/structure/structureSchema';
 import { useEditElement } from '@/hooks/mutations/useEditElement';
-import { useSheet } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
+
+import { FieldsSheet } from './FieldsSheet';
 
 type StructureSettingsSheetProps = { structure: Structure; onClose: () => void };
 
 export function StructureSettingsSheet({ structure, onClose }: StructureSettingsSheetProps) {
     const { generationBiomes } = structure;
     const translate = useTranslate();
-    const sheet = useSheet(onClose);
     const { setFields } = useEditElement(useOpenMod().id, structure.id, isStructure);
 
     return (
-        <Sheet controller={sheet} title={translate('structure.settings')}>
+        <FieldsSheet title={translate('structure.settings')} onClose={onClose}>
             <NameField value={structure.displayName} onChange={(displayName) => setFields({ displayName })} />
             <Notice tone="info" text={translate('structure.placer.hint')} />
             <SwitchRow
@@ -56,12 +53,6 @@ export function StructureSettingsSheet({ structure, onClose }: StructureSettings
                     />
                 </>
             )}
-            <Button
-                label={translate('common.done')}
-                icon={Check}
-                variant="primary"
-                onPress={() => sheet.dismissSheet()}
-            />
-        </Sheet>
+        </FieldsSheet>
     );
 }

@@ -9,7 +9,7 @@ import { DEFAULT_ROLL_COUNT } from './loot';
 import { relocateResidents } from './residentEdits';
 import { MAX_CHESTS_PER_FLOOR, type Floor } from './structureSchema';
 
-type TileStroke = { floorIndex: number; cellIndices: number[]; kind: TileKind };
+export type TileStroke = { floorIndex: number; cellIndices: number[]; kind: TileKind };
 
 /** Returns how many more tiles of `kind` the floor accepts. */
 export function countRemainingTiles(floors: Floor[], floorIndex: number, kind: TileKind): number {

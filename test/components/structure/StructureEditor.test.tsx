@@ -1,7 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
+import { Svg } from 'react-native-svg';
 
 import { createTestStructure } from '../../support/createTestStructure';
-import { getPlan, performPlanActions, tapPlanCenter } from '../../support/planCanvas';
+import { getPlan, layOutPlan, performPlanActions, tapPlanCenter } from '../../support/planCanvas';
 import { pressButton, pressControl, renderElementEditor, renderModEditor } from '../../support/renderApp';
 import { createTestSample } from '../../support/testSample';
 
@@ -25,6 +26,70 @@ it('adds a boss to a room', async () => {
     await pressButton('Add a new boss');
 
     expect(screen.getByText('1 × Bone King')).toBeOnTheScreen();
+});
+
+it('offers no second boss for a room', async () => {
+    await renderStructure(['#### #..# #..# #D##']);
+    await tapPlanCenter();
+
+    await pressButton('Add a new boss');
+
+    expect(screen.queryByRole('button', { name: 'Add a new boss' })).toBeNull();
+});
+
+it('ignores a second Remove tap right after the first', async () => {
+    await renderStructure(['#### #zk# #..# #D##']);
+    await tapPlanCenter();
+
+    await pressButton('Remove Zombie');
+    await pressButton('Remove Skeleton');
+
+    expect(screen.getByRole('button', { name: 'Remove Skeleton' })).toBeOnTheScreen();
+});
+
+it('fixes a problem from the row under the plan', async () => {
+    await renderStructure(['### #.# ###']);
+
+    await pressButton('Add a door');
+
+    expect(screen.queryByText('Hut has no way in')).toBeNull();
+});
+
+it('undoes a fix', async () => {
+    await renderStructure(['### #.# ###']);
+    await pressButton('Add a door');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Hut has no way in')).toBeOnTheScreen();
+});
+
+it('selects the Room tool on a new floor', async () => {
+    await renderStructure(['#']);
+
+    await pressButton('Add a floor');
+
+    expect(screen.getByRole('radio', { name: 'Room' })).toBeChecked();
+});
+
+it('explains why an eleventh floor is refused', async () => {
+    await renderStructure(new Array(10).fill('#'));
+
+    await pressButton('Add a floor');
+
+    expect(screen.getByText('A building can have up to 10 floors.')).toBeOnTheScreen();
+});
+
+it('lays out no SVG larger than the viewport of the plan', async () => {
+    await renderStructure(['#']);
+
+    await layOutPlan();
+
+    expect(
+        within(getPlan())
+            .UNSAFE_getAllByType(Svg)
+            .map(({ props }) => props.width),
+    ).toEqual([256, 360]);
 });
 
 it('restores a deleted floor on undo', async () => {

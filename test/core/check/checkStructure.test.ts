@@ -2,7 +2,7 @@ import { checkStructure } from '@/core/check/checkStructure';
 import { createVanillaLootEntry } from '@/core/mod/structure/loot';
 import { createSampleContext } from '@/dev/samples/sampleMod';
 
-import { createTestStructure, getPlanCell } from '../../support/createTestStructure';
+import { createTestStructure, getPlanCellIndex } from '../../support/createTestStructure';
 
 function createCheckedStructure(floorGrids) {
     const legend = {
@@ -12,8 +12,16 @@ function createCheckedStructure(floorGrids) {
     return createTestStructure(floorGrids, { legend });
 }
 
+function listProblems(structure) {
+    return checkStructure(structure, { elements: [structure] });
+}
+
+function applyFirstFix(structure) {
+    listProblems(structure)[0].fix.edit({ elements: [structure] }, createSampleContext('fix'));
+}
+
 it('reports an empty structure as an error', () => {
-    expect(checkStructure(createTestStructure(['.']))).toMatchObject([
+    expect(listProblems(createTestStructure(['.']))).toMatchObject([
         { severity: 'error', titleId: 'problem.structure.empty.title' },
     ]);
 });
@@ -31,11 +39,11 @@ it.each([
 ])('reports %s with severity %s at its cell', (kind, severity, floorGrids, [floorIndex, x, z]) => {
     const structure = createCheckedStructure(floorGrids);
 
-    expect(checkStructure(structure)).toMatchObject([
+    expect(listProblems(structure)).toMatchObject([
         {
             severity,
             titleId: `problem.structure.${kind}.title`,
-            field: `floors.${floorIndex}.${getPlanCell(structure, x, z)}`,
+            field: `floors.${floorIndex}.${getPlanCellIndex(structure, x, z)}`,
         },
     ]);
 });
@@ -43,29 +51,49 @@ it.each([
 it('reports loot with min 5 and max 2 at its entry', () => {
     const structure = createCheckedStructure(['#### #.i# #D##']);
 
-    expect(checkStructure(structure)).toMatchObject([{ severity: 'error', field: 'floors.0.496.0' }]);
+    expect(listProblems(structure)).toMatchObject([{ severity: 'error', field: 'floors.0.496.0' }]);
 });
 
 it('reports both of two keys that are locked behind each other', () => {
-    expect(checkStructure(createTestStructure(['####### #r1.2g# ###D###']))).toHaveLength(2);
+    expect(listProblems(createTestStructure(['####### #r1.2g# ###D###']))).toHaveLength(2);
 });
 
 it('accepts a key behind another key door that can be opened', () => {
-    expect(checkStructure(createTestStructure(['####### #g#r#.# #.1.2.# #D#####']))).toEqual([]);
+    expect(listProblems(createTestStructure(['####### #g#r#.# #.1.2.# #D#####']))).toEqual([]);
 });
 
 it('accepts a room that is entered from the floor above', () => {
-    expect(checkStructure(createTestStructure(['##### #L#L# #D###', '##### #...# #####']))).toEqual([]);
+    expect(listProblems(createTestStructure(['##### #L#L# #D###', '##### #...# #####']))).toEqual([]);
 });
 
 it.each([
-    ['inverted loot', '#### #.i# #D##'],
-    ['a key behind its own door', '###### #c.1g# ##D###'],
-    ['a ladder without a wall', '#W# WLW #D#'],
-])('fixes %s', (_, grid) => {
-    const structure = createCheckedStructure([grid]);
+    ['inverted loot', ['#### #.i# #D##']],
+    ['a key behind its own door', ['###### #c.1g# ##D###']],
+    ['a ladder without a wall', ['#W# WLW #D#']],
+    ['a building without an entrance', ['### #.# ###']],
+    ['a building whose south side is lined with chests', ['#### #..# #cc# ####']],
+    ['a building whose only door is blocked by a chest', ['#### #..# #c.# #D##']],
+    ['a room without a door', ['##### #.#.# #D###']],
+    ['a floor without a ladder', ['#### #..# #D##', '#### #..# ####']],
+])('fixes %s', (_, floorGrids) => {
+    const structure = createCheckedStructure(floorGrids);
 
-    checkStructure(structure)[0].fix.edit({ elements: [structure] }, createSampleContext('fix'));
+    applyFirstFix(structure);
 
-    expect(checkStructure(structure)).toEqual([]);
+    expect(listProblems(structure)).toEqual([]);
+});
+
+it('opens a closed room towards another room rather than outdoors', () => {
+    const structure = createTestStructure(['##### #.#.# #D###']);
+
+    applyFirstFix(structure);
+
+    expect(structure.floors[0].tiles[getPlanCellIndex(structure, 2, 1)]).toBe('D');
+});
+
+it.each([
+    ['walls that are two cells thick', ['##### ##### ##.## ##### #####']],
+    ['a floor above an empty one', ['### #.# #D#', '... ... ...', '### #.# ###']],
+])('offers no fix for %s', (_, floorGrids) => {
+    expect(listProblems(createTestStructure(floorGrids))).toMatchObject([{ fix: undefined }]);
 });

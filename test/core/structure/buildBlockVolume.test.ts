@@ -4,13 +4,13 @@ import { buildBlockVolume } from '@/core/structure/blocks/buildBlockVolume';
 import { getCellPosition } from '@/core/structure/grid';
 import { listVolumeQuads } from '@/core/structure/mesh/listVolumeQuads';
 
-import { createTestStructure, getPlanCell } from '../../support/createTestStructure';
+import { createTestStructure, getPlanCellIndex } from '../../support/createTestStructure';
 
 const HALL = '####### #L....# W.....# #.....# ##DD###';
 
 function getBlock(structure, [x, y, z]) {
     const volume = buildBlockVolume(structure);
-    return volume.blocks[getBlockIndex(volume, getCellPosition(getPlanCell(structure, x, z)), y)];
+    return volume.blocks[getBlockIndex(volume, getCellPosition(getPlanCellIndex(structure, x, z)), y)];
 }
 
 it.each([

@@ -1,3 +1,4 @@
+import { listOutlineCells } from '@/core/structure/grid';
 import { EMPTY_TILES, replaceTiles } from '@/core/structure/tiles';
 import { resolveStroke } from '@/core/structure/tools';
 
@@ -20,4 +21,20 @@ it('keeps a door in a wall that a new room shares', () => {
 
 it('places one chest, where the drag ends', () => {
     expect(resolveStroke('chest', [0, 1, 2], EMPTY_TILES).cellIndices).toEqual([2]);
+});
+
+describe('beside the walls of a room from cell 33 to cell 132', () => {
+    const tiles = replaceTiles(EMPTY_TILES, listOutlineCells(33, 132), 'wall');
+
+    it.each(['ladder', 'trap', 'chest'])('moves a %s that is tapped on a wall into the room', (tool) => {
+        expect(resolveStroke(tool, [34], tiles).cellIndices).toEqual([66]);
+    });
+
+    it('moves a ladder that is tapped on a corner into the room', () => {
+        expect(resolveStroke('ladder', [33], tiles).cellIndices).toEqual([66]);
+    });
+
+    it('skips the walls that a line of traps crosses', () => {
+        expect(resolveStroke('trap', [64, 67], tiles).cellIndices).toEqual([64, 66, 67]);
+    });
 });

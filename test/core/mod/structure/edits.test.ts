@@ -6,10 +6,10 @@ import { addFloor, copyFloor, deleteFloor } from '@/core/mod/structure/floorEdit
 import { structureSchema } from '@/core/mod/structure/structureSchema';
 import { drawTiles } from '@/core/mod/structure/tileEdits';
 
-import { createTestStructure, getPlanCell } from '../../../support/createTestStructure';
+import { createTestStructure, getPlanCellIndex } from '../../../support/createTestStructure';
 
 function drawTile(structure, kind, x, z) {
-    drawTiles(structure.floors, { floorIndex: 0, kind, cellIndices: [getPlanCell(structure, x, z)] }, randomUUID);
+    drawTiles(structure.floors, { floorIndex: 0, kind, cellIndices: [getPlanCellIndex(structure, x, z)] }, randomUUID);
 }
 
 describe('drawTiles', () => {
@@ -18,7 +18,9 @@ describe('drawTiles', () => {
 
         drawTile(structure, 'wall', 2, 1);
 
-        expect(structure.floors[0].residents).toMatchObject([{ cellIndex: getPlanCell(structure, 1, 1), count: 2 }]);
+        expect(structure.floors[0].residents).toMatchObject([
+            { cellIndex: getPlanCellIndex(structure, 1, 1), count: 2 },
+        ]);
     });
 
     it('keeps a resident when its room is opened', () => {
@@ -59,7 +61,7 @@ describe('drawTiles', () => {
 
         drawTile(structure, 'ladder', 2, 2);
 
-        expect(structure.floors[0].tiles[getPlanCell(structure, 2, 1)]).toBe('#');
+        expect(structure.floors[0].tiles[getPlanCellIndex(structure, 2, 1)]).toBe('#');
     });
 
     it.each(['chest', 'keyDoor', 'trap', 'ladder'])(
@@ -80,7 +82,7 @@ describe('floor edits', () => {
 
         copyFloor(structure.floors, 0, randomUUID);
 
-        expect(structure.floors[1].tiles[getPlanCell(structure, 1, 2)]).toBe('W');
+        expect(structure.floors[1].tiles[getPlanCellIndex(structure, 1, 2)]).toBe('W');
     });
 
     it('gives a copied key door its own colour and the copied holder', () => {

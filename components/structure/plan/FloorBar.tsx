@@ -1,8 +1,9 @@
+import { range } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AutoScrollChips } from '@/components/ui/AutoScrollChips';
@@ -10,40 +11,50 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { layout } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toasts';
-import type { Edit } from '@/core/mod/modEdit';
 import { addFloor, copyFloor, deleteFloor } from '@/core/mod/structure/floorEdits';
-import { MAX_FLOOR_COUNT, type Structure, type StructurePlan } from '@/core/mod/structure/structureSchema';
+import { MAX_FLOOR_COUNT } from '@/core/mod/structure/structureSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 import { MenuSheet, type MenuItem } from '@/sheets/MenuSheet';
 
-import type { PlanEditor } from './usePlanHistory';
+import type { PanelProps } from '../panelProps';
 
-export type FloorSelectionProps = {
-    structure: Structure;
-    floorIndex: number;
-    onSelectFloor: (floorIndex: number) => void;
-    editPlan: PlanEditor;
+type FloorBarProps = Omit<PanelProps, 'structure'> & {
+    floorCount: number;
+    /** Called after an empty floor has been added. */
+    onAddFloor: () => void;
 };
 
-export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, editPlan }: FloorSelectionProps) {
+export const FloorBar = memo(function FloorBar({
+    floorCount,
+    floorIndex,
+    onSelectFloor,
+    onAddFloor,
+    editPlan,
+}: FloorBarProps) {
     const translate = useTranslate();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
 
     const getFloorName = (index: number) => translate('structure.floor', { floorNumber: index + 1 });
 
-    function insertFloor(newFloorIndex: number, edit: Edit<StructurePlan>): void {
-        if (floors.length >= MAX_FLOOR_COUNT)
-            return showToast(translate('structure.limit.floors', { max: MAX_FLOOR_COUNT }), 'error');
-        editPlan(edit);
-        onSelectFloor(newFloorIndex);
+    const isFull = floorCount >= MAX_FLOOR_COUNT;
+    const showLimit = () => showToast(translate('structure.limit.floors', { max: MAX_FLOOR_COUNT }), 'error');
+
+    function addEmptyFloor(): void {
+        editPlan((plan) => addFloor(plan.floors));
+        onSelectFloor(floorCount);
+        onAddFloor();
+    }
+
+    function copySelectedFloor(): void {
+        editPlan((plan, { generateId }) => copyFloor(plan.floors, floorIndex, generateId));
+        onSelectFloor(floorIndex + 1);
     }
 
     const menuItems: MenuItem[] = [
         {
             label: translate('structure.floor.copy'),
             icon: Copy,
-            onSelect: () =>
-                insertFloor(floorIndex + 1, (plan, { generateId }) => copyFloor(plan.floors, floorIndex, generateId)),
+            onSelect: isFull ? showLimit : copySelectedFloor,
         },
         {
             label: translate('structure.floor.delete'),
@@ -56,8 +67,8 @@ export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, edi
     return (
         <Row style={styles.bar}>
             <AutoScrollChips
-                label={translate('structure.floorCount', { count: floors.length })}
-                options={floors.map((_, index) => ({ value: index, label: getFloorName(index) }))}
+                label={translate('structure.floorCount', { count: floorCount })}
+                options={range(floorCount).map((index) => ({ value: index, label: getFloorName(index) }))}
                 value={floorIndex}
                 onChange={onSelectFloor}
             />
@@ -65,7 +76,7 @@ export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, edi
                 label={translate('structure.floor.add')}
                 icon={Plus}
                 variant="raised"
-                onPress={() => insertFloor(floors.length, (plan) => addFloor(plan.floors))}
+                onPress={isFull ? showLimit : addEmptyFloor}
             />
             <IconButton
                 label={translate('common.moreActions', { name: getFloorName(floorIndex) })}
@@ -78,7 +89,7 @@ export function FloorBar({ structure: { floors }, floorIndex, onSelectFloor, edi
             )}
         </Row>
     );
-}
+});
 
 const styles = StyleSheet.create({
     bar: { marginBottom: 4, paddingHorizontal: layout.screenInset },

@@ -1,0 +1,18 @@
+import type { MessageId } from '@/core/text/message';
+
+import type { PreviewDriver } from './PreviewDriver';
+
+/** Adds `count` entries with the button `buttonId`, which opens the item picker. */
+export async function addItems(driver: PreviewDriver, buttonId: MessageId, count: number): Promise<void> {
+    const picker = driver.getControl('heading', 'itemPicker.title');
+    for (let index = 0; index < count; index++) {
+        await driver.tapButton(buttonId);
+        await picker.waitFor();
+        await driver.tapButton('item.diamond');
+        await picker.waitFor({ state: 'hidden' });
+    }
+}
+
+export async function showText(driver: PreviewDriver, text: string): Promise<void> {
+    await driver.page.getByText(text).scrollIntoViewIfNeeded();
+}
