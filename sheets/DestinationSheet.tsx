@@ -12,6 +12,7 @@ import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
 import { useModList } from '@/hooks/queries/useModList';
 import { useSheet } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
+import type { ModSummary } from '@/storage/modIndex';
 
 type DestinationSheetProps = {
     /** `modId` is undefined for a new mod. */
@@ -39,18 +40,17 @@ export function DestinationSheet({ onSelect, onClose }: DestinationSheetProps) {
             <AppText variant="caption" color={colors.textMuted}>
                 {translate(summaries.length > 0 ? 'destination.existingMods' : 'destination.firstMod')}
             </AppText>
-            <RowGroup>
-                {summaries.slice(0, visibleCount).map((summary) => (
-                    <ListRow
-                        key={summary.id}
-                        title={summary.name}
-                        subtitle={translate('mod.elementCount', { count: summary.elementCount })}
-                        leading={<ModIcon summary={summary} size={52} />}
-                        isDisabled={summary.elementCount >= MAX_ELEMENT_COUNT}
-                        onPress={() => sheet.dismissSheet(() => onSelect(summary.id))}
-                    />
-                ))}
-            </RowGroup>
+            {summaries.length > 0 && (
+                <RowGroup>
+                    {summaries.slice(0, visibleCount).map((summary) => (
+                        <DestinationRow
+                            key={summary.id}
+                            summary={summary}
+                            onPress={() => sheet.dismissSheet(() => onSelect(summary.id))}
+                        />
+                    ))}
+                </RowGroup>
+            )}
             {summaries.length > visibleCount && (
                 <Button
                     label={translate('common.showMore')}
@@ -59,5 +59,24 @@ export function DestinationSheet({ onSelect, onClose }: DestinationSheetProps) {
                 />
             )}
         </Sheet>
+    );
+}
+
+function DestinationRow({ summary, onPress }: { summary: ModSummary; onPress: () => void }) {
+    const translate = useTranslate();
+    const isFull = summary.elementCount >= MAX_ELEMENT_COUNT;
+
+    return (
+        <ListRow
+            title={summary.name}
+            subtitle={
+                isFull
+                    ? translate('mod.elements.limit', { max: MAX_ELEMENT_COUNT })
+                    : translate('mod.elementCount', { count: summary.elementCount })
+            }
+            leading={<ModIcon summary={summary} size={52} />}
+            isDisabled={isFull}
+            onPress={onPress}
+        />
     );
 }

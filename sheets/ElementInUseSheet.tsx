@@ -1,14 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
-import { ElementThumbnail } from '@/components/common/ElementThumbnail';
+import { ElementSummaryList } from '@/components/common/ElementSummaryList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors } from '@/components/ui/theme';
 import type { ModElement } from '@/core/mod/elementSchema';
-import { getElementCategory } from '@/core/thumbnail/elementCategory';
 import { useSheet } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -24,19 +19,7 @@ export function ElementInUseSheet({ name, referrers, onDelete, onClose }: Elemen
             <AppText color={colors.textMuted}>
                 {translate('elementInUse.description', { count: referrers.length })}
             </AppText>
-            <Card>
-                {referrers.map((referrer) => (
-                    <Row key={referrer.id} gap={12}>
-                        <ElementThumbnail element={referrer} size={48} />
-                        <View style={styles.texts}>
-                            <AppText variant="rowTitle">{referrer.displayName}</AppText>
-                            <AppText variant="caption" color={colors.textMuted}>
-                                {translate(`category.${getElementCategory(referrer)}`)}
-                            </AppText>
-                        </View>
-                    </Row>
-                ))}
-            </Card>
+            <ElementSummaryList elements={referrers} />
             <Button
                 label={translate('elementInUse.confirm')}
                 variant="danger"
@@ -46,7 +29,3 @@ export function ElementInUseSheet({ name, referrers, onDelete, onClose }: Elemen
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    texts: { flex: 1 },
-});

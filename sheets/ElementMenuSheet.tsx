@@ -14,6 +14,7 @@ import { getNamespace, listElementNames } from '@/core/mod/identifiers';
 import { listReferrers } from '@/core/mod/listReferrers';
 import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
 import { useEditMod } from '@/hooks/mutations/useEditMod';
+import { useModDrafts } from '@/hooks/mutations/useModDrafts';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { ElementInUseSheet } from './ElementInUseSheet';
@@ -32,6 +33,7 @@ export function ElementMenuSheet({ element, canReorder, onDelete, onClose }: Ele
     const translate = useTranslate();
     const mod = useOpenMod();
     const editMod = useEditMod(mod.id);
+    const { findDraft } = useModDrafts();
     const index = mod.elements.findIndex(({ id }) => id === element.id);
     const name = element.displayName;
     const referrers = listReferrers(mod, element.id);
@@ -49,16 +51,22 @@ export function ElementMenuSheet({ element, canReorder, onDelete, onClose }: Ele
 
     async function copyIdentifier(): Promise<void> {
         const identifier = `${getNamespace(mod)}:${listElementNames(mod)[index]}`;
-        await setStringAsync(identifier);
-        showToast(translate('element.identifierCopied', { identifier }));
+        const isCopied = await setStringAsync(identifier).catch(() => false);
+        if (isCopied) showToast(translate('element.identifierCopied', { identifier }));
+        else showToast(translate('failure.action'), 'error');
     }
 
     function handleDelete(): void {
         onDelete?.();
         editMod((draft) => removeElement(draft, element.id));
-        showUndoToast(translate('common.deleted', { name }), () =>
-            editMod((draft) => draft.elements.splice(index, 0, element)),
-        );
+        showUndoToast(translate('common.deleted', { name }), undoDeletion);
+    }
+
+    // The mod can fill up while Undo is offered, and the schema rejects a mod above the limit.
+    function undoDeletion(): void {
+        const isFull = findDraft(mod.id)?.elements.length === MAX_ELEMENT_COUNT;
+        if (isFull) showToast(translate('mod.elements.limit', { max: MAX_ELEMENT_COUNT }), 'error');
+        else editMod((draft) => draft.elements.splice(index, 0, element));
     }
 
     const moveBy = (indexOffset: number) => editMod((draft) => moveElement(draft, element.id, indexOffset));
@@ -78,7 +86,7 @@ export function ElementMenuSheet({ element, canReorder, onDelete, onClose }: Ele
             isDisabled: mod.elements.length >= MAX_ELEMENT_COUNT,
             onSelect: handleDuplicate,
         },
-        ...(canReorder ? reorderItems : []),
+        ...(canReorder && mod.elements.length > 1 ? reorderItems : []),
         { label: translate('element.copyIdentifier'), icon: ClipboardCopy, onSelect: () => void copyIdentifier() },
         {
             label: translate('common.delete'),

@@ -10,6 +10,7 @@ import { radii } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import { CategoryGradient } from './CategoryGradient';
 
@@ -31,9 +32,20 @@ const SMALL_TILES = [
     { category: 'customStructure', image: STRUCTURE_IMAGES.house },
 ] as const;
 
+const TILE_METRICS = {
+    narrow: { largeImageSize: 84, largeLabelOffset: 82, smallImageSize: 50, smallTileHeight: 66 },
+    regular: { largeImageSize: 104, largeLabelOffset: 98, smallImageSize: 60, smallTileHeight: 84 },
+    wide: { largeImageSize: 168, largeLabelOffset: 128, smallImageSize: 88, smallTileHeight: 120 },
+};
+
 /** One tile for each kind of element that the user can make. */
 export function CategoryTiles({ onSelect }: CategoryTilesProps) {
     const translate = useTranslate();
+    const { isNarrow, isWide } = useWindowSizeClass();
+    const phoneMetrics = isNarrow ? TILE_METRICS.narrow : TILE_METRICS.regular;
+    const { largeImageSize, largeLabelOffset, smallImageSize, smallTileHeight } = isWide
+        ? TILE_METRICS.wide
+        : phoneMetrics;
 
     return (
         <View style={styles.grid}>
@@ -45,9 +57,14 @@ export function CategoryTiles({ onSelect }: CategoryTilesProps) {
                     onPress={() => onSelect(category)}
                     style={styles.largeTile}
                 >
-                    <CategoryGradient category={category} style={styles.largeGradient}>
-                        <SquareImage source={image} size={104} style={styles.largeImage} />
-                        <FittedText variant="headerTitle">{translate(`category.${category}`)}</FittedText>
+                    <CategoryGradient
+                        category={category}
+                        style={[styles.largeGradient, { paddingTop: largeLabelOffset }]}
+                    >
+                        <SquareImage source={image} size={largeImageSize} style={styles.largeImage} />
+                        <FittedText variant={isWide ? 'title' : 'headerTitle'}>
+                            {translate(`category.${category}`)}
+                        </FittedText>
                         <AppText variant="caption">{translate(`category.${category}.hint`)}</AppText>
                     </CategoryGradient>
                 </Touchable>
@@ -59,10 +76,10 @@ export function CategoryTiles({ onSelect }: CategoryTilesProps) {
                     onPress={() => onSelect(category)}
                     style={styles.smallTile}
                 >
-                    <CategoryGradient category={category} style={styles.smallGradient}>
-                        <SquareImage source={image} size={60} />
+                    <CategoryGradient category={category} style={[styles.smallGradient, { height: smallTileHeight }]}>
+                        <SquareImage source={image} size={smallImageSize} />
                     </CategoryGradient>
-                    <FittedText variant="iconLabel" isCentered>
+                    <FittedText variant={isWide ? 'label' : 'iconLabel'} isCentered>
                         {translate(`category.${category}`)}
                     </FittedText>
                 </Touchable>
@@ -77,12 +94,11 @@ const styles = StyleSheet.create({
     largeGradient: {
         flexGrow: 1,
         padding: 10,
-        paddingTop: 98,
         alignItems: 'stretch',
         justifyContent: 'flex-start',
         borderRadius: radii.medium,
     },
     largeImage: { position: 'absolute', top: 6, right: 6 },
     smallTile: { width: '25%', padding: 4, gap: 4 },
-    smallGradient: { height: 84, borderRadius: radii.medium },
+    smallGradient: { borderRadius: radii.medium },
 });

@@ -1,12 +1,14 @@
 import Earth from 'lucide-react-native/icons/earth';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { ButtonColumn } from '@/components/ui/ButtonColumn';
+import { IconButton } from '@/components/ui/IconButton';
 import type { PlayTarget } from '@/hooks/usePlayFlow';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 type PlayActionBarProps = { isLocked?: boolean; onPlay: (target: PlayTarget) => void };
 
@@ -15,11 +17,10 @@ export function PlayActionBar({ isLocked = false, onPlay }: PlayActionBarProps) 
 
     return (
         <ActionBar>
-            <ButtonColumn>
-                {!isLocked && (
-                    <Button label={translate('play.world')} icon={Earth} size="small" onPress={() => onPlay('world')} />
-                )}
+            {!isLocked && <NewWorldButton onPress={() => onPlay('world')} />}
+            <View style={styles.playCell}>
                 <Button
+                    isFlexible
                     label={translate('play.game')}
                     icon={isLocked ? Lock : Play}
                     variant={isLocked ? 'secondary' : 'play'}
@@ -27,7 +28,24 @@ export function PlayActionBar({ isLocked = false, onPlay }: PlayActionBarProps) 
                     isDisabled={isLocked}
                     onPress={() => onPlay('game')}
                 />
-            </ButtonColumn>
+            </View>
         </ActionBar>
     );
 }
+
+function NewWorldButton({ onPress }: { onPress: () => void }) {
+    const label = useTranslate()('play.world');
+    const { isNarrow, isWide } = useWindowSizeClass();
+
+    if (isNarrow) return <IconButton isLarge label={label} icon={Earth} variant="secondary" onPress={onPress} />;
+    return (
+        <View style={styles.newWorldCell}>
+            <Button isFlexible label={label} icon={Earth} size={isWide ? 'regular' : 'small'} onPress={onPress} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    newWorldCell: { flex: 2, flexDirection: 'row' },
+    playCell: { flex: 3, flexDirection: 'row' },
+});

@@ -13,12 +13,19 @@ import { useModCount } from '@/hooks/queries/useModList';
 import { useTranslate } from '@/hooks/useTranslate';
 import { DestinationSheet } from '@/sheets/DestinationSheet';
 
-import { ExampleCarousel } from './ExampleCarousel';
+import { ExampleSection } from './ExampleSection';
+import { useNewModToast } from './useNewModToast';
 
 export function CreateScreen() {
     const translate = useTranslate();
-    const hasNoMods = useModCount() === 0;
+    const modCount = useModCount();
+    const recordModCount = useNewModToast(modCount);
     const [selectedCategory, setSelectedCategory] = useState<ElementCategory | null>(null);
+
+    function startElement(category: ElementCategory, modId: string | undefined): void {
+        recordModCount();
+        router.navigate(getNewElementRoute(category, modId));
+    }
 
     return (
         <Screen header={<BrandHeader />}>
@@ -27,14 +34,14 @@ export function CreateScreen() {
                     <AppText role="heading" variant="title">
                         {translate('create.title')}
                     </AppText>
-                    {hasNoMods && <Notice tone="info" text={translate('create.firstLaunchHint')} />}
+                    {modCount === 0 && <Notice tone="info" text={translate('create.firstLaunchHint')} />}
                     <CategoryTiles onSelect={setSelectedCategory} />
                 </View>
-                <ExampleCarousel />
+                <ExampleSection />
             </ScrollView>
             {selectedCategory && (
                 <DestinationSheet
-                    onSelect={(modId) => router.navigate(getNewElementRoute(selectedCategory, modId))}
+                    onSelect={(modId) => startElement(selectedCategory, modId)}
                     onClose={() => setSelectedCategory(null)}
                 />
             )}

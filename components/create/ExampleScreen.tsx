@@ -3,6 +3,7 @@ import Earth from 'lucide-react-native/icons/earth';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { StyleSheet, View } from 'react-native';
 
+import { ElementSummaryList } from '@/components/common/ElementSummaryList';
 import { ModLoader } from '@/components/common/ModLoader';
 import { ActionBar } from '@/components/shell/ActionBar';
 import { AppHeader } from '@/components/shell/AppHeader';
@@ -11,15 +12,14 @@ import { Screen } from '@/components/shell/Screen';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { colors } from '@/components/ui/theme';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { OpenModContext } from '@/context/OpenModContext';
 import type { ExampleId } from '@/core/catalog/examples/exampleIds';
 import { usePlayFlow } from '@/hooks/usePlayFlow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { PlaySheet } from '@/sheets/play/PlaySheet';
 
-import { ExampleContents } from './ExampleContents';
 import { ExampleCover } from './ExampleCover';
 import { useExampleMod } from './useExampleMod';
 
@@ -51,14 +51,20 @@ export function ExampleScreen({ exampleId }: ExampleScreenProps) {
                     <AppText color={colors.textMuted}>{mod.description}</AppText>
                 </View>
                 <OpenModContext value={mod}>
-                    <ExampleContents />
+                    <TitledSection title={translate('mod.elements.title')}>
+                        <ElementSummaryList elements={mod.elements} />
+                    </TitledSection>
                 </OpenModContext>
             </ScrollingBody>
             <ActionBar>
-                <ButtonColumn>
-                    <Button label={translate('example.remix')} icon={Shuffle} variant="primary" onPress={openCopy} />
-                    <Button label={translate('play.world')} icon={Earth} variant="play" onPress={playCopy} />
-                </ButtonColumn>
+                <Button
+                    isFlexible
+                    label={translate('example.remix')}
+                    icon={Shuffle}
+                    variant="primary"
+                    onPress={openCopy}
+                />
+                <Button isFlexible label={translate('play.world')} icon={Earth} variant="play" onPress={playCopy} />
             </ActionBar>
             {/* The sheet shows the saved copy, whose name and version differ from the example's. */}
             {playFlow.state && (

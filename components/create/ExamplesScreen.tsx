@@ -1,13 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-
 import { AppHeader } from '@/components/shell/AppHeader';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { Screen } from '@/components/shell/Screen';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
-import { EXAMPLE_IDS } from '@/core/catalog/examples/exampleIds';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { ExampleCard } from './ExampleCard';
+import { ExampleGrid } from './ExampleGrid';
 
 export function ExamplesScreen() {
     const translate = useTranslate();
@@ -18,17 +15,8 @@ export function ExamplesScreen() {
             band={<PageTitle title={translate('examples.title')} description={translate('examples.description')} />}
         >
             <ScrollingBody>
-                <View style={styles.grid}>
-                    {EXAMPLE_IDS.map((exampleId) => (
-                        <ExampleCard key={exampleId} hasDescription exampleId={exampleId} style={styles.card} />
-                    ))}
-                </View>
+                <ExampleGrid hasDescriptions columnCount={2} />
             </ScrollingBody>
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    grid: { padding: 2, flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
-    card: { width: '50%', paddingHorizontal: 6 },
-});

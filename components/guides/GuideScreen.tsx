@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppHeader } from '@/components/shell/AppHeader';
-import { getGuideRoute } from '@/components/shell/guideRoute';
+import { getGuideRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
 import { AppText } from '@/components/ui/AppText';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { BrandHeader } from '@/components/shell/AppHeader';
-import { getGuideRoute } from '@/components/shell/guideRoute';
+import { getGuideRoute } from '@/components/shell/navigation';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { Screen } from '@/components/shell/Screen';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
@@ -10,7 +10,7 @@ import { TitledSection } from '@/components/ui/TitledSection';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { ADVANCED_GUIDES, BEGINNER_GUIDES } from './content/guides';
-import { GuideCarousel } from './GuideCarousel';
+import { GuideCards } from './GuideCards';
 import { GuideRow } from './GuideRow';
 
 export function GuidesScreen() {
@@ -20,7 +20,7 @@ export function GuidesScreen() {
         <Screen header={<BrandHeader />} band={<PageTitle title={translate('tab.guides')} />}>
             <ScrollingBody>
                 <TitledSection title={translate('guides.beginner')}>
-                    <GuideCarousel guides={BEGINNER_GUIDES} />
+                    <GuideCards guides={BEGINNER_GUIDES} />
                 </TitledSection>
                 <TitledSection title={translate('guides.advanced')}>
                     <RowGroup>

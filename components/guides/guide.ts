@@ -1,6 +1,6 @@
 import type { ImageSourcePropType } from 'react-native';
 
-import type { GuideId } from '@/components/shell/guideRoute';
+import type { GuideId } from '@/components/shell/guideIds';
 import type { IconSource } from '@/components/ui/Icon';
 import type { MessageId } from '@/core/text/message';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getNewElementRoute } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { colors, highlightOutline, layout, radii } from '@/components/ui/theme';
+import { colors, layout } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
 import type { ModElement } from '@/core/mod/elementSchema';
 import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
@@ -17,7 +17,9 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { AddElementSheet } from '@/sheets/AddElementSheet';
 import { ElementMenuSheet } from '@/sheets/ElementMenuSheet';
 
+import { AddElementRow } from './AddElementRow';
 import { ElementListRow } from './ElementListRow';
+import { NoElementsCard } from './NoElementsCard';
 
 type ElementListProps = {
     /** True if Check sent the user here because the mod is empty. */
@@ -25,16 +27,19 @@ type ElementListProps = {
     footer: ReactNode;
 };
 
+/** The last row of a list this long can be out of view, so the heading repeats its button. */
+const MIN_LONG_LIST_LENGTH = 3;
+
 export function ElementList({ isHighlighted, footer }: ElementListProps) {
     const translate = useTranslate();
     const { id: modId, elements } = useOpenMod();
     const [menuElement, setMenuElement] = useState<ModElement | null>(null);
     const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
-    const isEmpty = elements.length === 0;
     const isFull = elements.length >= MAX_ELEMENT_COUNT;
+    const openAddSheet = () => setIsAddSheetOpen(true);
 
     return (
-        <>
+        <View style={styles.container}>
             <FlashList
                 data={elements}
                 keyExtractor={({ id }) => id}
@@ -49,46 +54,30 @@ export function ElementList({ isHighlighted, footer }: ElementListProps) {
                         <AppText color={colors.textMuted} style={styles.count}>
                             {translate('mod.elements.count', { count: elements.length })}
                         </AppText>
-                        {!isEmpty && !isFull && (
+                        {elements.length >= MIN_LONG_LIST_LENGTH && !isFull && (
                             <IconButton
                                 label={translate('mod.elements.add')}
                                 icon={Plus}
                                 variant="raised"
-                                onPress={() => setIsAddSheetOpen(true)}
+                                onPress={openAddSheet}
                             />
                         )}
                     </Row>
                 }
                 ListFooterComponent={
-                    <>
-                        <View
-                            style={[
-                                styles.addRow,
-                                isEmpty && styles.onlyRow,
-                                isEmpty && isHighlighted && highlightOutline,
-                            ]}
-                        >
-                            {(isEmpty || isFull) && (
-                                <AppText color={colors.textMuted} isCentered style={styles.addHint}>
-                                    {translate(isEmpty ? 'mod.elements.empty' : 'mod.elements.limit', {
-                                        max: MAX_ELEMENT_COUNT,
-                                    })}
-                                </AppText>
-                            )}
-                            <Button
-                                label={translate('mod.elements.add')}
-                                icon={Plus}
-                                variant="link"
-                                isDisabled={isFull}
-                                onPress={() => setIsAddSheetOpen(true)}
-                            />
-                        </View>
+                    <View style={styles.footer}>
+                        {elements.length === 0 ? (
+                            <NoElementsCard isHighlighted={isHighlighted} onAdd={openAddSheet} />
+                        ) : (
+                            <AddElementRow isModFull={isFull} onPress={openAddSheet} />
+                        )}
                         {footer}
-                    </>
+                    </View>
                 }
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}
             />
+            <DoubleTapGuard />
             {menuElement && <ElementMenuSheet canReorder element={menuElement} onClose={() => setMenuElement(null)} />}
             {isAddSheetOpen && (
                 <AddElementSheet
@@ -96,20 +85,14 @@ export function ElementList({ isHighlighted, footer }: ElementListProps) {
                     onClose={() => setIsAddSheetOpen(false)}
                 />
             )}
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    container: { flex: 1 },
     list: { padding: layout.screenInset },
     heading: { minHeight: layout.minTouchSize, marginBottom: 6, paddingLeft: 8 },
     count: { flexGrow: 1, flexShrink: 0 },
-    addRow: {
-        marginBottom: 12,
-        borderBottomLeftRadius: radii.medium,
-        borderBottomRightRadius: radii.medium,
-        backgroundColor: colors.surface,
-    },
-    onlyRow: { borderRadius: radii.medium },
-    addHint: { paddingTop: 20, paddingHorizontal: 16 },
+    footer: { gap: 12 },
 });

@@ -3,6 +3,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeElement } from '@/components/common/describeElement';
 import { ElementThumbnail } from '@/components/common/ElementThumbnail';
 import { getElementRoute } from '@/components/shell/navigation';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,8 +11,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colors, radii } from '@/components/ui/theme';
 import type { ModElement } from '@/core/mod/elementSchema';
 import { useTranslate } from '@/hooks/useTranslate';
-
-import { describeElement } from './describeElement';
 
 type ElementListRowProps = {
     modId: string;

@@ -23,13 +23,14 @@ import { StatusBadge } from './StatusBadge';
 export function ModDetails({ onEdit }: { onEdit: () => void }) {
     const translate = useTranslate();
     const mod = useOpenMod();
-    const { isShort } = useWindowSizeClass();
+    const { isShort, isWide } = useWindowSizeClass();
+    const tallIconSize = isWide ? 128 : 96;
     const description = mod.description || translate('mod.description.placeholder');
 
     return (
         <Row gap={16} style={[styles.details, isShort && styles.shortDetails]}>
             <Touchable label={translate('paint.modIcon')} onPress={() => router.navigate(getPaintRoute(mod.id))}>
-                <ModIcon summary={summarizeMod(mod)} size={isShort ? 60 : 96} />
+                <ModIcon summary={summarizeMod(mod)} size={isShort ? 64 : tallIconSize} />
                 <View style={styles.paintBadge}>
                     <Icon source={Paintbrush} size={16} />
                 </View>
@@ -41,7 +42,7 @@ export function ModDetails({ onEdit }: { onEdit: () => void }) {
                     style={styles.editArea}
                 >
                     <Row>
-                        <AppText variant="sectionTitle" numberOfLines={3}>
+                        <AppText variant={isWide ? 'pageTitle' : 'sectionTitle'} numberOfLines={3}>
                             {mod.name}
                         </AppText>
                         <Icon source={Pencil} size={18} color={colors.link} />

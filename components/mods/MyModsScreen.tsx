@@ -10,6 +10,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { layout } from '@/components/ui/theme';
 import { useModList } from '@/hooks/queries/useModList';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import type { ModSummary } from '@/storage/modIndex';
 
 import { DamagedModRow } from './DamagedModRow';
@@ -19,6 +20,7 @@ import { useModActions } from './useModActions';
 
 export function MyModsScreen() {
     const translate = useTranslate();
+    const { isWide } = useWindowSizeClass();
     const { data: modList, isError, refetch } = useModList();
     const { openModSheet, modSheet } = useModActions();
     const openMenu = useCallback((summary: ModSummary) => openModSheet('menu', summary), [openModSheet]);
@@ -39,6 +41,7 @@ export function MyModsScreen() {
         return (
             <FlashList
                 data={modList.summaries}
+                numColumns={isWide ? 2 : 1}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => (
                     <View style={styles.row}>
@@ -61,6 +64,6 @@ export function MyModsScreen() {
 }
 
 const styles = StyleSheet.create({
-    list: { paddingHorizontal: layout.screenInset, paddingTop: 12 },
-    row: { paddingBottom: 8 },
+    list: { paddingHorizontal: layout.screenInset / 2, paddingTop: 12 },
+    row: { paddingHorizontal: layout.screenInset / 2, paddingBottom: 8 },
 });

@@ -37,6 +37,12 @@ export function NoModsMessage() {
                 variant="primary"
                 onPress={() => router.navigate('/')}
             />
+            <Button
+                label={translate('restore.hint')}
+                variant="link"
+                size="small"
+                onPress={() => router.navigate('/restore')}
+            />
         </StateMessage>
     );
 }

@@ -21,7 +21,7 @@ import { TitledSection } from '@/components/ui/TitledSection';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { getAppVersion } from './appInfo';
-import { DetailRow } from './DetailRow';
+import { DetailRow } from '@/components/ui/DetailRow';
 
 const PRIVACY_TOPICS = [
     { topic: 'storage', icon: Smartphone },
@@ -57,7 +57,7 @@ export function AboutScreen() {
                                 key={topic}
                                 leading={<IconBadge icon={icon} tone="info" size={44} />}
                                 title={translate(`about.privacy.${topic}.title`)}
-                                description={translate(`about.privacy.${topic}.description`)}
+                                subtitle={translate(`about.privacy.${topic}.description`)}
                             />
                         ))}
                     </RowGroup>

@@ -18,7 +18,7 @@ import { useWriteSetting } from '@/hooks/mutations/useWriteSetting';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { getAppVersion, getIdeaEmail } from './appInfo';
-import { DetailRow } from './DetailRow';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { IDEA_DRAFT_SETTING, IDEA_TOPICS, MAX_IDEA_LENGTH, type IdeaDraft } from './ideaDraft';
 
 type IdeaFormProps = { initialDraft: IdeaDraft };
@@ -57,7 +57,7 @@ export function IdeaForm({ initialDraft }: IdeaFormProps) {
                     <DetailRow
                         leading={<SquareImage source={MOB_IMAGES.parrot} size={64} />}
                         title={translate('idea.hint')}
-                        description={translate('idea.description')}
+                        subtitle={translate('idea.description')}
                     />
                 </RowGroup>
                 <ChoiceField

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
 import { AppText } from '@/components/ui/AppText';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SquareImage } from '@/components/ui/SquareImage';
@@ -41,6 +42,7 @@ export function AppHeader({ title, action }: AppHeaderProps) {
                 {title}
             </AppText>
             <View style={styles.action}>{action}</View>
+            <DoubleTapGuard />
         </Row>
     );
 }

@@ -26,7 +26,7 @@ export function NotFoundScreen() {
                 description={translate('notFound.description')}
             >
                 <Button
-                    label={translate('notFound.action')}
+                    label={translate('myMods.open')}
                     icon={Package}
                     variant="primary"
                     onPress={() => router.dismissTo('/mods')}

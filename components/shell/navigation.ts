@@ -3,6 +3,8 @@ import { router, type Href } from 'expo-router';
 import type { ExampleId } from '@/core/catalog/examples/exampleIds';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';
 
+import type { GuideId } from './guideIds';
+
 /** Goes back, or to the first tab if a link opened the current screen directly. */
 export function navigateBack(): void {
     if (router.canGoBack()) router.back();
@@ -38,6 +40,10 @@ export function getCheckRoute(modId: string): Href {
 
 export function getExampleRoute(exampleId: ExampleId): Href {
     return { pathname: '/example/[exampleId]', params: { exampleId } };
+}
+
+export function getGuideRoute(guideId: GuideId): Href {
+    return { pathname: '/guide/[guideId]', params: { guideId } };
 }
 
 /** Without `modId`, the element goes into a new mod. */

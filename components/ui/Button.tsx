@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
         gap: 8,
     },
     small: { minHeight: layout.minTouchSize, paddingHorizontal: 14, borderRadius: radii.small },
-    flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6, gap: 6 },
+    flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6, gap: 6, borderRadius: radii.medium },
 });

@@ -1,16 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, type Option } from './Chip';
+import { RadioChips, type RadioChipsProps } from './RadioChips';
 import { layout } from './theme';
 
-type FilterChipsProps<Value> = {
-    options: Option<Value>[];
-    value: Value;
-    onChange: (value: Value) => void;
-};
-
 /** One horizontally scrolling row of exclusive choices. */
-export function FilterChips<Value extends string | number>({ options, value, onChange }: FilterChipsProps<Value>) {
+export function FilterChips<Value extends string | number>(chipsProps: RadioChipsProps<Value>) {
     return (
         <ScrollView
             horizontal
@@ -20,16 +14,7 @@ export function FilterChips<Value extends string | number>({ options, value, onC
             style={styles.scrollView}
             contentContainerStyle={styles.content}
         >
-            {options.map((option) => (
-                <Chip
-                    key={option.value}
-                    role="radio"
-                    label={option.label}
-                    icon={option.icon}
-                    isSelected={option.value === value}
-                    onPress={() => onChange(option.value)}
-                />
-            ))}
+            <RadioChips {...chipsProps} />
         </ScrollView>
     );
 }

@@ -7,6 +7,8 @@ import { colors } from './theme';
 
 type MessageBlockProps = { illustration: ReactNode; title: string; description?: string };
 
+const MAX_LINE_WIDTH = 480;
+
 export function MessageBlock({ illustration, title, description }: MessageBlockProps) {
     useAnnouncement(joinSpokenTexts(title, description));
 
@@ -26,5 +28,5 @@ export function MessageBlock({ illustration, title, description }: MessageBlockP
 }
 
 const styles = StyleSheet.create({
-    block: { gap: 8 },
+    block: { width: '100%', maxWidth: MAX_LINE_WIDTH, alignSelf: 'center', gap: 8 },
 });

@@ -1,11 +1,11 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 type RadialGlowProps = { color: string };
 
 /** Fills its parent with a gradient from `color` at the centre to transparent at the edges. */
-export function RadialGlow({ color }: RadialGlowProps) {
+export const RadialGlow = memo(function RadialGlow({ color }: RadialGlowProps) {
     const gradientId = useId();
 
     return (
@@ -21,7 +21,7 @@ export function RadialGlow({ color }: RadialGlowProps) {
             </Svg>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     glow: { pointerEvents: 'none' },

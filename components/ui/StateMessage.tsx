@@ -7,7 +7,7 @@ type StateMessageProps = {
     illustration: ReactNode;
     title: string;
     description: string;
-    /** The button that leads out of this state. */
+    /** The buttons that lead out of this state. */
     children?: ReactNode;
 };
 
@@ -16,12 +16,12 @@ export function StateMessage({ children, ...messageProps }: StateMessageProps) {
     return (
         <ScrollView tabIndex={0} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <MessageBlock {...messageProps} />
-            <View style={styles.action}>{children}</View>
+            <View style={styles.actions}>{children}</View>
         </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, padding: 20, gap: 20, justifyContent: 'center' },
-    action: { minWidth: 200, alignSelf: 'center' },
+    content: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: 12, gap: 20, justifyContent: 'center' },
+    actions: { minWidth: 200, maxWidth: '100%', alignSelf: 'center', gap: 4 },
 });

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -17,19 +17,28 @@ export function Toast({ text, tone, onUndo }: ToastProps) {
     const translate = useTranslate();
 
     return (
-        <Row gap={12} style={styles.toast}>
-            <IconBadge icon={tone === 'success' ? Check : CircleAlert} tone={tone} size={28} />
-            <AppText variant="label" style={styles.text}>
-                {text}
-            </AppText>
-            {onUndo && (
-                <Button label={translate('common.undo')} icon={Undo} variant="primary" size="small" onPress={onUndo} />
-            )}
-        </Row>
+        <View style={styles.column}>
+            <Row gap={12} style={styles.toast}>
+                <IconBadge icon={tone === 'success' ? Check : CircleAlert} tone={tone} size={28} />
+                <AppText variant="label" style={styles.text}>
+                    {text}
+                </AppText>
+                {onUndo && (
+                    <Button
+                        label={translate('common.undo')}
+                        icon={Undo}
+                        variant="primary"
+                        size="small"
+                        onPress={onUndo}
+                    />
+                )}
+            </Row>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    column: { width: '100%', maxWidth: layout.maxContentWidth, alignSelf: 'center' },
     toast: {
         minHeight: 60,
         marginHorizontal: layout.screenInset,

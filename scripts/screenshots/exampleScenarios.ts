@@ -33,12 +33,4 @@ export const EXAMPLE_SCENARIOS: Scenario[] = [
             await captureState('sent');
         },
     },
-    {
-        name: 'examples-guide',
-        path: '/guide/newWorld',
-        async run(driver, captureState) {
-            await driver.getControl('heading', 'guide.newWorld.title').waitFor();
-            await captureState('new-world');
-        },
-    },
 ];

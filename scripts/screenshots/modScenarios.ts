@@ -1,4 +1,23 @@
+import { range } from 'es-toolkit';
+
+import { buildBackup } from '@/core/backup/buildBackup';
+import { createMob } from '@/core/mod/mob/mobEdits';
+import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
+import { createSampleMod } from '@/dev/samples/sampleMod';
+
 import type { Scenario } from './scenario';
+
+const LONG_NAME = 'Wonderful Mobs of the Wide World';
+
+/** Its mobs have no skin, so Check reports problems. */
+function createFullSample() {
+    return createSampleMod(LONG_NAME, (mod, context) => {
+        mod.elements = range(MAX_ELEMENT_COUNT).map((index) => ({
+            ...createMob('slime', context),
+            displayName: `Slime ${index + 1}`,
+        }));
+    });
+}
 
 export const MOD_SCENARIOS: Scenario[] = [
     {
@@ -43,7 +62,7 @@ export const MOD_SCENARIOS: Scenario[] = [
             await driver.tapButton('common.rename');
             await driver.getControl('textbox', 'common.name').fill('');
             await captureState('details-invalid');
-            await driver.getControl('textbox', 'common.name').fill('Wonderful Mobs of the Wide World');
+            await driver.getControl('textbox', 'common.name').fill(LONG_NAME);
             await driver.tapButton('common.done');
             await captureState('long-name');
             await driver.tapButton('common.back');
@@ -56,6 +75,30 @@ export const MOD_SCENARIOS: Scenario[] = [
             await captureState('empty');
             await driver.tapButton('mod.elements.add');
             await captureState('add-element');
+        },
+    },
+    {
+        name: 'mod-full',
+        path: '/restore?samples=1',
+        async run(driver, captureState) {
+            await driver.pickFile('restore.pick', await buildBackup([createFullSample()], new Date()));
+            await driver.tapButton('restore.start', { count: 1 });
+            await driver.tapButton('myMods.open');
+            await driver.openMod('Hydra');
+            await driver.captureDownload(() => driver.tapButton('play.share'));
+            await driver.tapButton('common.back');
+            await driver.openMod(LONG_NAME);
+            await driver.tapButton('play.game');
+            await captureState('blocked');
+            await driver.page.keyboard.press('Escape');
+            await driver.tapButton('common.moreActions', { name: 'Slime 1' });
+            await captureState('element-menu');
+            await driver.page.keyboard.press('Escape');
+            await driver.tapButton('common.back');
+            await captureState('statuses');
+            await driver.tapTab('tab.create');
+            await driver.tapButton('category.mob');
+            await captureState('destination');
         },
     },
     {

@@ -62,6 +62,11 @@ export const PLAY_SCENARIOS: Scenario[] = [
             await captureState('play');
             await driver.tapButton('common.close');
             await captureState('editor');
+            await driver.tapButton('common.back');
+            await driver.tapTab('tab.profile');
+            await driver.tapButton('backup.start');
+            await driver.page.getByText(driver.translate('failure.storageFull')).waitFor();
+            await captureState('backup');
         },
     },
 ];

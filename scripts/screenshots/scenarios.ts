@@ -1,5 +1,7 @@
+import { BACKUP_SCENARIOS } from './backupScenarios';
 import { CREATURE_SCENARIOS } from './creatureScenarios';
 import { EXAMPLE_SCENARIOS } from './exampleScenarios';
+import { GUIDE_SCENARIOS } from './guideScenarios';
 import { ITEM_SCENARIOS } from './itemScenarios';
 import { MECHANIC_SCENARIOS } from './mechanicScenarios';
 import { MOB_SCENARIOS } from './mobScenarios';
@@ -19,5 +21,7 @@ export const SCENARIOS = [
     ...ITEM_SCENARIOS,
     ...MECHANIC_SCENARIOS,
     ...STRUCTURE_SCENARIOS,
+    ...GUIDE_SCENARIOS,
     ...PROFILE_SCENARIOS,
+    ...BACKUP_SCENARIOS,
 ];

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Earth from 'lucide-react-native/icons/earth';
 
-import { getGuideRoute } from '@/components/shell/guideRoute';
+import { getGuideRoute } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenMod } from '@/context/OpenModContext';
@@ -14,7 +14,6 @@ import { SentStep } from './SentStep';
 
 type AddonSentStepProps = {
     dismissSheet: SheetController['dismissSheet'];
-    onSendAgain: () => void;
     onTryInWorld: () => void;
 };
 
@@ -30,7 +29,7 @@ const UPDATE_INSTRUCTIONS = {
     stepIds: ['play.sent.import', 'play.sent.update.editWorld', 'play.sent.update.checkVersion'],
 } as const;
 
-export function AddonSentStep({ dismissSheet, onSendAgain, onTryInWorld }: AddonSentStepProps) {
+export function AddonSentStep({ dismissSheet, onTryInWorld }: AddonSentStepProps) {
     const translate = useTranslate();
     const isFirstPlay = useIsFirstPlay(useOpenMod());
 
@@ -38,7 +37,7 @@ export function AddonSentStep({ dismissSheet, onSendAgain, onTryInWorld }: Addon
 
     const { guideId, ...instructions } = isFirstPlay ? ACTIVATE_INSTRUCTIONS : UPDATE_INSTRUCTIONS;
     return (
-        <SentStep instructions={instructions} onSendAgain={onSendAgain} onDone={dismissSheet}>
+        <SentStep instructions={instructions}>
             <Button
                 label={translate(`play.sent.guide.${guideId}`)}
                 icon={BookOpen}

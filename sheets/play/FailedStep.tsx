@@ -3,21 +3,20 @@ import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
+import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { Button } from '@/components/ui/Button';
-import type { IconSource } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Illustration } from '@/components/ui/Illustration';
+import { FailureIllustration, type FailureArt } from '@/components/ui/FailureIllustration';
 import { MessageBlock } from '@/components/ui/MessageBlock';
 import type { PlayFailure } from '@/hooks/usePlayFlow';
 import { useTranslate } from '@/hooks/useTranslate';
 
 type FailedStepProps = { failure: PlayFailure; onRetry: () => void; onClose: () => void };
 
-const FAILURE_ICONS: Record<PlayFailure, IconSource> = {
-    gameMissing: Download,
-    storageFull: HardDrive,
-    buildFailed: CircleAlert,
-    handOverFailed: CircleAlert,
+const FAILURE_ART: Record<PlayFailure, FailureArt> = {
+    gameMissing: { image: ITEM_IMAGES.grass_block, icon: Download },
+    storageFull: { image: ITEM_IMAGES.chest, icon: HardDrive },
+    buildFailed: { image: ITEM_IMAGES.crafting_table, icon: CircleAlert },
+    handOverFailed: { image: ITEM_IMAGES.grass_block, icon: CircleAlert },
 };
 
 export function FailedStep({ failure, onRetry, onClose }: FailedStepProps) {
@@ -26,11 +25,7 @@ export function FailedStep({ failure, onRetry, onClose }: FailedStepProps) {
     return (
         <>
             <MessageBlock
-                illustration={
-                    <Illustration tone="warning">
-                        <IconBadge icon={FAILURE_ICONS[failure]} tone="warning" size={72} />
-                    </Illustration>
-                }
+                illustration={<FailureIllustration tone="warning" {...FAILURE_ART[failure]} />}
                 title={translate(`play.${failure}.title`)}
                 description={translate(`play.${failure}.description`)}
             />

@@ -10,6 +10,7 @@ import { AddonSentStep } from './AddonSentStep';
 import { BlockedStep } from './BlockedStep';
 import { FailedStep } from './FailedStep';
 import { ProgressStep } from './ProgressStep';
+import { SentActions } from './SentActions';
 import { SentStep } from './SentStep';
 
 type PlaySheetProps = { flow: PlayFlow };
@@ -73,17 +74,9 @@ function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
                 );
             case 'sent':
                 return state.target === 'world' ? (
-                    <SentStep
-                        instructions={WORLD_INSTRUCTIONS}
-                        onSendAgain={() => resendFile(state.filePath)}
-                        onDone={dismissSheet}
-                    />
+                    <SentStep instructions={WORLD_INSTRUCTIONS} />
                 ) : (
-                    <AddonSentStep
-                        dismissSheet={dismissSheet}
-                        onSendAgain={() => resendFile(state.filePath)}
-                        onTryInWorld={() => flow.startFlow('world')}
-                    />
+                    <AddonSentStep dismissSheet={dismissSheet} onTryInWorld={() => flow.startFlow('world')} />
                 );
             case 'failed':
                 return (
@@ -97,7 +90,16 @@ function OpenPlaySheet({ flow, state, onClose }: OpenPlaySheetProps) {
     }
 
     return (
-        <Sheet controller={sheet} title={translate(`play.${state.target}`)} isTitleHidden>
+        <Sheet
+            controller={sheet}
+            title={translate(`play.${state.target}`)}
+            isTitleHidden
+            footer={
+                state.step === 'sent' && (
+                    <SentActions onSendAgain={() => resendFile(state.filePath)} onDone={dismissSheet} />
+                )
+            }
+        >
             {renderStep()}
         </Sheet>
     );

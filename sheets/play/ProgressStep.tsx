@@ -45,7 +45,7 @@ export function ProgressStep({ target, step, buildProgress, onCancel }: Progress
 
     return (
         <>
-            <MessageBlock illustration={<ModIllustration size={128} />} title={title} />
+            <MessageBlock illustration={<ModIllustration size={144} />} title={title} />
             <ProgressBar label={title} progress={progress} />
             {taskIds.map((taskId, index) => (
                 <Row key={taskId} gap={12}>

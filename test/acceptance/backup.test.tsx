@@ -141,6 +141,28 @@ describe('restore', () => {
         expect(screen.getByText('1 mod skipped')).toBeOnTheScreen();
     });
 
+    it('leaves counts of zero out of the result', async () => {
+        mockPickedFile(await renderApp(), await buildBackup([petSample], new Date()));
+
+        await pickBackup();
+        await pressButton('Restore 1 mod');
+
+        expect(screen.queryByText('0 mods skipped')).toBeNull();
+    });
+
+    it('succeeds on "Try again" after a full disk', async () => {
+        const services = await renderApp();
+        mockPickedFile(services, await buildBackup([petSample], new Date()));
+        const fullDisk = mockFullDisk(services);
+        await pickBackup();
+        await pressButton('Restore 1 mod');
+        fullDisk.mockRestore();
+
+        await pressButton('Try again');
+
+        expect(screen.getByText('1 mod restored')).toBeOnTheScreen();
+    });
+
     it('refuses an oversized file without reading it', async () => {
         const { fileDialog } = await renderApp();
         const readBytes = jest.fn();

@@ -45,7 +45,7 @@ test('a backup file brings back a deleted mod', async ({ page, driver }) => {
     await page.goto('/restore');
     await driver.pickFile('restore.pick', backupBytes);
     await driver.tapButton('restore.start', { count: 1 });
-    await driver.tapButton('notFound.action');
+    await driver.tapButton('myMods.open');
     await driver.openMod('Wolf Mod');
 
     await expect(driver.getByName('button', 'Fire Dog')).toBeVisible();

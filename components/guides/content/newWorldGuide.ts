@@ -21,8 +21,10 @@ export const newWorldGuide: Guide = {
                 theme: 'app',
                 titleId: 'mod.title',
                 rows: [
-                    [{ labelId: 'play.world', icon: Earth, isTarget: true }],
-                    [{ labelId: 'play.game', icon: Play, variant: 'play' }],
+                    [
+                        { labelId: 'play.world', icon: Earth, isTarget: true },
+                        { labelId: 'play.game', icon: Play, variant: 'play' },
+                    ],
                 ],
             },
         },

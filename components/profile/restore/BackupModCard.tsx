@@ -12,7 +12,7 @@ import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ModSummary } from '@/storage/modIndex';
 
-import { DetailRow } from '../DetailRow';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { BundleIcon } from './BundleIcon';
 
 type BackupModCardProps = {
@@ -41,7 +41,7 @@ export function BackupModCard({ bundle, existingMod, isReplaced, onToggleReplace
             <DetailRow
                 leading={<BundleIcon bundle={bundle} />}
                 title={name}
-                description={translate('myMods.rowSubtitle', { count: elements.length, time })}
+                subtitle={translate('myMods.rowSubtitle', { count: elements.length, time })}
             >
                 <Badge label={translate(`restore.action.${action}`)} {...ACTION_BADGES[action]} />
             </DetailRow>

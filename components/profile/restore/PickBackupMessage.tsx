@@ -1,9 +1,9 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 
+import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { Button } from '@/components/ui/Button';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Illustration } from '@/components/ui/Illustration';
+import { FailureIllustration } from '@/components/ui/FailureIllustration';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { BackupError } from '@/core/backup/BackupError';
 import { MAX_CONTENT_SIZE_MB, MAX_ENTRY_COUNT, MAX_FILE_SIZE_MB } from '@/core/backup/backupLimits';
@@ -41,11 +41,7 @@ export function PickBackupMessage({ error, onPick }: PickBackupMessageProps) {
     const errorCode = error instanceof BackupError ? error.code : 'readFailed';
     return (
         <StateMessage
-            illustration={
-                <Illustration tone="error">
-                    <IconBadge icon={FileX} tone="error" size={88} />
-                </Illustration>
-            }
+            illustration={<FailureIllustration tone="error" image={ITEM_IMAGES.chest} icon={FileX} />}
             title={translate(`restore.error.${errorCode}.title`)}
             description={translate(`restore.error.${errorCode}.description`, LIMIT_VALUES)}
         >

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Package from 'lucide-react-native/icons/package';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
 import { ActionBar } from '@/components/shell/ActionBar';
@@ -14,12 +15,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { RestoreReport } from '@/storage/restoreMods';
 
-import { DetailRow } from '../DetailRow';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { BackupIllustration } from './BackupIllustration';
 
-type RestoreResultProps = { report: RestoreReport };
+type RestoreResultProps = { report: RestoreReport; onRetry: () => void };
 
-export function RestoreResult({ report }: RestoreResultProps) {
+export function RestoreResult({ report, onRetry }: RestoreResultProps) {
     const translate = useTranslate();
     const { restoredModIds, skippedCount, unreadableCount, failedCount, isStorageFull } = report;
     const restoredCount = restoredModIds.length;
@@ -45,23 +46,34 @@ export function RestoreResult({ report }: RestoreResultProps) {
                     />
                 )}
                 <RowGroup>
-                    {rows.map(({ messageId, count, icon, tone }) => (
-                        <DetailRow
-                            key={messageId}
-                            leading={<IconBadge icon={icon} tone={count > 0 ? tone : 'neutral'} size={36} />}
-                            title={translate(messageId, { count })}
-                        />
-                    ))}
+                    {rows
+                        .filter(({ count }) => count > 0)
+                        .map(({ messageId, count, icon, tone }) => (
+                            <DetailRow
+                                key={messageId}
+                                leading={<IconBadge icon={icon} tone={tone} size={36} />}
+                                title={translate(messageId, { count })}
+                            />
+                        ))}
                 </RowGroup>
             </ScrollingBody>
             <ActionBar>
                 <Button
                     isFlexible
-                    label={translate('notFound.action')}
+                    label={translate('myMods.open')}
                     icon={Package}
-                    variant="primary"
+                    variant={failedCount > 0 ? 'secondary' : 'primary'}
                     onPress={() => router.dismissTo('/mods')}
                 />
+                {failedCount > 0 && (
+                    <Button
+                        isFlexible
+                        label={translate('common.tryAgain')}
+                        icon={RotateCw}
+                        variant="primary"
+                        onPress={onRetry}
+                    />
+                )}
             </ActionBar>
         </>
     );

@@ -22,7 +22,8 @@ export function RestoreScreen() {
     usePreventRemove(restore.isPending, () => showToast(translate('restore.wait'), 'error'));
 
     function renderStep() {
-        if (restore.data) return <RestoreResult report={restore.data} />;
+        if (restore.isSuccess)
+            return <RestoreResult report={restore.data} onRetry={() => restore.mutate(restore.variables)} />;
         if (restore.isPending)
             return <RestoreProgress title={translate('restore.restoring')} progress={restore.progress} />;
         if (restore.isError)

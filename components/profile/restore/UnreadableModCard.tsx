@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import type { UnreadableMod } from '@/core/backup/readBackup';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { DetailRow } from '../DetailRow';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { BUNDLE_ICON_SIZE } from './BundleIcon';
 
 type UnreadableModCardProps = { unreadableMod: UnreadableMod };
@@ -20,7 +20,7 @@ export function UnreadableModCard({ unreadableMod: { name, fault } }: Unreadable
             <DetailRow
                 leading={<IconBadge icon={FileX} tone="error" size={BUNDLE_ICON_SIZE} />}
                 title={name}
-                description={translate(`restore.fault.${fault}`)}
+                subtitle={translate(`restore.fault.${fault}`)}
             >
                 <Badge label={translate('restore.unreadable')} icon={X} tone="error" />
             </DetailRow>

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
@@ -62,12 +63,29 @@ it('disables "Move up" for the first element', async () => {
     expect(screen.getByRole('button', { name: 'Move up' })).toBeDisabled();
 });
 
+it('does not offer to move the only element', async () => {
+    await renderModEditor(createNamedMobsSample('Pets', ['Rex']));
+
+    await pressButton('More for Rex');
+
+    expect(screen.queryByRole('button', { name: 'Move up' })).toBeNull();
+});
+
 it('copies the namespaced identifier', async () => {
     await renderModEditor(sample);
 
     await selectMenuAction('Fido', 'Copy ID for commands');
 
     expect(setStringAsync).toHaveBeenLastCalledWith('pets_abc123:fido');
+});
+
+it('reports a clipboard failure', async () => {
+    await renderModEditor(sample);
+    setStringAsync.mockRejectedValueOnce(new Error('clipboard unavailable'));
+
+    await selectMenuAction('Fido', 'Copy ID for commands');
+
+    expect(screen.getByText('That didn’t work. Your mod is safe. Try again.')).toBeOnTheScreen();
 });
 
 it('gives the duplicate of an exported element its own identifier', async () => {
@@ -87,6 +105,21 @@ it('restores a deleted element at its index on Undo', async () => {
     await pressButton('Undo');
 
     expect(await listSavedNames(services)).toEqual(['Rex', 'Fido']);
+});
+
+it('refuses the Undo of an element after the mod has filled up', async () => {
+    await renderModEditor(
+        createNamedMobsSample(
+            'Pack',
+            range(200).map((index) => `Wolf ${index}`),
+        ),
+    );
+    await selectMenuAction('Wolf 0', 'Delete');
+    await selectMenuAction('Wolf 1', 'Duplicate');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('(200)')).toBeOnTheScreen();
 });
 
 it('ignores the Undo of an element after its mod is deleted', async () => {

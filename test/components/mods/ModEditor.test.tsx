@@ -3,8 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createNamedMobsSample } from '../../support/createNamedMobsSample';
 import { flushUpdates, pressButton, renderModEditor } from '../../support/renderApp';
 
-it('offers to add an element above the list', async () => {
-    await renderModEditor(createNamedMobsSample('Pets', ['Rex']));
+it('offers to add an element above a long list', async () => {
+    await renderModEditor(createNamedMobsSample('Pets', ['Rex', 'Fido', 'Bello']));
 
     fireEvent.press(screen.getAllByRole('button', { name: /^(Add element|Rex)$/ })[0]);
     await flushUpdates();
@@ -20,4 +20,12 @@ it('shares the file from the header menu', async () => {
 
     expect(screen.queryByRole('button', { name: 'Rename' })).toBeNull();
     expect(fileSharer.shareFile).toHaveBeenCalledTimes(1);
+});
+
+it('offers to add an element to an empty mod', async () => {
+    await renderModEditor(createNamedMobsSample('Pets', []));
+
+    await pressButton('Add element');
+
+    expect(screen.getByRole('button', { name: 'Creature' })).toBeOnTheScreen();
 });

@@ -45,6 +45,14 @@ it('lists a damaged mod beside the readable ones', async () => {
     expect(screen.getByRole('button', { name: 'Pets' })).toBeOnTheScreen();
 });
 
+it('links the empty list to Restore', async () => {
+    await renderApp({ initialUrl: '/mods' });
+
+    await pressButton('Get mods back from a backup');
+
+    expect(screen).toHavePathname('/restore');
+});
+
 describe('Rename', () => {
     it.each([
         [' Dogs ', 'Dogs'],

@@ -170,6 +170,18 @@ describe('the hand-over', () => {
 
         expect(screen.getByText('It couldn’t be sent')).toBeOnTheScreen();
     });
+
+    it('is retried after a failure with the same file and no second ad', async () => {
+        const { gameLauncher, adProvider } = await openZombieMod('instant');
+        gameLauncher.openFile.mockRejectedValueOnce(new Error('no activity found'));
+        await pressButton('Play in game');
+        const [filePath] = gameLauncher.openFile.mock.lastCall;
+
+        await pressButton('Try again');
+
+        expect(gameLauncher.openFile.mock.calls).toEqual([[filePath], [filePath]]);
+        expect(adProvider.loadRewardedVideo).toHaveBeenCalledTimes(1);
+    });
 });
 
 describe('a full disk', () => {

@@ -5,7 +5,7 @@ import { listMechanicFacts } from '@/core/mod/mechanic/listMechanicFacts';
 import { listStructureFacts } from '@/core/mod/structure/listStructureFacts';
 import type { Translate } from '@/core/text/message';
 
-/** Returns the line under an element's name in the Mod Editor. */
+/** Returns the line under an element's name in a list. */
 export function describeElement(element: ModElement, translate: Translate): string {
     return listFacts(element, translate).join(' · ');
 }

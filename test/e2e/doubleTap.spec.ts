@@ -1,0 +1,50 @@
+import { expect, type Locator } from '@playwright/test';
+
+import type { PreviewDriver } from '@/scripts/preview/PreviewDriver';
+
+import { test } from './fixtures';
+
+test.beforeEach(({ page }) => page.clock.install());
+
+/** Taps the position of `control` twice within 150 ms. The second tap waits until `firstTapResult` is visible. */
+async function doubleTap(driver: PreviewDriver, control: Locator, firstTapResult: Locator): Promise<void> {
+    const { clock, touchscreen } = driver.page;
+    await control.tap({ trial: true });
+    const { x, y } = await driver.getPoint(control, 0.5, 0.5);
+    await clock.pauseAt(Date.now() + 60_000);
+    await touchscreen.tap(x, y);
+    await clock.runFor(150);
+    await expect(firstTapResult).toBeInViewport();
+    await touchscreen.tap(x, y);
+    await clock.runFor(1000);
+}
+
+test('a double tap on Done does not start Play', async ({ page, driver }) => {
+    await page.goto('/');
+    await driver.createMob('zombie');
+
+    await doubleTap(driver, driver.getControl('button', 'common.done'), driver.getControl('heading', 'mod.title'));
+
+    await expect(page.getByText('Draft')).toBeVisible();
+    await expect(page.getByText('1 thing to fix first')).toHaveCount(0);
+});
+
+test('a double tap on Play does not cancel it', async ({ page, driver }) => {
+    await page.goto('/?samples=1&ad=slow');
+    await driver.openMod('Zombie');
+
+    await doubleTap(driver, driver.getControl('button', 'play.game'), driver.getControl('button', 'common.cancel'));
+
+    await page.clock.resume();
+    await expect(driver.getControl('heading', 'play.sent.title')).toBeVisible();
+});
+
+test('a double tap on Back leaves one screen', async ({ page, driver }) => {
+    await page.goto('/?samples=1');
+    await driver.openMod('Zombie');
+    await driver.tapRow('Zombie');
+
+    await doubleTap(driver, driver.getControl('button', 'common.back'), driver.getControl('heading', 'mod.title'));
+
+    await expect(driver.getControl('heading', 'mod.title')).toBeVisible();
+});
