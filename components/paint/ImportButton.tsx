@@ -33,7 +33,7 @@ export function ImportButton({ paintDocument, allowsPartialAlpha }: ImportButton
         reset: clearResult,
     } = useMutation({
         async mutationFn() {
-            const file = await fileDialog.pickFile('image');
+            const file = await fileDialog.pickFile('png');
             return file && importImage(file, { bitmap: paintDocument.getState().bitmap, model, allowsPartialAlpha });
         },
         onSuccess(newResult) {

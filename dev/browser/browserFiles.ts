@@ -1,6 +1,6 @@
 import { del, entries, set } from 'idb-keyval';
 
-import type { FileDialog, PickedFile } from '@/services/FileDialog';
+import type { FileDialog, PickedFile, PickedFileType } from '@/services/FileDialog';
 import type { FileStore, StorePath } from '@/services/FileStore';
 
 import { createMemoryFileStore } from '../services/memoryFileStore';
@@ -29,11 +29,11 @@ export function createBrowserFileDialog(fileStore: FileStore): FileDialog {
     };
 }
 
-function pickFile(type: 'image' | 'any'): Promise<PickedFile | null> {
+function pickFile(type: PickedFileType): Promise<PickedFile | null> {
     return new Promise((resolve) => {
         const input = Object.assign(document.createElement('input'), {
             type: 'file',
-            accept: type === 'image' ? 'image/*' : '',
+            accept: type === 'png' ? 'image/png' : '',
         });
         input.addEventListener('cancel', () => resolve(null));
         input.addEventListener('change', () => {

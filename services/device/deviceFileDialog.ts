@@ -1,7 +1,8 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-import type { FileDialog, PickedFile } from '@/services/FileDialog';
+import type { FileDialog, PickedFile, PickedFileType } from '@/services/FileDialog';
 import type { StorePath } from '@/services/FileStore';
 
 import { resolveFile } from './resolveStorePath';
@@ -9,10 +10,16 @@ import { resolveFile } from './resolveStorePath';
 // One fixed path, so that each copy replaces the previous one.
 const PICKED_FILE_COPY_PATH: StorePath = 'cache/pickedFile';
 
+// Android filters by MIME type, and iOS by uniform type identifier.
+const NATIVE_FILE_TYPES: Record<PickedFileType, string> = {
+    png: Platform.OS === 'ios' ? 'public.png' : 'image/png',
+    any: types.allFiles,
+};
+
 export const deviceFileDialog: FileDialog = { pickFile, saveZipFile };
 
-async function pickFile(type: 'image' | 'any'): Promise<PickedFile | null> {
-    const documents = await catchCancellation(pick({ type: type === 'image' ? types.images : types.allFiles }));
+async function pickFile(type: PickedFileType): Promise<PickedFile | null> {
+    const documents = await catchCancellation(pick({ type: NATIVE_FILE_TYPES[type] }));
     if (documents === null) {
         return null;
     }

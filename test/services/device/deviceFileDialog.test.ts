@@ -42,7 +42,7 @@ describe('pickFile', () => {
 
     it.each([
         ['any', Platform.select({ android: '*/*', ios: 'public.item' })],
-        ['image', Platform.select({ android: 'image/*', ios: 'public.image' })],
+        ['png', Platform.select({ android: 'image/png', ios: 'public.png' })],
     ] as const)('opens the dialog for %s with the type %s', async (type, nativeType) => {
         mockPickedDocument();
 
