@@ -1,4 +1,5 @@
 import { type Directory, type File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { type FileStore, StorageFullError, type StorePath } from '@/services/FileStore';
 
@@ -41,7 +42,8 @@ async function writeFile(path: StorePath, bytes: Uint8Array): Promise<void> {
 
 async function listDirectory(path: StorePath): Promise<string[]> {
     const directory = resolveDirectory(path);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    // `directory.list` blocks the JavaScript thread, where it parses two URLs and creates a native object per entry.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
 }
 
 async function moveDirectory(sourcePath: StorePath, targetPath: StorePath): Promise<void> {

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { deviceFileStore } from '@/services/device/deviceFileStore';
 import { StorageFullError } from '@/services/FileStore';
@@ -139,6 +140,7 @@ describe('readFile', () => {
 
 describe('listDirectory', () => {
     it('lists the names of the direct children', async () => {
+        jest.mocked(readDirectoryAsync).mockImplementation(async (uri) => new Directory(uri).info().files);
         await deviceFileStore.writeFile('documents/mods/a/mod.1.json', BYTES);
         await deviceFileStore.writeFile('documents/mods/a/textures/skin.png', BYTES);
 
