@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { modSchema, type Mod } from '@/core/mod/modSchema';
-import type { Texture } from '@/core/mod/textureSchema';
+import type { Texture, TextureLoader } from '@/core/mod/textureSchema';
+import { decodePng } from '@/core/paint/png';
 
 export const BACKUP_FORMAT_VERSION = 1;
 export const INDEX_FILE_NAME = 'mobsmith-backup.json';
@@ -25,6 +26,10 @@ export function getBundlePng({ texturePngs }: ModBundle, texture: Texture): Uint
     const png = texturePngs.get(texture.id);
     if (!png) throw new Error(`texturePngs has no PNG for texture ${texture.id}`);
     return png;
+}
+
+export function createBundleTextureLoader(bundle: ModBundle): TextureLoader {
+    return (texture) => Promise.resolve(decodePng(getBundlePng(bundle, texture)));
 }
 
 export function getDocumentEntryPath(modId: string): string {

@@ -1,13 +1,13 @@
 import { NIL as NIL_UUID } from 'uuid';
 
-import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
+import { createBundleTextureLoader, type ModBundle } from '@/core/backup/backupFormat';
 import type { CompilerInput } from '@/core/compiler/compileContext';
 import { createMod } from '@/core/mod/createMod';
 import { deriveUuid } from '@/core/mod/deriveUuid';
 import { describeTexture } from '@/core/mod/describeTexture';
 import { applyEdit, type Edit, type EditContext } from '@/core/mod/modEdit';
 import type { Mod } from '@/core/mod/modSchema';
-import { decodePng, encodePng } from '@/core/paint/png';
+import { encodePng } from '@/core/paint/png';
 import { renderModIcon } from '@/core/thumbnail/modIcon';
 import { createTranslate } from '@/i18n/createTranslate';
 import { FALLBACK_LOCALE } from '@/i18n/locales';
@@ -38,8 +38,6 @@ export function createSampleMod(name: string, edit: Edit<Mod>): ModBundle {
 }
 
 export async function createCompilerInput(sample: ModBundle): Promise<CompilerInput> {
-    const icon = await renderModIcon(sample.mod, (texture) =>
-        Promise.resolve(decodePng(getBundlePng(sample, texture))),
-    );
+    const icon = await renderModIcon(sample.mod, createBundleTextureLoader(sample));
     return { ...sample, iconPng: encodePng(icon), translate: translateToEnglish };
 }

@@ -1,10 +1,8 @@
-import { getBundlePng } from '@/core/backup/backupFormat';
+import { createBundleTextureLoader } from '@/core/backup/backupFormat';
 import { EXAMPLE_IDS, type ExampleId } from '@/core/catalog/examples/exampleIds';
 import { isItem } from '@/core/mod/item/isItem';
-import type { TextureLoader } from '@/core/mod/textureSchema';
 import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
 import { drawBitmap } from '@/core/paint/drawBitmap';
-import { decodePng } from '@/core/paint/png';
 import { downsampleBitmap } from '@/core/paint/resizeBitmap';
 import { renderElementThumbnail } from '@/core/thumbnail/elementThumbnail';
 import { createExampleSample } from '@/dev/samples/exampleSamples';
@@ -32,7 +30,7 @@ export async function createExampleFiles(): Promise<GeneratedFile[]> {
 
 async function renderCover(exampleId: ExampleId): Promise<Bitmap> {
     const sample = createExampleSample(exampleId);
-    const loadTexture: TextureLoader = (texture) => Promise.resolve(decodePng(getBundlePng(sample, texture)));
+    const loadTexture = createBundleTextureLoader(sample);
     const cover = createBitmap(COVER_WIDTH_PX, COVER_HEIGHT_PX);
     for (const [index, { x, y }] of ELEMENT_CENTERS.entries()) {
         const element = sample.mod.elements[index];

@@ -89,20 +89,33 @@ it('clears the failure of a discarded draft', async () => {
     expect(autosaver.getFailure()).toBeNull();
 });
 
-it('holds a save until an exclusive operation ends', async () => {
+it('does not save during an exclusive operation', async () => {
     void autosaver.runExclusive(() => delay(5000));
 
     await jest.advanceTimersByTimeAsync(4999);
-    expect(writeMod).not.toHaveBeenCalled();
 
-    await jest.advanceTimersByTimeAsync(1);
+    expect(writeMod).not.toHaveBeenCalled();
+});
+
+it('saves when an exclusive operation ends', async () => {
+    void autosaver.runExclusive(() => delay(5000));
+
+    await jest.advanceTimersByTimeAsync(5000);
+
     expect(writeMod).toHaveBeenCalledTimes(1);
 });
 
-it('postpones a scheduled save until saving resumes', async () => {
+it('runs no scheduled save while saving is paused', async () => {
+    autosaver.pauseSaving();
+
+    await jest.runAllTimersAsync();
+
+    expect(writeMod).not.toHaveBeenCalled();
+});
+
+it('runs a postponed save when saving resumes', async () => {
     autosaver.pauseSaving();
     await jest.runAllTimersAsync();
-    expect(writeMod).not.toHaveBeenCalled();
 
     autosaver.resumeSaving();
     await jest.runAllTimersAsync();

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
 import { ModIconFrame } from '@/components/common/ModIcon';
-import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
-import { decodePng } from '@/core/paint/png';
+import { createBundleTextureLoader, type ModBundle } from '@/core/backup/backupFormat';
 import { hashModIcon } from '@/core/thumbnail/appearanceHash';
 import { renderModIcon } from '@/core/thumbnail/modIcon';
 import { useThumbnailUri } from '@/hooks/queries/useThumbnailUri';
@@ -16,7 +15,7 @@ export function BundleIcon({ bundle }: BundleIconProps) {
     const { mod } = bundle;
     const iconHash = useMemo(() => hashModIcon(mod), [mod]);
     const uri = useThumbnailUri(iconHash && `${mod.id}-${iconHash}`, (sizePx) =>
-        renderModIcon(mod, (texture) => Promise.resolve(decodePng(getBundlePng(bundle, texture))), sizePx),
+        renderModIcon(mod, createBundleTextureLoader(bundle), sizePx),
     );
 
     return <ModIconFrame uri={uri} size={BUNDLE_ICON_SIZE} />;
