@@ -12,11 +12,11 @@ import {
     type IndexEntry,
     type ModBundle,
 } from './backupFormat';
+import { openBackupArchive } from './openBackupArchive';
 import { parseVersionedJson } from './parseVersionedJson';
 import { readModBundle, type ModFault } from './readModBundle';
-import { extractZipEntries, listZipEntries, type ExtractedFiles, type ZipEntry } from './zipEntries';
+import { extractZipEntries, type ExtractedFiles } from './zipEntries';
 
-const ADDON_PATH_PATTERN = /\/manifest\.json$|\.mcpack$/;
 // Each extraction scans the whole central directory, so a fixed count keeps the time linear.
 const MAX_BATCH_COUNT = 20;
 
@@ -25,8 +25,8 @@ export type UnreadableMod = IndexEntry & { fault: ModFault };
 export type Backup = { createdAt: string; bundles: ModBundle[]; unreadableMods: UnreadableMod[] };
 
 /** Validates a backup and returns its mods. Rejects with `BackupError` if the archive as a whole is unusable. */
-export async function readBackup(zipBytes: Uint8Array, onProgress?: ProgressListener): Promise<Backup> {
-    const entries = selectBackupEntries(listZipEntries(zipBytes));
+export async function readBackup(fileBytes: Uint8Array, onProgress?: ProgressListener): Promise<Backup> {
+    const { zipBytes, entries } = openBackupArchive(fileBytes);
     const indexEntries = entries.filter(({ path }) => path === INDEX_FILE_NAME);
     const { createdAt, mods } = parseIndex(extractZipEntries(zipBytes, indexEntries)?.get(INDEX_FILE_NAME));
 
@@ -51,23 +51,6 @@ export async function readBackup(zipBytes: Uint8Array, onProgress?: ProgressList
         }
     }
     return backup;
-}
-
-/** Returns the entries in the directory of the index, relative to it. Zipping on a computer often adds a directory. */
-function selectBackupEntries(entries: ZipEntry[]): ZipEntry[] {
-    const indexEntries = entries.filter(({ path }) => path.split('/').at(-1) === INDEX_FILE_NAME);
-    if (indexEntries.length === 0) {
-        const isAddon = entries.some(({ path }) => ADDON_PATH_PATTERN.test(path));
-        throw new BackupError(isAddon ? 'addon' : 'notBackup', `archive has no ${INDEX_FILE_NAME}`);
-    }
-    if (indexEntries.length > 1) {
-        throw new BackupError('multipleBackups', `archive must have one index, got ${indexEntries.length}`);
-    }
-
-    const rootPrefix = indexEntries[0].path.slice(0, -INDEX_FILE_NAME.length);
-    return entries
-        .filter(({ path }) => path.startsWith(rootPrefix))
-        .map((entry) => ({ ...entry, path: entry.path.slice(rootPrefix.length) }));
 }
 
 function parseIndex(bytes: Uint8Array | undefined): BackupIndex {

@@ -50,6 +50,11 @@ it.each([
         'with macOS metadata',
         zipSync({ backup: { ...FILES, '.DS_Store': strToU8('x') }, [`__MACOSX/backup/._${INDEX_PATH}`]: strToU8('x') }),
     ],
+    [
+        'that was compressed again',
+        zipSync({ 'mobsmith-backup-2027-01-08 (1).zip': ZIP_BYTES, '__MACOSX/._mobsmith-backup.zip': strToU8('x') }),
+    ],
+    ['beside an older backup file', zipWithFile('mobsmith-backup-2026-12-24.zip', zipSync({}))],
     ['with backslashes', zipSync(mapKeys(FILES, (_, path) => path.replaceAll('/', '\\')))],
     ['with ./ prefixes', zipSync(mapKeys(FILES, (_, path) => `./${path}`))],
     ['with CRLF', zipWithConvertedJson((text) => text.replaceAll('\n', '\r\n'))],
@@ -74,6 +79,21 @@ it.each([
     ['an empty zip', 'notBackup', () => zipSync({})],
     ['another zip', 'notBackup', () => zipSync({ 'homework.txt': strToU8('x') })],
     ['two backups in one zip', 'multipleBackups', () => zipSync({ first: { ...FILES }, second: { ...FILES } })],
+    [
+        'two backup files in one zip',
+        'multipleBackups',
+        () => zipSync({ 'mobsmith-backup-1.zip': ZIP_BYTES, 'mobsmith-backup-2.zip': ZIP_BYTES }),
+    ],
+    [
+        'a corrupt backup file in a zip',
+        'truncated',
+        () => overwriteByte(zipSync({ 'mobsmith-backup.zip': ZIP_BYTES }), 'mobsmith-backup.zip', 0xff),
+    ],
+    [
+        'a backup that was compressed twice more',
+        'notBackup',
+        () => zipSync({ 'mobsmith-backup.zip': zipSync({ 'mobsmith-backup.zip': ZIP_BYTES }) }),
+    ],
     ['a truncated index', 'damagedIndex', () => zipWithFile(INDEX_PATH, strToU8('{'))],
     ['a path as a mod id', 'damagedIndex', () => zipWithFields(INDEX_PATH, { mods: [{ id: '../a', name: 'A' }] })],
     ['format version 2', 'newerFormat', () => zipWithFields(INDEX_PATH, { formatVersion: 2, mods: null })],

@@ -5,7 +5,7 @@ import { deviceServices } from '@/services/device/deviceServices';
 import { iosGameLauncher } from '@/services/device/iosGameLauncher';
 
 // These two libraries throw on import without their native modules.
-jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({ types: {} }));
 jest.mock('expo-intent-launcher', () => ({}));
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'es-MX' }, { languageTag: 'en-US' }] }));
