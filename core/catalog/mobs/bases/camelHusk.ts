@@ -4,19 +4,19 @@ import { createCamelParts } from '../families/camel';
 import { createVanillaDrop, type MobBase } from '../mobBase';
 
 const PALETTE = {
-    hide: '#8C7F55',
-    darkHide: '#54492F',
-    bandage: '#EADFC0',
+    hide: '#A8905A',
+    darkHide: '#6B5230',
+    bandage: '#FAF2DA',
     eye: '#7DFF6B',
-    cloth: '#6B45B0',
+    cloth: '#8A4BE0',
     dark: '#1E1A26',
     white: '#FFFFFF',
 };
 
 const FACE = `
     dd..dd
-    DE..ED
-    DD..DD
+    EE..EE
+    ED..DE
 `;
 
 const MUZZLE = `

@@ -1,10 +1,10 @@
 import { createVanillaDrop, type MobBase } from '../mobBase';
 
 const PALETTE = {
-    scales: '#E3B86E',
-    back: '#B58542',
+    scales: '#D9BE82',
+    back: '#5F8A5E',
     belly: '#F9EDCF',
-    fin: '#FFD98A',
+    fin: '#F59A3C',
     dark: '#211A22',
     white: '#FFFFFF',
 };
@@ -14,13 +14,12 @@ const SPOTS = `
     .........
     .b..b..b.
     ...b..b..
-    fffffffff
 `;
 
 const CHEEK = `
     ....
-    b.WD
-    b.DD
+    bWWD
+    bWDD
     b...
 `;
 
@@ -31,27 +30,26 @@ const FACE = `
 `;
 
 const DORSAL_FIN = `
-    _____b.__
-    b.___.b._
-    .b._..b..
+    _____..__
+    ..___..._
+    ..._.....
 `;
 
 const TAIL_FIN = `
     ..__
-    bb._
-    ....
-    _bbb
-    _...
-    bbb.
     ..._
-    b.__
+    ...b
+    _..b
+    _..b
+    ...b
+    ..._
+    ..__
 `;
 
 export const codBase: MobBase = {
     categories: ['animal', 'water'],
     legend: {
         b: PALETTE.back,
-        f: PALETTE.fin,
         D: PALETTE.dark,
         W: PALETTE.white,
     },
@@ -109,7 +107,7 @@ export const codBase: MobBase = {
             size: [3, 1, 3],
             origin: [-5, 2.5, -3.5],
             rotation: [0, 25, -30],
-            color: PALETTE.back,
+            color: PALETTE.fin,
             isPaired: true,
         },
         {

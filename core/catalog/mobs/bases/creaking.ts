@@ -1,25 +1,26 @@
 import { createVanillaDrop, type MobBase } from '../mobBase';
 
 const PALETTE = {
-    bark: '#7D6555',
+    bark: '#8F7C70',
     darkBark: '#4F3E38',
     paleWood: '#D9CFC0',
-    moss: '#93B07C',
+    moss: '#7FBF5A',
     glow: '#FF8A1F',
     spark: '#FFE066',
     dark: '#211715',
 };
 
 const FACE = `
-    .d..p..d
-    .d.....d
-    DDD.....
-    DSG..DDD
-    DGG..SGD
-    .....GGD
-    ..DSG...
-    d.DGG.d.
-    d.DDD.d.
+    mm.m..mm
+    m......m
+    DDD..DDD
+    DSG..SGD
+    DGG..GGD
+    ...SG...
+    ...GG...
+    .D....D.
+    .DDDDDD.
+    ..D..D..
 `;
 
 const GRAIN = `
@@ -33,8 +34,8 @@ const GRAIN = `
 `;
 
 const HEART = `
-    .p....p.
-    .p.dd.p.
+    ........
+    ...dd...
     ..dGGd..
     .dGSSGd.
     ..dGGd..

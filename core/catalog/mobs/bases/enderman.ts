@@ -4,7 +4,7 @@ import { createHumanoidParts } from '../bodyPlans';
 import { createVanillaDrop, type MobBase } from '../mobBase';
 
 const PALETTE = {
-    skin: '#4D406E',
+    skin: '#5A4A85',
     violet: '#8445D6',
     glow: '#E65CFF',
     white: '#FCE6FF',
@@ -16,9 +16,9 @@ const PALETTE = {
 const FACE = `
     ........
     ........
-    ........
-    GGG..GGG
-    GWG..GWG
+    DDD..DDD
+    GWW..WWG
+    GWW..WWG
     ........
     ..DDDD..
 `;

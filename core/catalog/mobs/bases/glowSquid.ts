@@ -4,20 +4,21 @@ import { createSquidParts } from '../families/squid';
 import { createVanillaDrop, type MobBase } from '../mobBase';
 
 const PALETTE = {
-    skin: '#14A3A0',
+    skin: '#12B5B8',
     shade: '#0E7480',
     accent: '#8CFFD4',
+    cheek: '#FF9ED2',
     dark: '#08343F',
     white: '#F2FFF9',
 };
 
 const FACE = `
-    ....GG....
     ..........
-    .GGG..GGG.
-    .GDD..DDG.
-    .GDD..DDG.
     ..........
+    .WWW..WWW.
+    .WDD..DDW.
+    .WDD..DDW.
+    PP......PP
     ...D..D...
     ....DD....
 `;
@@ -44,6 +45,7 @@ export const glowSquidBase: MobBase = {
     categories: ['animal', 'water'],
     legend: {
         G: PALETTE.accent,
+        P: PALETTE.cheek,
         D: PALETTE.dark,
         W: PALETTE.white,
     },
