@@ -2,9 +2,10 @@ import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useOpenMod } from '@/context/OpenModContext';
-import { COMMON_ITEM_NAMES_BY_CATEGORY, findCommonItemName, ITEM_CATEGORIES } from '@/core/catalog/items/commonItems';
+import { COMMON_ITEM_NAMES_BY_CATEGORY, ITEM_CATEGORIES } from '@/core/catalog/items/commonItems';
 import {
     formatVanillaItemId,
+    SEARCH_ONLY_ITEM_IDS,
     VANILLA_BLOCK_IDS,
     VANILLA_FOOD_IDS,
     VANILLA_ITEM_IDS,
@@ -53,10 +54,11 @@ function listVanillaEntries(filter: ItemFilter, translate: Translate): CatalogEn
             createEntry(createVanillaReference(name), translate(`item.${name}`), [category]),
         ),
     );
-    const otherEntries = [...allowedIds]
-        .filter((id) => !findCommonItemName(id))
-        .map((id) => ({ ...createEntry({ source: 'vanilla', id }, formatVanillaItemId(id), []), isSearchOnly: true }));
-    return [...commonEntries.filter(({ key }) => allowedIds.has(key)), ...otherEntries];
+    const searchOnlyEntries = SEARCH_ONLY_ITEM_IDS.map((id) => ({
+        ...createEntry({ source: 'vanilla', id }, formatVanillaItemId(id), []),
+        isSearchOnly: true,
+    }));
+    return [...commonEntries, ...searchOnlyEntries].filter(({ key }) => allowedIds.has(key));
 }
 
 function createEntry(item: Reference, label: string, categories: string[]): CatalogEntry<Reference> {

@@ -17,6 +17,7 @@ import { createBitmap, type Bitmap } from '@/core/paint/bitmap';
 import { drawBitmap } from '@/core/paint/drawBitmap';
 
 import { createImageSet, type GeneratedFile } from './generatedFile';
+import { createItemAtlasFiles } from './itemAtlasFiles';
 import { renderSquareSprite, renderSupersampled } from './renderArt';
 
 type Mesh = { quads: Quad[]; texture: Bitmap };
@@ -36,6 +37,7 @@ export function createItemFiles(): GeneratedFile[] {
     );
     const armorEntries = listItemSpriteIds('helmet').map((setId) => [setId, renderArmorSet(setId)] as const);
     return [
+        ...createItemAtlasFiles(),
         ...createImageSet('sprite', Object.fromEntries(spriteEntries)),
         ...createImageSet('armor', Object.fromEntries(armorEntries)),
         ...createImageSet('block', mapValues(DEFAULT_BLOCK_SPRITES, renderBlock)),

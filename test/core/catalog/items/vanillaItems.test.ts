@@ -1,5 +1,5 @@
 import { COMMON_ITEM_NAMES_BY_CATEGORY } from '@/core/catalog/items/commonItems';
-import { VANILLA_FOOD_IDS, VANILLA_ITEM_IDS } from '@/core/catalog/items/vanillaItems';
+import { formatVanillaItemId, VANILLA_FOOD_IDS, VANILLA_ITEM_IDS } from '@/core/catalog/items/vanillaItems';
 import { VANILLA_RECIPES } from '@/core/catalog/items/vanillaRecipes';
 import { listIngredients } from '@/core/mod/recipe/ingredients';
 
@@ -20,3 +20,14 @@ it.each(['barrier', 'command_block', 'light_block_7', 'pig_spawn_egg', 'potion',
         expect(VANILLA_ITEM_IDS.has(`minecraft:${name}`)).toBe(false);
     },
 );
+
+it.each(['bed', 'banner'])('offers %s, whose variants differ only in colour', (name) => {
+    expect(VANILLA_ITEM_IDS.has(`minecraft:${name}`)).toBe(true);
+});
+
+it.each([
+    ['minecraft:copper_door', 'Copper Door'],
+    ['minecraft:golden_rail', 'Powered Rail'],
+])('names %s "%s"', (itemId, expectedName) => {
+    expect(formatVanillaItemId(itemId)).toBe(expectedName);
+});

@@ -1,0 +1,13 @@
+/** The icons of the items that only search finds share a few square images, because each image costs bytecode. */
+export const ATLAS_COLUMN_COUNT = 13;
+export const ATLAS_PAGE_CELL_COUNT = ATLAS_COLUMN_COUNT ** 2;
+
+/** Locates the icon of the item at `itemIndex` of the atlas, whose pages fill row by row. */
+export function getAtlasCell(itemIndex: number): { pageIndex: number; row: number; column: number } {
+    const cellIndex = itemIndex % ATLAS_PAGE_CELL_COUNT;
+    return {
+        pageIndex: Math.floor(itemIndex / ATLAS_PAGE_CELL_COUNT),
+        row: Math.floor(cellIndex / ATLAS_COLUMN_COUNT),
+        column: cellIndex % ATLAS_COLUMN_COUNT,
+    };
+}
