@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CatalogBrowser, type Catalog, type CatalogEntry } from '@/components/common/CatalogBrowser';
+import { CatalogBrowser, isSmallCatalog, type Catalog, type CatalogEntry } from '@/components/common/CatalogBrowser';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -21,13 +21,19 @@ export type PickerSheetProps<Value> = {
 
 type CatalogSheetProps<Value> = PickerSheetProps<Value> & { catalog: Catalog<Value> };
 
+const MAX_DETENT = 0.88;
+/** The title and two rows of cards. */
+const SMALL_SHEET_HEIGHT = 420;
+
 export function CatalogSheet<Value>({ title, catalog, selectedKey, onSelect, onClose }: CatalogSheetProps<Value>) {
     const translate = useTranslate();
     const sheet = useSheet(onClose);
     const listRef = useRef<FlashListRef<CatalogEntry<Value>>>(null);
+    const { height: windowHeight } = useWindowDimensions();
+    const detent = isSmallCatalog(catalog) ? Math.min(SMALL_SHEET_HEIGHT / windowHeight, MAX_DETENT) : MAX_DETENT;
 
     return (
-        <SheetFrame controller={sheet} title={title} detents={[0.88]} scrollableRef={listRef} style={styles.content}>
+        <SheetFrame controller={sheet} title={title} detents={[detent]} scrollableRef={listRef} style={styles.content}>
             <Row style={styles.header}>
                 <AppText role="heading" variant="title">
                     {title}

@@ -2,10 +2,9 @@ import { pick } from 'es-toolkit';
 import Box from 'lucide-react-native/icons/box';
 
 import { DefaultTextureRow } from '@/components/editor/DefaultTextureRow';
-import { FormField } from '@/components/editor/EditorForm';
 import { NameField } from '@/components/editor/NameField';
 import { PaintRow } from '@/components/editor/PaintRow';
-import { TextureCard } from '@/components/editor/TextureCard';
+import { TextureField } from '@/components/editor/TextureField';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -26,15 +25,13 @@ export function BlockAppearanceFields({ block }: BlockProps) {
 
     return (
         <>
-            <FormField name={getFaceField('side')} areProblemsHidden={sideTexture === null}>
-                <TextureCard
-                    elementId={block.id}
-                    field={getFaceField('side')}
-                    label={translate(block.hasSeparateFaces ? 'blockFace.side' : 'itemEditor.texture')}
-                    texture={sideTexture}
-                    onUseDefault={() => editElement(applyDefaultBlockTextures)}
-                />
-            </FormField>
+            <TextureField
+                elementId={block.id}
+                field={getFaceField('side')}
+                label={translate(block.hasSeparateFaces ? 'blockFace.side' : 'itemEditor.texture')}
+                texture={sideTexture}
+                onUseDefault={() => editElement(applyDefaultBlockTextures)}
+            />
             <SwitchRow
                 label={translate('blockEditor.hasSeparateFaces')}
                 description={translate('blockEditor.hasSeparateFaces.description')}

@@ -1,5 +1,8 @@
+import Package from 'lucide-react-native/icons/package';
+
 import { DropFields } from '@/components/editor/DropFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { accentColors } from '@/components/ui/theme';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { useEditBlock, type BlockProps } from './useEditBlock';
@@ -13,6 +16,8 @@ export function BlockDropFields({ block }: BlockProps) {
             <SwitchRow
                 label={translate('blockEditor.dropsItself')}
                 description={translate('blockEditor.dropsItself.description')}
+                icon={Package}
+                iconColor={accentColors.orange}
                 value={block.dropsItself}
                 onChange={(dropsItself) => setFields({ dropsItself })}
             />

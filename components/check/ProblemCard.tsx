@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CategoryGradient } from '@/components/common/CategoryGradient';
 import { ElementThumbnail } from '@/components/common/ElementThumbnail';
 import { ItemImage } from '@/components/common/ItemImage';
+import { useProblemDetail } from '@/components/editor/useProblemDetail';
 import { getElementRoute, getModRoute } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,16 +18,19 @@ import { TONE_COLORS } from '@/components/ui/toneColors';
 import { useOpenMod } from '@/context/OpenModContext';
 import type { Problem } from '@/core/check/problem';
 import { findElement } from '@/core/mod/elementEdits';
-import { useEditMod } from '@/hooks/mutations/useEditMod';
+import type { Edit } from '@/core/mod/modEdit';
+import type { Mod } from '@/core/mod/modSchema';
 import { useTranslate } from '@/hooks/useTranslate';
+
+type ProblemCardProps = { problem: Problem; onFix: (edit: Edit<Mod>) => void };
 
 const PICTURE_SIZE = 52;
 
-export function ProblemCard({ problem }: { problem: Problem }) {
-    const { severity, elementId, field, titleId, detailId, values, item, fix } = problem;
+export function ProblemCard({ problem, onFix }: ProblemCardProps) {
+    const { severity, elementId, field, titleId, values, item, fix } = problem;
     const translate = useTranslate();
     const mod = useOpenMod();
-    const editMod = useEditMod(mod.id);
+    const detail = useProblemDetail(problem);
     const element = elementId === null ? undefined : findElement(mod, elementId);
 
     function openField(): void {
@@ -49,7 +53,7 @@ export function ProblemCard({ problem }: { problem: Problem }) {
                         <AppText variant="rowTitle">{translate(titleId, values)}</AppText>
                     </Row>
                     <AppText variant="caption" color={colors.textMuted}>
-                        {translate(detailId, values)}
+                        {detail}
                     </AppText>
                 </View>
             </Row>
@@ -61,7 +65,7 @@ export function ProblemCard({ problem }: { problem: Problem }) {
                         icon={WandSparkles}
                         variant="primary"
                         size="small"
-                        onPress={() => editMod(fix.edit)}
+                        onPress={() => onFix(fix.edit)}
                     />
                 )}
             </Row>

@@ -15,6 +15,7 @@ import { layout } from '@/components/ui/theme';
 import { useLocale } from '@/context/LocaleContext';
 import { searchEntries } from '@/core/text/searchEntries';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { indexEnglishTexts } from '@/i18n/indexEnglishTexts';
 import { loadLocale } from '@/i18n/loadLocale';
 
@@ -50,6 +51,12 @@ type CatalogBrowserProps<Value> = {
 
 const ALL_CATEGORIES = 'all';
 export const RECENT_CATEGORY = 'recent';
+const MAX_SMALL_ENTRY_COUNT = 6;
+
+/** A small catalog fits two rows, so it needs no search and no tall sheet. */
+export function isSmallCatalog({ entries }: Catalog<unknown>): boolean {
+    return entries.length <= MAX_SMALL_ENTRY_COUNT;
+}
 
 /** A searchable grid of pictures with category chips. A search covers every category. */
 export function CatalogBrowser<Value>({
@@ -63,6 +70,8 @@ export function CatalogBrowser<Value>({
     const ownListRef = useRef<FlashListRef<CatalogEntry<Value>>>(null);
     const gridRef = listRef ?? ownListRef;
     const [filter, setFilter] = useState({ query: '', category: ALL_CATEGORIES });
+    const { isNarrow } = useWindowSizeClass();
+    const pictureSize = isNarrow ? 72 : 88;
     const locale = useLocale();
     const englishTexts = useMemo(() => indexEnglishTexts(loadLocale(locale)), [locale]);
     const entries =
@@ -77,14 +86,16 @@ export function CatalogBrowser<Value>({
 
     return (
         <View style={styles.container}>
-            <View style={styles.search}>
-                <SearchField
-                    label={catalog.searchLabel}
-                    value={filter.query}
-                    onChange={(query) => changeFilter(query, ALL_CATEGORIES)}
-                />
-            </View>
-            {catalog.categories.length > 0 && (
+            {!isSmallCatalog(catalog) && (
+                <View style={styles.search}>
+                    <SearchField
+                        label={catalog.searchLabel}
+                        value={filter.query}
+                        onChange={(query) => changeFilter(query, ALL_CATEGORIES)}
+                    />
+                </View>
+            )}
+            {catalog.categories.length > 1 && (
                 <FilterChips
                     options={[
                         { value: ALL_CATEGORIES, label: translate('common.all') },
@@ -110,7 +121,7 @@ export function CatalogBrowser<Value>({
                         isSelected={key === selectedKey}
                         onPress={() => onSelect(value)}
                     >
-                        {renderImage(catalog.isCompact ? 48 : 88)}
+                        {renderImage(catalog.isCompact ? 48 : pictureSize)}
                     </PictureCard>
                 )}
                 emptyState={<NoSearchResults />}

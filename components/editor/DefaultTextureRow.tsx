@@ -8,6 +8,8 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { CatalogSheet } from '@/sheets/CatalogSheet';
 import { ConfirmSheet } from '@/sheets/ConfirmSheet';
 
+import { PictureTile, TILE_PICTURE_SIZE } from './PictureTile';
+
 type DefaultTextureRowProps<Value> = {
     catalog: Catalog<Value>;
     selectedKey: string;
@@ -42,7 +44,7 @@ export function DefaultTextureRow<Value>({
                 <ListRow
                     title={translate('defaultTexture.label')}
                     subtitle={selectedEntry?.label}
-                    leading={selectedEntry?.renderImage(48)}
+                    leading={<PictureTile>{selectedEntry?.renderImage(TILE_PICTURE_SIZE)}</PictureTile>}
                     onPress={() => setIsPickerOpen(true)}
                 />
             </RowGroup>

@@ -2,12 +2,12 @@ import { createContext, use, useRef, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Notice } from '@/components/ui/Notice';
 import { highlightOutline, layout, radii } from '@/components/ui/theme';
 import type { Problem } from '@/core/check/problem';
-import { useTranslate } from '@/hooks/useTranslate';
 
+import { ProblemNotice } from './ProblemNotice';
 import { useKeyboardOffset } from './useKeyboardOffset';
+import { useTouchBlocker } from './useTouchBlocker';
 
 type EditorFormProps = PropsWithChildren<{
     problems: Problem[];
@@ -15,7 +15,7 @@ type EditorFormProps = PropsWithChildren<{
     highlightedField?: string;
 }>;
 
-type FormState = Omit<EditorFormProps, 'children'> & { scrollToField?: (y: number) => void };
+type FormState = Omit<EditorFormProps, 'children'> & { scrollToField?: (y: number) => void; blockTouches?: () => void };
 
 const FormContext = createContext<FormState>({ problems: [] });
 
@@ -24,6 +24,7 @@ export function EditorForm({ problems, highlightedField, children }: EditorFormP
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
     const hasScrolledRef = useRef(false);
     const keyboardOffset = useKeyboardOffset();
+    const { touchBlocker, blockTouches } = useTouchBlocker();
 
     function scrollToField(y: number): void {
         if (hasScrolledRef.current) return;
@@ -38,9 +39,15 @@ export function EditorForm({ problems, highlightedField, children }: EditorFormP
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         >
-            <FormContext value={{ problems, highlightedField, scrollToField }}>{children}</FormContext>
+            <FormContext value={{ problems, highlightedField, scrollToField, blockTouches }}>{children}</FormContext>
+            {touchBlocker}
         </KeyboardAwareScrollView>
     );
+}
+
+/** Returns the `blockTouches` of the surrounding form, for a press that moves its fields. */
+export function useBlockFormTouches(): (() => void) | undefined {
+    return use(FormContext).blockTouches;
 }
 
 type FormFieldProps = PropsWithChildren<{
@@ -52,7 +59,6 @@ type FormFieldProps = PropsWithChildren<{
 
 /** A direct child of `EditorForm` that Check can open and highlight. It shows its current problems below it. */
 export function FormField({ name, areProblemsHidden, children }: FormFieldProps) {
-    const translate = useTranslate();
     const { problems, highlightedField, scrollToField } = use(FormContext);
     const fieldProblems = problems.filter(({ field }) => field === name);
     const isHighlighted = name === highlightedField && fieldProblems.length > 0;
@@ -65,9 +71,7 @@ export function FormField({ name, areProblemsHidden, children }: FormFieldProps)
         >
             {children}
             {!areProblemsHidden &&
-                fieldProblems.map(({ severity, detailId, values }) => (
-                    <Notice key={detailId} tone={severity} text={translate(detailId, values)} />
-                ))}
+                fieldProblems.map((problem) => <ProblemNotice key={problem.detailId} problem={problem} />)}
         </View>
     );
 }

@@ -9,7 +9,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ActionBar } from '@/components/shell/ActionBar';
 import { AppHeader } from '@/components/shell/AppHeader';
-import { getModRoute, navigateBack } from '@/components/shell/navigation';
+import { getModRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,6 +26,7 @@ import { ElementMenuSheet } from '@/sheets/ElementMenuSheet';
 import { PlaySheet } from '@/sheets/play/PlaySheet';
 
 import { EditorForm } from './EditorForm';
+import { useNavigateUp } from './useNavigateUp';
 
 export type EditorTab = {
     labelId: MessageId;
@@ -64,6 +65,7 @@ export function ElementEditorScreen({
     const problems = useMemo(() => checkElement(element, mod), [element, mod]);
     const selectedTab = tabs.find(({ labelId }) => labelId === selectedTabId) ?? tabs[0];
 
+    const navigateUp = useNavigateUp(getModRoute(mod.id));
     const openMod = () => router.dismissTo(getModRoute(mod.id));
 
     return (
@@ -94,18 +96,22 @@ export function ElementEditorScreen({
                 </>
             }
         >
-            <EditorForm key={selectedTab.labelId} problems={problems} highlightedField={highlightedField}>
+            <EditorForm
+                key={`${element.id} ${selectedTab.labelId}`}
+                problems={problems}
+                highlightedField={highlightedField}
+            >
                 {selectedTab.content}
             </EditorForm>
             <ActionBar>
                 {secondaryAction}
-                {/* A user whom Check sent here returns to the remaining problems. */}
+                {/* A user whom Check or a mechanic sent to a field returns there. */}
                 <Button
                     isFlexible
                     label={translate('common.done')}
                     icon={Check}
                     variant="primary"
-                    onPress={highlightedField ? navigateBack : openMod}
+                    onPress={highlightedField ? navigateUp : openMod}
                 />
                 <IconButton
                     isLarge
@@ -126,7 +132,7 @@ export function ElementEditorScreen({
 /** Collapses while the keyboard is open, which would otherwise leave no room for the form. */
 function PreviewArea({ glowColor, children }: { glowColor: string; children: ReactNode }) {
     const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-    const height = clamp(useWindowDimensions().height * 0.42 - 104, 128, 380);
+    const height = clamp(useWindowDimensions().height * 0.42 - 104, 128, 400);
 
     return (
         <View style={[styles.previewClip, { height: isKeyboardVisible ? 8 : height }]}>

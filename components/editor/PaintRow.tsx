@@ -1,29 +1,55 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
 
 import { getPaintRoute } from '@/components/shell/navigation';
+import { AppText } from '@/components/ui/AppText';
 import { BitmapImage } from '@/components/ui/BitmapImage';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { colors, radii } from '@/components/ui/theme';
+import { colors } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
 import type { Bitmap } from '@/core/paint/bitmap';
 
-type PaintRowProps = { elementId: string; field: string; title: string; subtitle: string; bitmap: Bitmap | undefined };
+import { PictureTile, TILE_PICTURE_SIZE } from './PictureTile';
+
+type PaintRowProps = {
+    elementId: string;
+    field: string;
+    title: string;
+    subtitle: string;
+    subtitleColor?: string;
+    bitmap: Bitmap | undefined;
+};
 
 /** A row of a `RowGroup` that shows one of an element's textures and opens it in Paint. */
-export function PaintRow({ elementId, field, title, subtitle, bitmap }: PaintRowProps) {
+export function PaintRow({
+    elementId,
+    field,
+    title,
+    subtitle,
+    subtitleColor = colors.textMuted,
+    bitmap,
+}: PaintRowProps) {
     const route = getPaintRoute(useOpenMod().id, elementId, field);
 
     return (
         <ListRow
             title={title}
-            subtitle={subtitle}
-            leading={<View style={styles.swatch}>{bitmap && <BitmapImage bitmap={bitmap} size={48} />}</View>}
+            childrenLabel={subtitle}
+            leading={
+                <PictureTile>
+                    {bitmap ? (
+                        <BitmapImage bitmap={bitmap} size={TILE_PICTURE_SIZE} />
+                    ) : (
+                        <Icon source={Paintbrush} color={colors.textMuted} />
+                    )}
+                </PictureTile>
+            }
             onPress={() => router.navigate(route)}
-        />
+        >
+            <AppText variant="caption" color={subtitleColor}>
+                {subtitle}
+            </AppText>
+        </ListRow>
     );
 }
-
-const styles = StyleSheet.create({
-    swatch: { width: 56, height: 56, padding: 4, borderRadius: radii.small, backgroundColor: colors.surfaceRaised },
-});

@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useOpenMod } from '@/context/OpenModContext';
 import { isCraftable, type Craftable } from '@/core/mod/recipe/craftable';
 import { createEmptyRecipe } from '@/core/mod/recipe/createRecipe';
-import { listIngredients } from '@/core/mod/recipe/ingredients';
+import { hasIngredients } from '@/core/mod/recipe/ingredients';
 import { useEditElement } from '@/hooks/mutations/useEditElement';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -39,7 +39,7 @@ export function RecipeField({ element }: RecipeFieldProps) {
                     size="small"
                     onPress={openRecipe}
                 />
-                {hasRecipe && listIngredients(recipe).length === 0 && (
+                {hasRecipe && !hasIngredients(recipe) && (
                     <Button
                         label={translate('recipe.remove')}
                         icon={Trash}

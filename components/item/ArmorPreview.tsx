@@ -15,6 +15,7 @@ import { listMatchingArmor } from '@/core/mod/item/listMatchingArmor';
 import { listPosedQuads, type Bounds } from '@/core/model/quads';
 import { useTranslate } from '@/hooks/useTranslate';
 
+import { ArmorPieceSwitcher } from './ArmorPieceSwitcher';
 import type { ItemProps } from './useEditItem';
 import { useWornBitmap } from './useWornBitmap';
 
@@ -23,27 +24,36 @@ const FIGURE_BOUNDS: Bounds = { min: [-9, -1, -5], max: [9, 36, 5] };
 export function ArmorPreview({ item }: ItemProps<Armor>) {
     const translate = useTranslate();
     const setPieces = listMatchingArmor(item, useOpenMod());
+    const isPartOfSet = setPieces.length > 1;
     const [isSetShown, setIsSetShown] = useState(true);
     const figureQuads = useMemo(() => listPosedQuads(buildBaseModel(PLAYER_FIGURE).parts), []);
     const figureSkin = useMemo(() => paintBaseSkin(PLAYER_FIGURE), []);
 
     return (
         <>
-            <OrbitPreview name={item.displayName} bounds={FIGURE_BOUNDS}>
+            <OrbitPreview
+                name={item.displayName}
+                bounds={FIGURE_BOUNDS}
+                controls={
+                    isPartOfSet && (
+                        <IconButton
+                            label={translate('armorSet.show')}
+                            icon={Shirt}
+                            variant="overlay"
+                            isActive={isSetShown}
+                            onPress={() => setIsSetShown(!isSetShown)}
+                        />
+                    )
+                }
+            >
                 <QuadMesh quads={figureQuads} bitmap={figureSkin} />
                 {(isSetShown ? setPieces : [item]).map((piece) => (
                     <ArmorMesh key={piece.id} item={piece} />
                 ))}
             </OrbitPreview>
-            {setPieces.length > 1 && (
+            {isPartOfSet && (
                 <ViewportControls side="right">
-                    <IconButton
-                        label={translate('armorSet.show')}
-                        icon={Shirt}
-                        variant="overlay"
-                        isActive={isSetShown}
-                        onPress={() => setIsSetShown(!isSetShown)}
-                    />
+                    <ArmorPieceSwitcher pieces={setPieces} selectedId={item.id} />
                 </ViewportControls>
             )}
         </>

@@ -2,9 +2,8 @@ import { pick } from 'es-toolkit';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { DefaultTextureRow } from '@/components/editor/DefaultTextureRow';
-import { FormField } from '@/components/editor/EditorForm';
 import { NameField } from '@/components/editor/NameField';
-import { TextureCard } from '@/components/editor/TextureCard';
+import { TextureField } from '@/components/editor/TextureField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { accentColors } from '@/components/ui/theme';
 import { applyDefaultItemTexture, changeItemSprite } from '@/core/mod/item/itemEdits';
@@ -20,15 +19,13 @@ export function ItemAppearanceFields({ item }: ItemProps) {
 
     return (
         <>
-            <FormField name="texture" areProblemsHidden={item.texture === null}>
-                <TextureCard
-                    elementId={item.id}
-                    field="texture"
-                    label={translate('itemEditor.texture')}
-                    texture={item.texture}
-                    onUseDefault={() => editElement(applyDefaultItemTexture)}
-                />
-            </FormField>
+            <TextureField
+                elementId={item.id}
+                field="texture"
+                label={translate('itemEditor.texture')}
+                texture={item.texture}
+                onUseDefault={() => editElement(applyDefaultItemTexture)}
+            />
             {item.kind === 'armor' && <WornTextureField item={item} />}
             <NameField value={item.displayName} onChange={(displayName) => setFields({ displayName })} />
             <DefaultTextureRow

@@ -20,7 +20,7 @@ export function getSpriteKey({ itemType, spriteId }: Pick<Item, 'itemType' | 'sp
     return `${itemType}_${spriteId}`;
 }
 
-/** Lists the default textures of `itemTypes`, with one category per type if there are several. */
+/** Lists the default textures of `itemTypes`, with one category per type. */
 export function createSpriteCatalog(itemTypes: readonly ItemType[], translate: Translate): Catalog<SpriteChoice> {
     const categories = itemTypes.map((value) => ({ value, label: translate(`itemType.${value}`) }));
     const choices = itemTypes.flatMap((itemType) =>
@@ -28,7 +28,7 @@ export function createSpriteCatalog(itemTypes: readonly ItemType[], translate: T
     );
     return {
         searchLabel: translate('defaultTexture.search'),
-        categories: categories.length > 1 ? categories : [],
+        categories,
         entries: choices.map((choice) => ({
             key: getSpriteKey(choice),
             value: choice,

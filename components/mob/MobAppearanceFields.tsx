@@ -1,16 +1,25 @@
 import { NameField } from '@/components/editor/NameField';
+import { TextureField } from '@/components/editor/TextureField';
+import { applyDefaultSkin } from '@/core/mod/mob/mobEdits';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { MobBaseField } from './MobBaseField';
 import { MobBodyField } from './MobBodyField';
-import { MobSkinField } from './MobSkinField';
 import { useEditMob, type MobProps } from './useEditMob';
 
 export function MobAppearanceFields({ mob }: MobProps) {
-    const { setFields } = useEditMob(mob);
+    const translate = useTranslate();
+    const { editElement, setFields } = useEditMob(mob);
 
     return (
         <>
-            <MobSkinField mob={mob} />
+            <TextureField
+                elementId={mob.id}
+                field="skin"
+                label={translate('mobEditor.skin')}
+                texture={mob.skin}
+                onUseDefault={() => editElement(applyDefaultSkin)}
+            />
             <NameField value={mob.displayName} onChange={(displayName) => setFields({ displayName })} />
             <MobBodyField mob={mob} />
             <MobBaseField mob={mob} />

@@ -22,7 +22,6 @@ export function MobBasePicker({ modId }: MobBasePickerProps) {
         <Screen header={<AppHeader title={translate('mobPicker.title')} />}>
             <CatalogBrowser
                 catalog={catalog}
-
                 onSelect={(baseId) => openNewElement((context) => [createMob(baseId, context)])}
             />
             <ActionBar>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { MOB_IMAGES } from '@/assets/generated/mobImages';
+import { PictureTile, TILE_PICTURE_SIZE } from '@/components/editor/PictureTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SquareImage } from '@/components/ui/SquareImage';
@@ -21,7 +22,11 @@ export function MobBaseRow({ title, pickerTitle, baseId, onSelect }: MobBaseRowP
                 <ListRow
                     title={title}
                     subtitle={translate(`mob.${baseId}.name`)}
-                    leading={<SquareImage source={MOB_IMAGES[baseId]} size={56} />}
+                    leading={
+                        <PictureTile>
+                            <SquareImage source={MOB_IMAGES[baseId]} size={TILE_PICTURE_SIZE} />
+                        </PictureTile>
+                    }
                     onPress={() => setIsPickerOpen(true)}
                 />
             </RowGroup>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { PART_IMAGES } from '@/assets/generated/partImages';
 import { FormField } from '@/components/editor/EditorForm';
+import { PictureTile, TILE_PICTURE_SIZE } from '@/components/editor/PictureTile';
 import { getBodyRoute } from '@/components/shell/navigation';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -28,7 +29,11 @@ export function MobBodyField({ mob }: MobProps) {
                 <ListRow
                     title={translate('mobEditor.changeBody')}
                     subtitle={translate('mobEditor.changeBody.description')}
-                    leading={<SquareImage source={PART_IMAGES.wing} size={56} />}
+                    leading={
+                        <PictureTile>
+                            <SquareImage source={PART_IMAGES.wing} size={TILE_PICTURE_SIZE} />
+                        </PictureTile>
+                    }
                     onPress={openBuilder}
                 />
             </RowGroup>

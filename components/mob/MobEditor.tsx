@@ -1,16 +1,19 @@
 import { useState } from 'react';
 
+import { DropFields } from '@/components/editor/DropFields';
 import { ElementEditorScreen } from '@/components/editor/ElementEditorScreen';
 import { PaintButton } from '@/components/editor/PaintButton';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { MobAppearanceFields } from './MobAppearanceFields';
 import { MobBehaviorFields } from './MobBehaviorFields';
-import { MobDropFields } from './MobDropFields';
 import { MobPreview } from './MobPreview';
 import { MobStatFields } from './MobStatFields';
-import type { MobProps } from './useEditMob';
+import { useEditMob, type MobProps } from './useEditMob';
 
 export function MobEditor({ mob }: MobProps) {
+    const translate = useTranslate();
+    const { setFields } = useEditMob(mob);
     const [isPlayerShown, setIsPlayerShown] = useState(false);
 
     return (
@@ -40,7 +43,17 @@ export function MobEditor({ mob }: MobProps) {
                     fields: ['behavior', 'tameItem', 'attackStyle', 'burnsInDaylight', 'spawnBiomes'],
                     content: <MobBehaviorFields mob={mob} />,
                 },
-                { labelId: 'editorTab.drops', fields: ['drops'], content: <MobDropFields mob={mob} /> },
+                {
+                    labelId: 'editorTab.drops',
+                    fields: ['drops'],
+                    content: (
+                        <DropFields
+                            drops={mob.drops}
+                            emptyText={translate('mobEditor.noDrops')}
+                            onChange={(drops) => setFields({ drops })}
+                        />
+                    ),
+                },
             ]}
         />
     );

@@ -15,6 +15,7 @@ import { colors } from '@/components/ui/theme';
 import { createVanillaReference, type Reference } from '@/core/mod/reference';
 import { useRecentItems } from '@/hooks/useRecentItems';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
 
 type IngredientPaletteProps = PropsWithChildren<{
@@ -43,19 +44,21 @@ export function IngredientPalette({
 }: IngredientPaletteProps) {
     const translate = useTranslate();
     const { entries, recentEntries = [], categories, searchLabel } = useItemCatalog();
+    const { isShort } = useWindowSizeClass();
     const { addRecentItem } = useRecentItems();
     const [category, setCategory] = useState(RECENT_CATEGORY);
     const [isSearchOpen, setIsSearchOpen] = useState(false);
     // Filling a slot must not move the cards, so only the ingredients from when the screen opened count.
     const [initialIngredients] = useState(ingredients);
 
-    function listEntries(listedCategory: string): CatalogEntry<Reference>[] {
-        if (listedCategory !== RECENT_CATEGORY)
-            return entries.filter((entry) => entry.categories.includes(listedCategory));
+    function listCategoryEntries(listedCategory: string): CatalogEntry<Reference>[] {
+        return entries.filter((entry) => entry.categories.includes(listedCategory));
+    }
 
+    function listSuggestedEntries(): CatalogEntry<Reference>[] {
         const findEntries = (items: Reference[]) =>
             compact(items.map(({ id }) => entries.find(({ key }) => key === id)));
-        const modEntries = listEntries('mod').filter(({ key }) => key !== resultId);
+        const modEntries = listCategoryEntries('mod').filter(({ key }) => key !== resultId);
         return uniq([
             ...recentEntries,
             ...findEntries(initialIngredients),
@@ -74,27 +77,33 @@ export function IngredientPalette({
         onSelect(item);
     }
 
+    const searchButton = <IconButton label={searchLabel} icon={Search} onPress={() => setIsSearchOpen(true)} />;
     const header = (
         <>
             <View style={styles.options}>{children}</View>
-            <Row style={styles.heading}>
-                <View style={styles.texts}>
-                    <AppText role="heading" variant="sectionTitle">
-                        {translate('recipe.ingredients')}
-                    </AppText>
-                    <AppText variant="caption" color={colors.textMuted}>
-                        {hint}
-                    </AppText>
+            {!isShort && (
+                <Row style={styles.heading}>
+                    <View style={styles.flexible}>
+                        <AppText role="heading" variant="sectionTitle">
+                            {translate('recipe.ingredients')}
+                        </AppText>
+                        <AppText variant="caption" color={colors.textMuted}>
+                            {hint}
+                        </AppText>
+                    </View>
+                    {searchButton}
+                </Row>
+            )}
+            <Row gap={0} style={styles.chips}>
+                <View style={styles.flexible}>
+                    <FilterChips
+                        options={[{ value: RECENT_CATEGORY, label: translate('catalog.recent') }, ...categories]}
+                        value={category}
+                        onChange={setCategory}
+                    />
                 </View>
-                <IconButton label={searchLabel} icon={Search} onPress={() => setIsSearchOpen(true)} />
+                {isShort && searchButton}
             </Row>
-            <View style={styles.chips}>
-                <FilterChips
-                    options={[{ value: RECENT_CATEGORY, label: translate('catalog.recent') }, ...categories]}
-                    value={category}
-                    onChange={setCategory}
-                />
-            </View>
         </>
     );
 
@@ -102,7 +111,7 @@ export function IngredientPalette({
         <>
             <PictureGrid
                 header={header}
-                items={listEntries(category)}
+                items={category === RECENT_CATEGORY ? listSuggestedEntries() : listCategoryEntries(category)}
                 getKey={({ key }) => key}
                 minCardWidth={88}
                 renderCard={({ key, label, value, renderImage }) => (
@@ -131,6 +140,6 @@ export function IngredientPalette({
 const styles = StyleSheet.create({
     options: { paddingHorizontal: 4, gap: 8 },
     heading: { paddingLeft: 12, paddingRight: 4, paddingVertical: 8 },
-    texts: { flex: 1 },
+    flexible: { flex: 1 },
     chips: { marginHorizontal: -4, marginBottom: 4 },
 });

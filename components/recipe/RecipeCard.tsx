@@ -10,7 +10,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { getMaxStackSize, type Craftable } from '@/core/mod/recipe/craftable';
 import type { Recipe } from '@/core/mod/recipe/recipeSchema';
 import { useTranslate } from '@/hooks/useTranslate';
-import { ResultCountSheet } from '@/sheets/ResultCountSheet';
+
+import { ResultCountSheet } from './ResultCountSheet';
 
 type RecipeCardProps = {
     recipe: Recipe;

@@ -2,53 +2,45 @@ import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 
+import { useNavigateUp } from '@/components/editor/useNavigateUp';
 import { ActionBar } from '@/components/shell/ActionBar';
 import { AppHeader } from '@/components/shell/AppHeader';
-import { navigateBack } from '@/components/shell/navigation';
+import { getElementRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useOpenMod } from '@/context/OpenModContext';
-import { isCraftable, type Craftable } from '@/core/mod/recipe/craftable';
-import { createEmptyRecipe } from '@/core/mod/recipe/createRecipe';
+import type { Craftable } from '@/core/mod/recipe/craftable';
 import { listIngredients, listSlots, replaceSlot } from '@/core/mod/recipe/ingredients';
-import type { Recipe } from '@/core/mod/recipe/recipeSchema';
 import type { Reference } from '@/core/mod/reference';
-import { useEditElement } from '@/hooks/mutations/useEditElement';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
-import { RecipeMenuSheet } from '@/sheets/RecipeMenuSheet';
 
 import { IngredientPalette } from './IngredientPalette';
 import { RecipeCard } from './RecipeCard';
+import { RecipeMenuSheet } from './RecipeMenuSheet';
 import { RecipeProblem } from './RecipeProblem';
+import { useRecipeDraft } from './useRecipeDraft';
 
 type RecipeEditorProps = { element: Craftable };
 
 export function RecipeEditor({ element }: RecipeEditorProps) {
     const translate = useTranslate();
-    const { setFields } = useEditElement(useOpenMod().id, element.id, isCraftable);
-    const storedRecipe = element.recipe ?? createEmptyRecipe();
-    const [shownMode, setShownMode] = useState(storedRecipe.mode);
-    const recipe = { ...storedRecipe, mode: shownMode };
-    const [craftingMode, setCraftingMode] = useState<Recipe['mode']>(
-        recipe.mode === 'shapeless' ? 'shapeless' : 'shaped',
-    );
+    const { isShort } = useWindowSizeClass();
+    const navigateUp = useNavigateUp(getElementRoute(useOpenMod().id, element.id));
+    const { recipe, craftingMode, setRecipe } = useRecipeDraft(element);
     const [selectedItem, setSelectedItem] = useState<Reference | null>(null);
     const [pickerSlotIndex, setPickerSlotIndex] = useState<number | null>(null);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const ingredients = listIngredients(recipe);
+    const isCrafting = recipe.mode !== 'furnace';
+    const isShaped = recipe.mode === 'shaped';
 
-    const setRecipe = (changedRecipe: Recipe | null) => setFields({ recipe: changedRecipe });
-
-    function changeMode(mode: Recipe['mode']): void {
-        if (mode !== 'furnace') setCraftingMode(mode);
-        setShownMode(mode);
-        // A look at an empty tab must not replace a working recipe.
-        if (listIngredients({ ...recipe, mode }).length > 0) setRecipe({ ...recipe, mode });
-    }
+    const toggleShaped = () => setRecipe({ ...recipe, mode: isShaped ? 'shapeless' : 'shaped' });
 
     function fillSlot(slotIndex: number, item: Reference): void {
         setSelectedItem(item);
@@ -82,37 +74,46 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
                         { value: craftingMode, label: translate('recipe.craftingTable') },
                         { value: 'furnace', label: translate('recipe.furnace') },
                     ]}
-                    value={recipe.mode === 'furnace' ? 'furnace' : craftingMode}
-                    onChange={changeMode}
+                    value={recipe.mode}
+                    onChange={(mode) => setRecipe({ ...recipe, mode })}
                 />
             }
         >
             <RecipeCard recipe={recipe} result={element} onSlotPress={handleSlotPress} onChange={setRecipe} />
             <IngredientPalette
-                hint={translate(recipe.mode === 'furnace' ? 'recipe.furnace.hint' : 'recipe.ingredients.hint')}
+                hint={translate(isCrafting ? 'recipe.ingredients.hint' : 'recipe.furnace.hint')}
                 resultId={element.id}
                 ingredients={ingredients}
                 selectedItem={selectedItem}
-                onSelect={(item) => (recipe.mode === 'furnace' ? fillSlot(0, item) : setSelectedItem(item))}
+                onSelect={(item) => (isCrafting ? setSelectedItem(item) : fillSlot(0, item))}
             >
-                {recipe.mode !== 'furnace' && (
+                {isCrafting && !isShort && (
                     <SwitchRow
                         label={translate('recipe.isShaped')}
-                        description={translate(`recipe.${recipe.mode}.description`)}
-                        value={recipe.mode === 'shaped'}
-                        onChange={(isShaped) => changeMode(isShaped ? 'shaped' : 'shapeless')}
+                        description={translate(`recipe.${craftingMode}.description`)}
+                        value={isShaped}
+                        onChange={toggleShaped}
                     />
                 )}
             </IngredientPalette>
-            {/* An empty recipe is only unfinished while this screen is open. */}
             {ingredients.length > 0 && <RecipeProblem element={element} />}
             <ActionBar>
+                {/* In a short window the switch would push every ingredient out of view. */}
+                {isCrafting && isShort && (
+                    <Chip
+                        isFlexible
+                        role="checkbox"
+                        label={translate('recipe.isShaped')}
+                        isSelected={isShaped}
+                        onPress={toggleShaped}
+                    />
+                )}
                 <Button
                     isFlexible
                     label={translate('common.done')}
                     icon={Check}
                     variant="primary"
-                    onPress={navigateBack}
+                    onPress={navigateUp}
                 />
             </ActionBar>
             {pickerSlotIndex !== null && (
@@ -123,7 +124,13 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
                 />
             )}
             {isMenuOpen && (
-                <RecipeMenuSheet recipe={element.recipe} onChange={setRecipe} onClose={() => setIsMenuOpen(false)} />
+                <RecipeMenuSheet
+                    recipe={recipe}
+                    isRemovable={element.recipe !== null}
+                    onChange={setRecipe}
+                    onRemove={navigateUp}
+                    onClose={() => setIsMenuOpen(false)}
+                />
             )}
         </Screen>
     );

@@ -5,7 +5,7 @@ import { createElementEdit } from '@/core/mod/elementEdits';
 import type { Mod } from '@/core/mod/modSchema';
 import { getMaxStackSize, isCraftable, type Craftable } from '@/core/mod/recipe/craftable';
 import { haveSameInput } from '@/core/mod/recipe/haveSameInput';
-import { listIngredients } from '@/core/mod/recipe/ingredients';
+import { hasIngredients } from '@/core/mod/recipe/ingredients';
 import type { Recipe } from '@/core/mod/recipe/recipeSchema';
 import type { MessageId } from '@/core/text/message';
 
@@ -15,18 +15,13 @@ import type { ElementProblem } from './problem';
 export function checkRecipe(element: Craftable, mod: Mod): ElementProblem[] {
     const { recipe } = element;
     if (recipe === null) return [];
-    if (listIngredients(recipe).length > 0) {
-        return [
-            ...checkResultCount(element, recipe),
-            ...checkDuplicate(element, recipe, mod),
-            ...checkVanillaConflict(recipe),
-        ];
+    if (!hasIngredients(recipe)) {
+        return [{ ...createError('emptyRecipe', 'recipe'), fix: createFix(element, 'recipe.remove', null) }];
     }
     return [
-        {
-            ...createError('emptyRecipe', 'recipe'),
-            fix: createFix(element, 'recipe.remove', null),
-        },
+        ...checkResultCount(element, recipe),
+        ...checkDuplicate(element, recipe, mod),
+        ...checkVanillaConflict(recipe),
     ];
 }
 
@@ -52,12 +47,7 @@ function checkDuplicate(element: Craftable, recipe: Recipe, mod: Mod): ElementPr
         (other) => isCraftable(other) && other.recipe && haveSameInput(recipe, other.recipe),
     );
     if (!duplicate) return [];
-    return [
-        {
-            ...createError('duplicateRecipe', 'recipe'),
-            values: { otherName: duplicate.displayName },
-        },
-    ];
+    return [{ ...createError('duplicateRecipe', 'recipe'), values: { otherName: duplicate.displayName } }];
 }
 
 function checkVanillaConflict(recipe: Recipe): ElementProblem[] {

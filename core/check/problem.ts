@@ -14,7 +14,7 @@ export type Problem = {
     detailId: MessageId;
     /** Values for all of the problem's messages. `name`, the element's display name, is always available. */
     values?: MessageValues;
-    /** The item that the problem is about, which Check pictures instead of the element. */
+    /** The item that the problem is about, which Check pictures. The detail gets its name as `itemName`. */
     item?: Reference;
     fix?: { labelId: MessageId; edit: Edit<Mod> };
 };

@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@/core/mod/elementBaseSchema';
 import type { MessageId } from '@/core/text/message';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';
 
@@ -24,6 +25,23 @@ export const ITEM_SCENARIOS: Scenario[] = [
             await driver.tapTab('editorTab.appearance');
             await driver.tapButton('defaultTexture.label');
             await captureState('default-textures');
+            await driver.tapButton('sprite.dragonPickaxe');
+            await driver.getControl('button', 'defaultTexture.change.confirm').waitFor();
+            await captureState('change-texture');
+        },
+    },
+    {
+        name: 'item-shield',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.startNewMod('weapon');
+            await driver.getControl('radio', 'itemType.shield').tap();
+            await driver.tapButton('sprite.knightShield');
+            await driver.getControl('textbox', 'common.name').fill('');
+            await captureState('empty-name');
+            await driver.getControl('textbox', 'common.name').fill('W'.repeat(MAX_NAME_LENGTH));
+            await driver.tapTab('editorTab.stats');
+            await captureState('long-name');
         },
     },
     {
@@ -38,8 +56,8 @@ export const ITEM_SCENARIOS: Scenario[] = [
             await driver.page.getByLabel(driver.translate('armorSet.show')).tap();
             await driver.tapTab('editorTab.stats');
             await captureState('piece');
-            await driver.tapButton('common.done');
-            await driver.tapButton('armorSprite.dragon.chestplate');
+            await driver.getControl('radio', 'armorSprite.dragon.chestplate').tap();
+            await driver.tapTab('editorTab.appearance');
             await driver.getControl('button', 'wornTexture.label').waitFor();
             await captureState('chestplate');
             await driver.tapButton('wornTexture.label');
@@ -51,7 +69,8 @@ export const ITEM_SCENARIOS: Scenario[] = [
         name: 'item-food',
         path: '/',
         async run(driver, captureState) {
-            await driver.startNewMod('food');
+            await openPicker(driver, 'food', 'sprite.burger');
+            await captureState('picker');
             await driver.tapButton('sprite.burger');
             await driver.tapTab('editorTab.stats');
             await captureState('stats');
@@ -61,6 +80,12 @@ export const ITEM_SCENARIOS: Scenario[] = [
             await driver.tapButton('effect.jump_boost');
             await driver.getControl('slider', 'effectField.level').waitFor();
             await captureState('effects');
+            for (const effectId of ['speed', 'strength', 'regeneration', 'instant_health'] as const) {
+                await driver.tapButton('foodEffects.add');
+                await driver.tapButton(`effect.${effectId}`);
+            }
+            await driver.page.getByText(driver.translate('foodEffects.limit', { max: 5 })).scrollIntoViewIfNeeded();
+            await captureState('effect-limit');
         },
     },
     {
@@ -81,54 +106,8 @@ export const ITEM_SCENARIOS: Scenario[] = [
             await driver.tapButton('drop.add');
             await driver.getControl('textbox', 'itemPicker.search').fill('copper');
             await captureState('item-search');
-        },
-    },
-    {
-        name: 'item-recipe',
-        path: '/',
-        async run(driver, captureState) {
-            await driver.startNewMod('questItem');
-            await driver.tapButton('sprite.dragonShard');
-            await driver.tapButton('common.done');
-            await driver.tapButton('mod.elements.add');
-            await driver.tapButton('category.questItem');
-            await driver.tapButton('sprite.magicStaff');
-            await driver.tapTab('recipe.title');
-            await driver.tapButton('recipe.add');
-            await driver.tapButton('item.stick');
-            await tapEmptySlot(driver, 3, 2);
-            await driver.tapButton('sprite.dragonShard');
-            await tapEmptySlot(driver, 1, 2);
-            await tapEmptySlot(driver, 2, 2);
-            await captureState('shaped');
-            await driver.tapTab('recipe.furnace');
-            await driver.tapButton('sprite.dragonShard');
-            await captureState('furnace');
-            await driver.tapButton('common.done');
-            await driver.getControl('button', 'recipe.edit').waitFor();
-            await driver.tapButton('common.done');
-            await driver.tapButton('common.moreActions', { name: driver.translate('sprite.dragonShard') });
-            await driver.tapButton('common.delete');
-            await driver.getControl('button', 'elementInUse.confirm').waitFor();
-            await captureState('delete-ingredient');
-        },
-    },
-    {
-        name: 'item-recipe-conflict',
-        path: '/',
-        async run(driver, captureState) {
-            await driver.startNewMod('food');
-            await driver.tapButton('sprite.donut');
-            await driver.tapTab('recipe.title');
-            await driver.tapButton('recipe.add');
-            await driver.tapButton('item.diamond');
-            await tapEmptySlot(driver, 1, 1);
-            await tapEmptySlot(driver, 2, 1);
-            await driver.tapButton('item.stick');
-            await tapEmptySlot(driver, 3, 1);
-            await captureState('warning');
-            await driver.tapButton('recipe.resultCount.button', { count: 1 });
-            await captureState('result-count');
+            await driver.getControl('textbox', 'itemPicker.search').fill('qqq');
+            await captureState('item-no-results');
         },
     },
 ];
@@ -136,8 +115,4 @@ export const ITEM_SCENARIOS: Scenario[] = [
 async function openPicker(driver: PreviewDriver, category: ElementCategory, entryId: MessageId): Promise<void> {
     await driver.startNewMod(category);
     await driver.getControl('button', entryId).waitFor();
-}
-
-async function tapEmptySlot(driver: PreviewDriver, row: number, column: number): Promise<void> {
-    await driver.tapButton('recipe.gridSlot', { row, column, itemName: driver.translate('recipe.emptySlot') });
 }

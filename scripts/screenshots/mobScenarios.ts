@@ -1,3 +1,5 @@
+import { MAX_DROP_COUNT } from '@/core/mod/dropSchema';
+
 import type { Scenario } from './scenario';
 
 export const MOB_SCENARIOS: Scenario[] = [
@@ -15,7 +17,7 @@ export const MOB_SCENARIOS: Scenario[] = [
         },
     },
     {
-        name: 'mob',
+        name: 'mob-editor',
         path: '/',
         async run(driver, captureState) {
             await driver.createMob('dragon');
@@ -28,6 +30,8 @@ export const MOB_SCENARIOS: Scenario[] = [
             await captureState('size');
             await driver.tapTab('editorTab.behavior');
             await captureState('behavior');
+            await driver.getControl('switch', 'mobEditor.isRideable').scrollIntoViewIfNeeded();
+            await captureState('riding');
             await driver.getControl('switch', 'spawn.enabled').tap();
             await captureState('attack');
             await driver.getControl('checkbox', 'biome.end').tap();
@@ -37,6 +41,15 @@ export const MOB_SCENARIOS: Scenario[] = [
             await driver.tapButton('drop.add');
             await captureState('item-picker');
             await driver.tapButton('item.diamond');
+            for (let dropCount = 2; dropCount < MAX_DROP_COUNT; dropCount++) {
+                await driver.tapButton('drop.add');
+                await driver.getControl('textbox', 'itemPicker.search').waitFor();
+                await driver.tapButton('item.emerald');
+            }
+            await driver.page
+                .getByText(driver.translate('drop.limit', { max: MAX_DROP_COUNT }))
+                .scrollIntoViewIfNeeded();
+            await captureState('drop-limit');
             await driver.tapTab('editorTab.appearance');
             await driver.tapButton('mobEditor.base');
             await captureState('base-picker');

@@ -1,4 +1,5 @@
 import { BACKUP_SCENARIOS } from './backupScenarios';
+import { CHECK_SCENARIOS } from './checkScenarios';
 import { CREATURE_SCENARIOS } from './creatureScenarios';
 import { EXAMPLE_SCENARIOS } from './exampleScenarios';
 import { GUIDE_SCENARIOS } from './guideScenarios';
@@ -9,16 +10,19 @@ import { MOD_SCENARIOS } from './modScenarios';
 import { PAINT_SCENARIOS } from './paintScenarios';
 import { PLAY_SCENARIOS } from './playScenarios';
 import { PROFILE_SCENARIOS } from './profileScenarios';
+import { RECIPE_SCENARIOS } from './recipeScenarios';
 import { STRUCTURE_SCENARIOS } from './structureScenarios';
 
 export const SCENARIOS = [
     ...MOD_SCENARIOS,
     ...MOB_SCENARIOS,
+    ...CHECK_SCENARIOS,
     ...PLAY_SCENARIOS,
     ...EXAMPLE_SCENARIOS,
     ...PAINT_SCENARIOS,
     ...CREATURE_SCENARIOS,
     ...ITEM_SCENARIOS,
+    ...RECIPE_SCENARIOS,
     ...MECHANIC_SCENARIOS,
     ...STRUCTURE_SCENARIOS,
     ...GUIDE_SCENARIOS,

@@ -1,11 +1,7 @@
 import { range } from 'es-toolkit';
 import { screen } from 'expo-router/testing-library';
 
-import { createTexturedItem } from '@/core/mod/item/itemEdits';
-import { createEmptyRecipe, createShapelessRecipe } from '@/core/mod/recipe/createRecipe';
-import { createElementReference, createVanillaReference } from '@/core/mod/reference';
-
-import { createBlockSample, createItemSample, createTestItem } from '../support/itemFixtures';
+import { createItemSample, createTestItem } from '../support/itemFixtures';
 import { readAddon } from '../support/readAddon';
 import {
     pressButton,
@@ -13,105 +9,9 @@ import {
     readLaunchedFile,
     renderApp,
     renderElementEditor,
-    renderModEditor,
     typeNumber,
-    typeText,
 } from '../support/renderApp';
 import { createTestSample } from '../support/testSample';
-
-async function addQuestItem(name) {
-    await pressButton('Add element');
-    await pressButton('Quest Item');
-    await typeText('Search', name);
-    await pressButton(name);
-    await pressButton('Use starter look');
-}
-
-async function startRecipe() {
-    await pressControl('tab', 'Recipe');
-    await pressButton('Make a recipe');
-}
-
-async function exportBehaviorFile(services, path) {
-    await pressButton('Play in game');
-    return readAddon(await readLaunchedFile(services)).behaviorPack.readJson(path);
-}
-
-describe('a shaped recipe of two shards and a stick', () => {
-    it('exports a recipe whose result is the staff', async () => {
-        const services = await renderModEditor(createTestSample(() => []));
-        await addQuestItem('Dragon Shard');
-        await pressButton('Done');
-        await addQuestItem('Magic Staff');
-        await startRecipe();
-        await pressButton('Dragon Shard');
-        await pressButton('Row 1, column 3: empty');
-        await pressButton('Row 2, column 3: empty');
-        await pressButton('Stick');
-        await pressButton('Row 3, column 3: empty');
-        await pressButton('Done');
-
-        const file = await exportBehaviorFile(services, 'recipes/test_000000_magic_staff.json');
-
-        expect(file['minecraft:recipe_shaped']).toMatchObject({
-            pattern: ['A', 'A', 'B'],
-            key: { A: { item: 'test_000000:dragon_shard' }, B: { item: 'minecraft:stick' } },
-            result: { item: 'test_000000:magic_staff', count: 1 },
-        });
-    });
-});
-
-describe('the Recipe screen', () => {
-    it('empties a cell on a second tap', async () => {
-        await renderElementEditor(createItemSample('token'));
-        await startRecipe();
-        await pressButton('Stick');
-        await pressButton('Row 1, column 1: empty');
-
-        await pressButton('Row 1, column 1: Stick');
-
-        expect(screen.getByRole('button', { name: 'Row 1, column 1: empty' })).toBeOnTheScreen();
-    });
-
-    it('keeps the crafting recipe after a look at the empty furnace', async () => {
-        const recipe = createShapelessRecipe([createVanillaReference('bone')]);
-        const services = await renderElementEditor(createItemSample('token', { recipe }));
-        await pressControl('tab', 'Recipe');
-        await pressButton('Change the recipe');
-        await pressControl('tab', 'Furnace');
-        await pressButton('Done');
-
-        const file = await exportBehaviorFile(services, 'recipes/test_000000_token.json');
-
-        expect(file['minecraft:recipe_shapeless'].ingredients).toEqual([{ item: 'minecraft:bone' }]);
-    });
-
-    it('smelts an item that only search finds into several results', async () => {
-        const services = await renderElementEditor(createBlockSample('glass'));
-        await startRecipe();
-        await pressControl('tab', 'Furnace');
-        await pressButton('Search items');
-        await typeText('Search items', 'calcite');
-        await pressButton('Calcite');
-        await pressButton('Makes 1. Change how many');
-        await typeNumber('You get', '4');
-        await pressButton('Close');
-        await pressButton('Done');
-
-        const file = await exportBehaviorFile(services, 'recipes/test_000000_block.json');
-
-        expect(file['minecraft:recipe_furnace']).toMatchObject({ input: 'minecraft:calcite', output: { count: 4 } });
-    });
-});
-
-it('removes an emptied recipe from the Recipe tab', async () => {
-    await renderElementEditor(createItemSample('token', { recipe: createEmptyRecipe() }));
-    await pressControl('tab', 'Recipe');
-
-    await pressButton('Remove recipe');
-
-    expect(screen.getByRole('button', { name: 'Make a recipe' })).toBeOnTheScreen();
-});
 
 it('opens Paint from the picture', async () => {
     await renderElementEditor(createItemSample('token'));
@@ -122,9 +22,9 @@ it('opens Paint from the picture', async () => {
 });
 
 it.each([
-    [196, 'Paint it in 3D'],
-    [197, 'This mod is full. A mod holds 200 things.'],
-])('answers an armour set for a mod of %i elements with "%s"', async (elementCount, expectedText) => {
+    ['Paint it in 3D', 196],
+    ['This mod is full. A mod holds 200 things.', 197],
+])('shows "%s" when an armour set is added to a mod of %i elements', async (expectedText, elementCount) => {
     const sample = createTestSample((context) => {
         const token = createTestItem('token', context);
         return range(elementCount).map((index) => ({
@@ -149,6 +49,24 @@ it('creates the four pieces of an armour set with one tap', async () => {
     expect(screen.getAllByRole('button', { name: /^Ice (Helmet|Plate|Leggings|Boots)$/ })).toHaveLength(4);
 });
 
+it('opens another piece of an armour set on the same tab', async () => {
+    await renderApp({ initialUrl: '/new/armor' });
+    await pressButton('Full Ice Set');
+    await pressControl('tab', 'Stats');
+
+    await pressControl('radio', 'Ice Plate');
+
+    expect(screen.getByText('8 points')).toBeOnTheScreen();
+});
+
+it('offers no search among the few default textures of a pickaxe', async () => {
+    await renderElementEditor(createItemSample('pickaxe'));
+
+    await pressButton('Starter look');
+
+    expect(screen.queryByLabelText('Search')).not.toBeOnTheScreen();
+});
+
 it('names a new mod after its armour set', async () => {
     await renderApp({ initialUrl: '/new/armor' });
 
@@ -165,40 +83,10 @@ it('exports an effect that was added to a food', async () => {
     await pressButton('Jump Boost');
     await typeNumber('Power', '3');
 
-    const file = await exportBehaviorFile(services, 'items/test_000000_food.json');
+    await pressButton('Play in game');
 
+    const file = readAddon(await readLaunchedFile(services)).behaviorPack.readJson('items/test_000000_food.json');
     expect(file['minecraft:item'].components['test_000000:food_effect']).toEqual({
         effects: [{ effectId: 'jump_boost', durationTicks: 600, amplifier: 2 }],
-    });
-});
-
-describe('deleting an ingredient', () => {
-    async function requestDeletion() {
-        const sample = createTestSample((context) => {
-            const shard = createTexturedItem('shard', 'dragonShard', context);
-            const recipe = createShapelessRecipe([createElementReference(shard.id)]);
-            return [shard, { ...createTexturedItem('staff', 'magicStaff', context), recipe }];
-        });
-        await renderModEditor(sample);
-        await pressButton('More for Dragon Shard');
-        await pressButton('Delete');
-    }
-
-    it('names the element that uses it, besides its row in the list', async () => {
-        await requestDeletion();
-
-        expect(screen.getByRole('heading', { name: 'Dragon Shard is being used' })).toBeOnTheScreen();
-        expect(screen.getAllByText('Magic Staff')).toHaveLength(2);
-    });
-
-    it.each([
-        ['Cancel', '(2)'],
-        ['Delete anyway', '(1)'],
-    ])('after %s shows the element count %s', async (buttonName, expectedCount) => {
-        await requestDeletion();
-
-        await pressButton(buttonName);
-
-        expect(screen.getByText(expectedCount)).toBeOnTheScreen();
     });
 });

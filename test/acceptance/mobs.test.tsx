@@ -49,11 +49,19 @@ describe('a mob from the zombie base', () => {
 });
 
 describe('a mob with no skin', () => {
-    it('has an error that links to the skin field', async () => {
+    it('has an error in Check', async () => {
+        await openNewZombie();
+        await pressButton('Done');
+
+        await pressButton('Check');
+
+        expect(screen.getByText('Zombie has no skin')).toBeOnTheScreen();
+    });
+
+    it('has its skin field highlighted by "Show me"', async () => {
         await openNewZombie();
         await pressButton('Done');
         await pressButton('Check');
-        expect(screen.getByText('Zombie has no skin')).toBeOnTheScreen();
 
         await pressButton('Show me');
 
@@ -86,6 +94,6 @@ describe('a drop with min 5 and max 2', () => {
 
         const field = within(screen.getByTestId('highlighted-field'));
         expect(field.getByText('Diamond')).toBeOnTheScreen();
-        expect(field.getByText('Zombie drops at least 5 but at most 2.')).toBeOnTheScreen();
+        expect(field.getByText('Zombie drops at least 5 × Diamond but at most 2.')).toBeOnTheScreen();
     });
 });

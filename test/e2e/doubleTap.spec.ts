@@ -48,3 +48,33 @@ test('a double tap on Back leaves one screen', async ({ page, driver }) => {
 
     await expect(driver.getControl('heading', 'mod.title')).toBeVisible();
 });
+
+test('a double tap on "Use starter look" does not press the switch that moves up', async ({ page, driver }) => {
+    await page.goto('/');
+    await driver.startNewMod('block');
+    await driver.tapButton('blockSprite.ore');
+
+    await doubleTap(
+        driver,
+        driver.getControl('button', 'common.useDefaultTexture'),
+        page.getByText('Ready for the game'),
+    );
+
+    await expect(driver.getControl('switch', 'blockEditor.hasSeparateFaces')).not.toBeChecked();
+});
+
+test('a double tap on a fix in Check fixes one problem', async ({ page, driver }) => {
+    await page.goto('/');
+    await driver.createMob('zombie');
+    await driver.tapButton('common.done');
+    await driver.tapButton('mod.elements.add');
+    await driver.tapButton('category.mob');
+    await driver.tapButton('mob.wolf.name');
+    await driver.tapButton('common.done');
+    await driver.tapButton('check.title');
+    const remainingProblemTitle = driver.getControl('heading', 'check.error.title', { count: 1 });
+
+    await doubleTap(driver, page.getByRole('button', { name: 'Use starter look' }).first(), remainingProblemTitle);
+
+    await expect(remainingProblemTitle).toBeVisible();
+});

@@ -23,6 +23,15 @@ export function listIngredients(recipe: Recipe | null): Reference[] {
     return recipe ? compact(listSlots(recipe)) : [];
 }
 
+export function hasIngredients(recipe: Recipe | null): boolean {
+    return listIngredients(recipe).length > 0;
+}
+
+/** Returns `recipe` in the first of `modes` that has an ingredient, or null if none has. */
+export function selectFilledMode(recipe: Recipe, modes: Recipe['mode'][]): Recipe | null {
+    return modes.map((mode) => ({ ...recipe, mode })).find(hasIngredients) ?? null;
+}
+
 export function listRecipeReferences(recipe: Recipe | null): FieldReference[] {
     return listIngredients(recipe).map((reference) => ({ field: 'recipe', reference, expectedType: 'item' }));
 }

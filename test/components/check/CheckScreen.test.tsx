@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { createVanillaReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 
 import { pressButton, renderModEditor, typeText } from '../../support/renderApp';
@@ -14,10 +15,26 @@ async function runCheck() {
     await pressButton('Back');
 }
 
+it('disables Play while there is an error', async () => {
+    await openZombieMod({ skin: null });
+
+    await pressButton('Check');
+
+    expect(screen.getByRole('button', { name: 'Play in game' })).toBeDisabled();
+});
+
+it('names the item of a drop whose minimum is above its maximum', async () => {
+    const item = createVanillaReference('diamond');
+    await openZombieMod({ drops: [{ item, minCount: 5, maxCount: 2, chancePercent: 100 }] });
+
+    await pressButton('Check');
+
+    expect(screen.getByText('Zombie drops at least 5 × Diamond but at most 2.')).toBeOnTheScreen();
+});
+
 it('enables Play once a one-tap fix removes the last error', async () => {
     await openZombieMod({ skin: null });
     await pressButton('Check');
-    expect(screen.getByRole('button', { name: 'Play in game' })).toBeDisabled();
 
     await pressButton('Use starter look');
 
