@@ -1,15 +1,14 @@
 import { useFrame } from '@react-three/fiber/native';
-import { useEffect, useMemo, useRef } from 'react';
-import { DoubleSide, type Group, type Texture } from 'three';
+import { useMemo, useRef, useState } from 'react';
+import { DoubleSide, type Group, type Material, type Texture } from 'three';
 
 import { colors } from '@/components/ui/theme';
 import { calculateInflations } from '@/core/model/inflation';
-import type { Model } from '@/core/model/modelSchema';
+import type { Model, Part } from '@/core/model/modelSchema';
 import { calculatePartMatrices, REST_POSE, type Pose } from '@/core/model/partMatrices';
-import { listPartQuads } from '@/core/model/quads';
 import { hasMirroredUv, reflectPartMatrix } from '@/core/model/sharedUv';
 
-import { createQuadGeometry } from './createQuadGeometry';
+import { PartMesh } from './PartMesh';
 
 type BoxModelMeshProps = {
     model: Model;
@@ -32,58 +31,64 @@ export function BoxModelMesh({
     showsTransparentTexels = false,
 }: BoxModelMeshProps) {
     const groupRef = useRef<Group>(null);
-    const geometries = useMemo(() => createPartGeometries(model), [model]);
-    const mirrorFlags = useMemo(() => model.parts.map((part) => hasMirroredUv(part, model.parts)), [model]);
-
-    useEffect(() => () => geometries.forEach((geometry) => geometry.dispose()), [geometries]);
+    // The parts share their materials, because three uploads every uniform again when the material changes.
+    const [material, setMaterial] = useState<Material | null>(null);
+    const [underlayMaterial, setUnderlayMaterial] = useState<Material | null>(null);
+    const { parts, textureWidth, textureHeight } = model;
+    const inflations = useMemo(() => calculateInflations(parts), [parts]);
+    const mirrorFlags = useMemo(() => parts.map((part) => hasMirroredUv(part, parts)), [parts]);
+    const restMatrices = useMemo(() => calculateMeshMatrices(parts, REST_POSE, mirrorFlags), [parts, mirrorFlags]);
 
     useFrame(({ clock }) => {
-        const matrices = calculatePartMatrices(model.parts, getPose?.(clock.elapsedTime) ?? REST_POSE);
-        groupRef.current?.children.forEach((mesh, index) => {
-            if (mirrorFlags[index]) reflectPartMatrix(matrices[index], model.parts[index]);
-            mesh.matrix.fromArray(matrices[index]);
-        });
+        const matrices = getPose ? calculateMeshMatrices(parts, getPose(clock.elapsedTime), mirrorFlags) : restMatrices;
+        groupRef.current?.children.forEach((mesh, index) => mesh.matrix.fromArray(matrices[index]));
     });
 
     return (
         <group ref={groupRef}>
-            {model.parts.map((part, index) => (
-                <mesh
-                    key={part.id}
-                    geometry={geometries[index]}
-                    matrixAutoUpdate={false}
-                    visible={!hiddenPartIds.includes(part.id)}
-                >
-                    <meshLambertMaterial
-                        map={texture}
-                        side={DoubleSide}
-                        transparent={isTranslucent}
-                        alphaTest={isTranslucent ? 0.01 : 0.5}
+            <meshLambertMaterial
+                ref={setMaterial}
+                map={texture}
+                side={DoubleSide}
+                transparent={isTranslucent}
+                alphaTest={isTranslucent ? 0.01 : 0.5}
+            />
+            {showsTransparentTexels && (
+                // The polygon offset puts this surface behind every opaque texel.
+                <meshLambertMaterial
+                    ref={setUnderlayMaterial}
+                    color={colors.link}
+                    side={DoubleSide}
+                    forceSinglePass
+                    transparent
+                    opacity={0.12}
+                    depthWrite={false}
+                    polygonOffset
+                    polygonOffsetFactor={1}
+                    polygonOffsetUnits={2}
+                />
+            )}
+            {material &&
+                parts.map((part, index) => (
+                    <PartMesh
+                        key={part.id}
+                        part={part}
+                        inflation={inflations[index]}
+                        textureWidth={textureWidth}
+                        textureHeight={textureHeight}
+                        material={material}
+                        underlayMaterial={underlayMaterial}
+                        isVisible={!hiddenPartIds.includes(part.id)}
                     />
-                    {showsTransparentTexels && (
-                        <mesh geometry={geometries[index]}>
-                            {/* The polygon offset puts this surface behind every opaque texel. */}
-                            <meshLambertMaterial
-                                color={colors.link}
-                                side={DoubleSide}
-                                transparent
-                                opacity={0.12}
-                                depthWrite={false}
-                                polygonOffset
-                                polygonOffsetFactor={1}
-                                polygonOffsetUnits={2}
-                            />
-                        </mesh>
-                    )}
-                </mesh>
-            ))}
+                ))}
         </group>
     );
 }
 
-function createPartGeometries({ parts, textureWidth, textureHeight }: Model) {
-    const inflations = calculateInflations(parts);
-    return parts.map((part, index) =>
-        createQuadGeometry(listPartQuads(part, inflations[index]), textureWidth, textureHeight),
-    );
+function calculateMeshMatrices(parts: Part[], pose: Pose, mirrorFlags: boolean[]) {
+    const matrices = calculatePartMatrices(parts, pose);
+    matrices.forEach((matrix, index) => {
+        if (mirrorFlags[index]) reflectPartMatrix(matrix, parts[index]);
+    });
+    return matrices;
 }

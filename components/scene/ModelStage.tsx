@@ -31,8 +31,10 @@ export function ModelStage({ bounds: { min, max }, children }: ModelStageProps) 
             <directionalLight ref={keyLightRef} intensity={LIGHTING.keyIntensity * Math.PI} />
             <group scale={[-1, 1, 1]}>
                 <group position={[(min[0] + max[0]) / 2, min[1] - GROUND_GAP, (min[2] + max[2]) / 2]}>
+                    {/* Other `args` would replace the material, and compile its shader again. */}
                     <gridHelper
-                        args={[gridSize, GRID_DIVISION_COUNT, colors.link, colors.link]}
+                        scale={gridSize}
+                        args={[1, GRID_DIVISION_COUNT, colors.link, colors.link]}
                         material-transparent
                         material-opacity={0.14}
                         material-depthWrite={false}

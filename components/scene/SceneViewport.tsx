@@ -14,6 +14,8 @@ type SceneViewportProps = PropsWithChildren<{
     isAnimating?: boolean;
 }>;
 
+const RESIZE_FRAME_COUNT = 6;
+
 /** The app's only GL view. It fills its parent, and is mounted only while its screen has focus. */
 export function SceneViewport({ label, viewportCamera, gesture, isAnimating, children }: SceneViewportProps) {
     const isFocused = useIsFocused();
@@ -38,6 +40,8 @@ export function SceneViewport({ label, viewportCamera, gesture, isAnimating, chi
                         pointerEvents="none"
                         camera={viewportCamera.camera}
                         frameloop={isAnimating ? 'always' : 'demand'}
+                        // Reading a shader's log blocks the JavaScript thread until the GPU has compiled it.
+                        onCreated={({ gl }) => (gl.debug.checkShaderErrors = false)}
                     >
                         <FrameRequester viewportCamera={viewportCamera} />
                         {children}
@@ -50,8 +54,12 @@ export function SceneViewport({ label, viewportCamera, gesture, isAnimating, chi
 
 function FrameRequester({ viewportCamera }: { viewportCamera: ViewportCamera }) {
     const invalidate = useThree((state) => state.invalidate);
+    const size = useThree((state) => state.size);
 
     useEffect(() => viewportCamera.subscribeToChanges(() => invalidate()), [viewportCamera, invalidate]);
+
+    // expo-gl resizes its buffers after the layout event, and does not report it.
+    useEffect(() => invalidate(RESIZE_FRAME_COUNT), [size, invalidate]);
 
     useEffect(() => {
         // iOS suspends GL while the app is inactive.
