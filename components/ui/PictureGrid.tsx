@@ -2,6 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { postponeThumbnails } from '@/hooks/queries/thumbnailQueue';
+
 type PictureGridProps<Item> = {
     items: Item[];
     getKey: (item: Item) => string;
@@ -41,6 +43,7 @@ export function PictureGrid<Item>({
                 numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / minCardWidth))}
                 ListHeaderComponent={header}
                 ListEmptyComponent={emptyState}
+                onScroll={postponeThumbnails}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"

@@ -10,7 +10,7 @@ import { useThumbnailUri } from './useThumbnailUri';
 export function useElementThumbnailUri(modId: string, element: ModElement): string | undefined {
     const { textureStore } = useStorage();
     const cacheKey = useMemo(() => `${element.id}-${hashElementAppearance(element)}`, [element]);
-    return useThumbnailUri(cacheKey, (sizePx) =>
-        renderElementThumbnail(element, (texture) => textureStore.loadBitmap(modId, texture), sizePx),
+    return useThumbnailUri(cacheKey, (sizePx, onProgress) =>
+        renderElementThumbnail(element, (texture) => textureStore.loadBitmap(modId, texture), sizePx, onProgress),
     );
 }

@@ -9,9 +9,9 @@ import { useThumbnailUri } from './useThumbnailUri';
 export function useModIconUri({ id, iconHash }: ModSummary): string | undefined {
     const { textureStore } = useStorage();
     const fetchMod = useFetchMod();
-    return useThumbnailUri(iconHash === null ? null : `${id}-${iconHash}`, async (sizePx) => {
+    return useThumbnailUri(iconHash === null ? null : `${id}-${iconHash}`, async (sizePx, onProgress) => {
         // The first screen imports this hook, and the renderer imports the mob catalog, so it is loaded on demand.
         const { renderModIcon } = require<typeof ModIconModule>('@/core/thumbnail/modIcon');
-        return renderModIcon(await fetchMod(id), (texture) => textureStore.loadBitmap(id, texture), sizePx);
+        return renderModIcon(await fetchMod(id), (texture) => textureStore.loadBitmap(id, texture), sizePx, onProgress);
     });
 }

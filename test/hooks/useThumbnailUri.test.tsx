@@ -3,10 +3,11 @@ import { renderHook } from '@testing-library/react-native';
 import { ServicesContext } from '@/context/ServicesContext';
 import { StorageProvider } from '@/context/StorageContext';
 import { createBitmap } from '@/core/paint/bitmap';
+import { postponeThumbnails } from '@/hooks/queries/thumbnailQueue';
 import { useThumbnailUri } from '@/hooks/queries/useThumbnailUri';
 
 import { createTestServices } from '../support/createTestServices';
-import { flushUpdates } from '../support/renderApp';
+import { advanceTime, flushUpdates } from '../support/renderApp';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
@@ -43,4 +44,24 @@ it('renders a skipped thumbnail when its row returns', async () => {
     await flushUpdates();
 
     expect(renderThumbnail.mock.calls).toEqual([['second'], ['first']]);
+});
+
+it('renders no thumbnail while a list keeps scrolling', async () => {
+    const { renderThumbnail } = renderThumbnailHook('first');
+
+    postponeThumbnails();
+    await advanceTime(100);
+    postponeThumbnails();
+    await advanceTime(100);
+
+    expect(renderThumbnail).not.toHaveBeenCalled();
+});
+
+it('renders a postponed thumbnail once the list has stopped', async () => {
+    const { renderThumbnail } = renderThumbnailHook('first');
+
+    postponeThumbnails();
+    await advanceTime(200);
+
+    expect(renderThumbnail.mock.calls).toEqual([['first']]);
 });

@@ -14,8 +14,8 @@ type BundleIconProps = { bundle: ModBundle };
 export function BundleIcon({ bundle }: BundleIconProps) {
     const { mod } = bundle;
     const iconHash = useMemo(() => hashModIcon(mod), [mod]);
-    const uri = useThumbnailUri(iconHash && `${mod.id}-${iconHash}`, (sizePx) =>
-        renderModIcon(mod, createBundleTextureLoader(bundle), sizePx),
+    const uri = useThumbnailUri(iconHash && `${mod.id}-${iconHash}`, (sizePx, onProgress) =>
+        renderModIcon(mod, createBundleTextureLoader(bundle), sizePx, onProgress),
     );
 
     return <ModIconFrame uri={uri} size={BUNDLE_ICON_SIZE} />;
