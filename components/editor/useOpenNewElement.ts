@@ -13,24 +13,21 @@ export function useOpenNewElement(
     getEditorRoute: (modId: string, elementId: string) => Href = getElementRoute,
 ): (createElements: ElementFactory, groupName?: string) => void {
     const translate = useTranslate();
-    const { mutate: addElements } = useAddElements(modId);
+    const addElements = useAddElements(modId);
     const hasStartedRef = useRef(false);
 
     return (createElements, groupName) => {
         if (hasStartedRef.current) return;
         hasStartedRef.current = true;
-        addElements(
-            { createElements, groupName },
-            {
-                onSuccess: (result) => router.replace(getEditorRoute(result.modId, result.elementId)),
-                onError(error) {
-                    hasStartedRef.current = false;
-                    const text =
-                        error instanceof ElementLimitError
-                            ? translate('mod.elements.limit', { max: MAX_ELEMENT_COUNT })
-                            : translate('failure.loadMod');
-                    showToast(text, 'error');
-                },
+        addElements({ createElements, groupName }).then(
+            (result) => router.replace(getEditorRoute(result.modId, result.elementId)),
+            (error: unknown) => {
+                hasStartedRef.current = false;
+                const text =
+                    error instanceof ElementLimitError
+                        ? translate('mod.elements.limit', { max: MAX_ELEMENT_COUNT })
+                        : translate('failure.loadMod');
+                showToast(text, 'error');
             },
         );
     };

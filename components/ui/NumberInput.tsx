@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useIntl } from 'react-intl';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +24,14 @@ type NumberInputProps = {
 };
 
 /** Shows a value, and turns into a text field when it is tapped. */
-export function NumberInput({ label, value, valueText, range, isCompact, onChange }: NumberInputProps) {
+export const NumberInput = memo(function NumberInput({
+    label,
+    value,
+    valueText,
+    range,
+    isCompact,
+    onChange,
+}: NumberInputProps) {
     const intl = useIntl();
     const translate = useTranslate();
     const [initialValue, setInitialValue] = useState<number | null>(null);
@@ -62,7 +69,7 @@ export function NumberInput({ label, value, valueText, range, isCompact, onChang
             style={styles.field}
         />
     );
-}
+});
 
 const styles = StyleSheet.create({
     touchArea: { minWidth: layout.minTouchSize, minHeight: layout.minTouchSize, justifyContent: 'center' },

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { snapToRange, type NumberRange } from '@/core/mod/numberRange';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -51,17 +52,23 @@ export function SliderField({
 
     const getValueAtRatio = (ratio: number) => snapToRange(range.min + span * ratio ** curveExponent, range);
 
-    function commitValue(nextValue: number, isValid = true): void {
+    // These callbacks keep their identity, so that a drag renders neither the track nor the step buttons.
+    const commitValue = useLatestCallback((nextValue: number, isValid: boolean = true) => {
         // `onChange` comes first, so that the new `value` renders no later than the cleared `draggedValue`.
         onChange(nextValue);
         setDraggedValue(null);
         setIsInputValid(isValid);
-    }
-
-    function handleSlide(ratio: number): void {
-        if (getValueAtRatio(ratio) !== shownValue) playSelectionHaptic();
+    });
+    const handleSlide = useLatestCallback((ratio: number) => {
+        if (getValueAtRatio(ratio) === shownValue) return;
+        playSelectionHaptic();
         setDraggedValue(getValueAtRatio(ratio));
-    }
+    });
+    const handleRelease = useLatestCallback((ratio: number) => commitValue(getValueAtRatio(ratio)));
+    const handleAccessibilityAction = useLatestCallback(({ nativeEvent }: AccessibilityActionEvent) => {
+        const step = nativeEvent.actionName === 'increment' ? range.step : -range.step;
+        commitValue(snapToRange(value + step, range));
+    });
 
     return (
         <Card style={styles.card}>
@@ -85,24 +92,17 @@ export function SliderField({
                     accessible
                     accessibilityRole="adjustable"
                     accessibilityActions={ADJUSTABLE_ACTIONS}
-                    onAccessibilityAction={({ nativeEvent }) =>
-                        commitValue(
-                            snapToRange(
-                                value + (nativeEvent.actionName === 'increment' ? range.step : -range.step),
-                                range,
-                            ),
-                        )
-                    }
+                    onAccessibilityAction={handleAccessibilityAction}
                     aria-label={label}
                     // The native accessibility value accepts only integers, so it counts steps.
                     aria-valuemin={Math.round(range.min / range.step)}
                     aria-valuemax={Math.round(range.max / range.step)}
                     aria-valuenow={Math.round(value / range.step)}
                     aria-valuetext={formatValue(value)}
-                    ratio={((shownValue - range.min) / span) ** (1 / curveExponent)}
+                    ratio={((value - range.min) / span) ** (1 / curveExponent)}
                     color={color}
                     onSlide={handleSlide}
-                    onRelease={(ratio) => commitValue(getValueAtRatio(ratio))}
+                    onRelease={handleRelease}
                 />
                 <StepButton direction="increase" label={label} range={range} value={value} onChange={commitValue} />
             </Row>

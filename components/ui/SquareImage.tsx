@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Image, type ImageSourcePropType, type ImageStyle, type StyleProp } from 'react-native';
 
 type SquareImageProps = { source: ImageSourcePropType; size: number; style?: StyleProp<ImageStyle> };
 
 /** A decorative image. The text or control beside it carries the accessible name. */
-export function SquareImage({ source, size, style }: SquareImageProps) {
+export const SquareImage = memo(function SquareImage({ source, size, style }: SquareImageProps) {
     return (
         <Image
             aria-hidden
@@ -13,4 +14,4 @@ export function SquareImage({ source, size, style }: SquareImageProps) {
             style={[{ width: size, height: size }, style]}
         />
     );
-}
+});

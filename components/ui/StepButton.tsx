@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useIntl } from 'react-intl';
 
 import { snapToRange, type NumberRange } from '@/core/mod/numberRange';
@@ -22,7 +22,7 @@ type StepButtonProps = {
 const REPEAT_INTERVAL_MS = 120;
 
 /** Steps once on a tap, and repeatedly while it is held. */
-export function StepButton({ direction, label, range, value, onChange }: StepButtonProps) {
+export const StepButton = memo(function StepButton({ direction, label, range, value, onChange }: StepButtonProps) {
     const intl = useIntl();
     const translate = useTranslate();
     const nextValue = snapToRange(direction === 'increase' ? value + range.step : value - range.step, range);
@@ -54,4 +54,4 @@ export function StepButton({ direction, label, range, value, onChange }: StepBut
             onPressOut={() => setIsHeld(false)}
         />
     );
-}
+});

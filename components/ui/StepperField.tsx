@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useIntl } from 'react-intl';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { NumberRange } from '@/core/mod/numberRange';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -27,10 +28,10 @@ export function StepperField({ label, range, value, onChange }: StepperFieldProp
     const errorText = isInputValid ? '' : translate('number.outOfRange', range);
     useAnnouncement(errorText);
 
-    function commitValue(nextValue: number, isValid = true): void {
+    const commitValue = useLatestCallback((nextValue: number, isValid: boolean = true) => {
         setIsInputValid(isValid);
         onChange(nextValue);
-    }
+    });
 
     return (
         <View style={styles.field}>

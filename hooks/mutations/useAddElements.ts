@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { createMod } from '@/core/mod/createMod';
 import { insertElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';
@@ -29,7 +27,10 @@ export class ElementLimitError extends RangeError {
     }
 }
 
-/** Adds elements to the mod `modId`, or to a new mod if `modId` is undefined. */
+/**
+ * Returns a function that adds elements to the mod `modId`, or to a new mod if `modId` is undefined. It has no
+ * mutation state, whose changes would render the whole picker before the editor opens.
+ */
 export function useAddElements(modId: string | undefined) {
     const { setDraft } = useModDrafts();
     const fetchMod = useFetchMod();
@@ -41,17 +42,14 @@ export function useAddElements(modId: string | undefined) {
         return createMod(name, new Date(), context.generateId);
     }
 
-    return useMutation({
-        async mutationFn({ createElements, groupName }: AddElementsRequest) {
-            const elements = createElements(context);
-            const mod =
-                modId === undefined ? createNamedMod(groupName ?? elements[0].displayName) : await fetchMod(modId);
-            const elementCount = mod.elements.length + elements.length;
-            if (elementCount > MAX_ELEMENT_COUNT) throw new ElementLimitError(elementCount);
+    return async ({ createElements, groupName }: AddElementsRequest) => {
+        const elements = createElements(context);
+        const mod = modId === undefined ? createNamedMod(groupName ?? elements[0].displayName) : await fetchMod(modId);
+        const elementCount = mod.elements.length + elements.length;
+        if (elementCount > MAX_ELEMENT_COUNT) throw new ElementLimitError(elementCount);
 
-            const insertElements = (draft: Mod) => elements.forEach((element) => insertElement(draft, element));
-            setDraft(applyEdit(mod, insertElements, context, new Date()));
-            return { modId: mod.id, elementId: elements[0].id };
-        },
-    });
+        const insertElements = (draft: Mod) => elements.forEach((element) => insertElement(draft, element));
+        setDraft(applyEdit(mod, insertElements, context, new Date()));
+        return { modId: mod.id, elementId: elements[0].id };
+    };
 }

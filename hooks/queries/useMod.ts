@@ -1,4 +1,5 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useStorage } from '@/context/StorageContext';
@@ -8,9 +9,12 @@ import { openMod } from '@/storage/openMod';
 
 import { queryKeys } from './queryKeys';
 
-/** The open draft of a mod. Its data is null if no mod has `modId`. */
+/**
+ * The open draft of a mod. Its data is null if no mod has `modId`. An edit does not render a covered screen, because
+ * the stack's `freezeOnBlur` spares the screen directly below the top one.
+ */
 export function useMod(modId: string) {
-    return useQuery(createModQuery(useStorage(), modId));
+    return useQuery({ ...createModQuery(useStorage(), modId), subscribed: useIsFocused() });
 }
 
 /** Returns a function that resolves a mod's draft, loading it first if necessary. */
