@@ -6,7 +6,7 @@ export const WORLD_SCORE_HOLDER = '.world';
 /** The scores of the clock objective. `peaceful` applies at any time of day. */
 export const CLOCK_STATES = { day: 1, night: 2, peaceful: 3 };
 
-/** Returns the tag that the victim of a hit has while the triggered functions run. */
+/** Returns the tag that the mob that a player hits or aims at has while the triggered functions run. */
 export function getVictimTag(namespace: string): string {
     return `${namespace}.target`;
 }

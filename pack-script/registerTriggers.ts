@@ -1,6 +1,9 @@
-import { EquipmentSlot, Player, system, world, type Entity, type Vector3 } from '@minecraft/server';
+import { EquipmentSlot, system, world, type Entity, type Player, type Vector3 } from '@minecraft/server';
 
+import { findLastAttacker, recordAttack } from './attackerHistory';
+import { findAimedMob } from './findAimedMob';
 import { getVictimTag } from './protocol';
+import { isValidPlayer, runTriggers } from './runTriggers';
 import type { ScriptData, ScriptTrigger } from './scriptData';
 
 /** Turns the game's events into calls of the mod's functions. */
@@ -9,26 +12,49 @@ export function registerTriggers({ namespace, triggers }: ScriptData): void {
         return triggers.filter((trigger) => trigger.event === event && trigger.typeId === typeId);
     }
 
+    function runWithVictim(matches: ScriptTrigger[], player: Player, victim: Entity, location: Vector3): void {
+        recordAttack(player, victim);
+        victim.addTag(getVictimTag(namespace));
+        runTriggers(matches, player, location);
+        if (victim.isValid) victim.removeTag(getVictimTag(namespace));
+    }
+
     // Only the before-event fires for an item with no use of its own. It is read-only, so the call is deferred.
     world.beforeEvents.itemUse.subscribe(({ source, itemStack }) => {
         const matches = findTriggers('itemUsed', itemStack.typeId);
-        if (matches.length > 0) system.run(() => runTriggers(matches, source));
+        if (matches.length === 0) return;
+
+        system.run(() => {
+            const aimedMob = source.isValid ? findAimedMob(source) : undefined;
+            if (aimedMob) runWithVictim(matches, source, aimedMob, source.location);
+            else runTriggers(matches, source);
+        });
     });
 
     world.afterEvents.entityHitEntity.subscribe(({ damagingEntity, hitEntity }) => {
         if (!isValidPlayer(damagingEntity)) return;
+
         const heldItem = damagingEntity.getComponent('minecraft:equippable')?.getEquipment(EquipmentSlot.Mainhand);
         const matches = findTriggers('mobHit', heldItem?.typeId);
-        if (matches.length > 0) runHitTriggers(matches, damagingEntity, hitEntity, getVictimTag(namespace));
+        if (matches.length === 0) return;
+
+        if (hitEntity.isValid) runWithVictim(matches, damagingEntity, hitEntity, hitEntity.location);
+        else runTriggers(matches, damagingEntity);
     });
 
     world.afterEvents.itemCompleteUse.subscribe(({ source, itemStack }) => {
         runTriggers(findTriggers('foodEaten', itemStack.typeId), source);
     });
 
+    world.afterEvents.entityHurt.subscribe(({ hurtEntity, damageSource: { damagingEntity } }) => {
+        const hasDeathTrigger = findTriggers('mobDefeated', hurtEntity.typeId).length > 0;
+        if (hasDeathTrigger && isValidPlayer(damagingEntity)) recordAttack(damagingEntity, hurtEntity);
+    });
+
     world.afterEvents.entityDie.subscribe(({ deadEntity, damageSource: { damagingEntity } }) => {
+        const killer = isValidPlayer(damagingEntity) ? damagingEntity : findLastAttacker(deadEntity);
         const location = deadEntity.isValid ? deadEntity.location : undefined;
-        runTriggers(findTriggers('mobDefeated', deadEntity.typeId), damagingEntity, location);
+        runTriggers(findTriggers('mobDefeated', deadEntity.typeId), killer, location);
     });
 
     world.afterEvents.playerBreakBlock.subscribe(({ player, block, brokenBlockPermutation }) => {
@@ -38,31 +64,4 @@ export function registerTriggers({ namespace, triggers }: ScriptData): void {
     world.afterEvents.playerSpawn.subscribe(({ player, initialSpawn }) => {
         if (initialSpawn) runTriggers(findTriggers('playerJoined', null), player);
     });
-}
-
-function runHitTriggers(triggers: ScriptTrigger[], player: Player, victim: Entity, victimTag: string): void {
-    if (!victim.isValid) return runTriggers(triggers, player);
-
-    victim.addTag(victimTag);
-    runTriggers(triggers, player, victim.location);
-    if (victim.isValid) victim.removeTag(victimTag);
-}
-
-/** Does nothing unless `source` is a player. `location` defaults to theirs. One failure does not stop the others. */
-function runTriggers(triggers: ScriptTrigger[], source: Entity | undefined, location?: Vector3): void {
-    if (!isValidPlayer(source)) return;
-
-    const { x, y, z } = location ?? source.location;
-    const position = [x, y, z].map((coordinate) => coordinate.toFixed(2)).join(' ');
-    for (const { functionPath } of triggers) {
-        try {
-            source.runCommand(`execute positioned ${position} run function ${functionPath}`);
-        } catch (error) {
-            console.warn(`function ${functionPath} failed:`, error);
-        }
-    }
-}
-
-function isValidPlayer(entity: Entity | undefined): entity is Player {
-    return entity instanceof Player && entity.isValid;
 }

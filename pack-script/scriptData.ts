@@ -8,9 +8,8 @@ export type ScriptTrigger = {
     functionPath: string;
 };
 
-/** Everything that differs between mods. The script itself is the same in every pack and keeps no state. */
+/** Everything that differs between mods. The script itself is the same in every pack and saves no state. */
 export type ScriptData = ItemScriptData & {
-    namespace: string;
     triggers: ScriptTrigger[];
     /** The objective that receives the clock state, or null if no function reads it. */
     clockObjective: string | null;

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { activateItem, createTestMechanic, joinWorld, killMobs } from '../core/compiler/mechanic/mechanicWorld';
+import { activateItem, createTestMechanic, joinWorld, killMobs } from '@/test/support/mechanicWorld';
+
 import { readEntityComponents } from '../support/readAddon';
 import {
     pressButton,

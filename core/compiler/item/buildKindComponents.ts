@@ -3,6 +3,7 @@ import { getRepairItem } from '@/core/mod/recipe/ingredients';
 
 import type { CompileContext } from '../compileContext';
 import { getElementNames } from './getElementNames';
+import { hasFoodEatenRule } from './itemMechanics';
 
 type ItemComponents = Record<string, unknown>;
 
@@ -36,7 +37,7 @@ export function buildKindComponents(item: Item, context: CompileContext): ItemCo
                 ...(item.itemType === 'staff' && { 'minecraft:hand_equipped': true }),
             };
         case 'food':
-            return buildFoodComponents(item);
+            return buildFoodComponents(item, context);
     }
 }
 
@@ -88,9 +89,11 @@ function buildArmorComponents(armor: Armor, context: CompileContext): ItemCompon
     };
 }
 
-function buildFoodComponents({ nutrition, useAnimation, effects }: Food): ItemComponents {
+function buildFoodComponents({ id, nutrition, useAnimation, effects }: Food, { mod }: CompileContext): ItemComponents {
+    // Like the game's golden apple and chorus fruit, a food that does more than feed can be eaten without hunger.
+    const canAlwaysEat = effects.length > 0 || hasFoodEatenRule(id, mod);
     return {
-        'minecraft:food': { nutrition, saturation_modifier: 0.6, can_always_eat: effects.length > 0 },
+        'minecraft:food': { nutrition, saturation_modifier: 0.6, can_always_eat: canAlwaysEat },
         // Without `use_duration` the item cannot be eaten.
         'minecraft:use_modifiers': { use_duration: 1.6, movement_modifier: 0.35 },
         'minecraft:use_animation': useAnimation,

@@ -5,12 +5,12 @@ import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
 import type { PackContent } from '../packContent';
 import { buildKindComponents } from './buildKindComponents';
-import { compileArmorAttachable } from './compileArmorAttachable';
+import { compileArmorAttachables } from './compileArmorAttachables';
 import { compileItemDefinition } from './compileItemDefinition';
 import { compileShield } from './compileShield';
 import { buildCustomComponents, compileCustomComponentData } from './customComponents';
 import { getElementNames } from './getElementNames';
-import { buildRuleItemComponents } from '../mechanic/buildRuleItemComponents';
+import { hasUseMechanic } from './itemMechanics';
 import { compileRecipe } from '../recipe/compileRecipe';
 
 export function compileItem(item: Item, context: CompileContext): PackContent {
@@ -29,7 +29,7 @@ export function compileItem(item: Item, context: CompileContext): PackContent {
         { joinStacks: [{ itemId: identifier, count: 1 }] },
         compileCustomComponentData(item),
         compileRecipe(item, context),
-        item.kind === 'armor' ? compileArmorAttachable(item, context) : {},
+        item.kind === 'armor' ? compileArmorAttachables(item, context) : {},
         item.kind === 'shield' ? compileShield(item, context) : {},
     ]);
 }
@@ -40,6 +40,7 @@ function buildItemComponents(item: Item, context: CompileContext): object {
         ...(item.hasGlint && { 'minecraft:glint': true }),
         ...buildKindComponents(item, context),
         ...buildCustomComponents(item, context.namespace),
-        ...buildRuleItemComponents(item.id, context),
+        // On a touch screen, an item with no use of its own needs a button.
+        ...(hasUseMechanic(item.id, context.mod) && { 'minecraft:interact_button': true }),
     };
 }

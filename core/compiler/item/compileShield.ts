@@ -3,6 +3,7 @@ import type { Item } from '@/core/mod/item/itemSchema';
 import type { CompileContext } from '../compileContext';
 import { FORMAT_VERSIONS } from '../formatVersions';
 import type { PackContent } from '../packContent';
+import { buildAttachableFile } from './buildAttachableFile';
 import { getAtlasTexturePath } from './compileAtlasTexture';
 import { getElementNames } from './getElementNames';
 
@@ -34,18 +35,18 @@ export function compileShield(shield: Item, context: CompileContext): PackConten
     const texturePath = getAtlasTexturePath('items', name, context.namespace);
     return {
         resourceFiles: {
-            [`attachables/${fileName}`]: buildAttachableFile(identifier, geometryId, texturePath),
+            [`attachables/${fileName}`]: buildAttachableFile(buildDescription(identifier, geometryId, texturePath)),
             [`models/entity/${fileName}`]: buildPlateGeometryFile(geometryId),
         },
         scriptData: { shieldIds: [identifier] },
     };
 }
 
-function buildAttachableFile(identifier: string, geometryId: string, texturePath: string): object {
+function buildDescription(identifier: string, geometryId: string, texturePath: string): object {
     const poseAssignments = Object.entries(POSE_VECTORS).flatMap(([prefix, vector]) =>
         Object.entries(vector).map(([axis, value]) => `variable.${prefix}_${axis} = ${value};`),
     );
-    const description = {
+    return {
         identifier,
         materials: { default: 'entity_alphatest', enchanted: 'entity_alphatest_glint' },
         textures: { default: texturePath, enchanted: 'textures/misc/enchanted_item_glint' },
@@ -57,7 +58,6 @@ function buildAttachableFile(identifier: string, geometryId: string, texturePath
         },
         render_controllers: ['controller.render.item_default'],
     };
-    return { format_version: FORMAT_VERSIONS.attachable, 'minecraft:attachable': { description } };
 }
 
 function buildPlateGeometryFile(identifier: string): object {

@@ -1,3 +1,5 @@
+import { rangeRight } from 'es-toolkit';
+
 import { isInstantEffect, type Effect } from '@/core/mod/effectSchema';
 import { deriveName } from '@/core/mod/identifiers';
 import type { Action, ActionOf, ActionTarget, Rule } from '@/core/mod/mechanic/ruleSchema';
@@ -5,6 +7,7 @@ import { getScriptEventId } from '@/pack-script/protocol';
 
 import { formatRawText } from '../functions/rawText';
 import { compileProjectile } from '../mob/compileProjectile';
+import type { PackContent } from '../packContent';
 import { sanitizeText } from '../sanitizeText';
 import { buildGiveCommand, buildSummonCommands, SOUND_NAMES } from './commands';
 import type { CompiledAction } from './compiledAction';
@@ -14,6 +17,7 @@ import type { MechanicContext } from './mechanicContext';
 
 const SOUND_RADIUS_BLOCKS = 16;
 const FIREBALL_DAMAGE = 6;
+const MAX_TELEPORT_RISE_BLOCKS = 6;
 const VANILLA_PROJECTILE_IDS = {
     arrow: 'minecraft:arrow',
     snowball: 'minecraft:snowball',
@@ -33,7 +37,7 @@ export function compileAction(action: Action, index: number, rule: Rule, context
         case 'effect':
             return runAsTarget(action.target, buildEffectCommand(action.effect));
         case 'lightning':
-            return compileLightning(rule.trigger);
+            return compileLightning(rule.trigger, context);
         case 'explosion':
             return compileExplosion(action, index, rule.trigger, context);
         case 'summon':
@@ -51,8 +55,10 @@ export function compileAction(action: Action, index: number, rule: Rule, context
         }
         case 'projectile':
             return compileLaunch(action, context);
-        case 'teleport':
-            return runAsTarget(action.target, buildTeleportCommand(action));
+        case 'teleport': {
+            const { command, content } = compileTeleport(action, context);
+            return { ...runAsTarget(action.target, command), content };
+        }
         case 'ignite': {
             const eventId = getScriptEventId(namespace, 'ignite');
             return runAsTarget(action.target, `scriptevent ${eventId} ${action.burnSeconds}`);
@@ -65,11 +71,19 @@ function buildEffectCommand({ effectId, durationSeconds, level }: Effect): strin
     return `effect @s ${effectId} ${isInstantEffect(effectId) ? 1 : durationSeconds} ${level - 1}`;
 }
 
-/** The last argument of `tp` refuses a destination inside a block. */
-function buildTeleportCommand({ direction, distanceBlocks }: ActionOf<'teleport'>): string {
-    return direction === 'forward'
-        ? `execute rotated ~ 0 run tp @s ^ ^ ^${distanceBlocks} true`
-        : `spreadplayers ~ ~ 1 ${distanceBlocks} @s`;
+function compileTeleport(
+    { direction, distanceBlocks }: ActionOf<'teleport'>,
+    { getFunctionPath, createFunctionFiles }: MechanicContext,
+): { command: string; content?: PackContent } {
+    if (direction === 'random') return { command: `spreadplayers ~ ~ 1 ${distanceBlocks} @s` };
+
+    // `checkForBlocks` refuses a destination inside a block (bedrock-samples, mojang-commands.json), as on any slope.
+    // Of these attempts the last that succeeds counts, which is the lowest free position.
+    const attempts = rangeRight(MAX_TELEPORT_RISE_BLOCKS + 1).map((riseBlocks) => `tp @s ~ ~${riseBlocks} ~ true`);
+    return {
+        command: `execute rotated ~ 0 positioned ^ ^ ^${distanceBlocks} run function ${getFunctionPath('teleport_target')}`,
+        content: { behaviorFiles: createFunctionFiles({ teleport_target: attempts }) },
+    };
 }
 
 function compileLaunch({ projectileId }: ActionOf<'projectile'>, context: MechanicContext): CompiledAction {
@@ -81,6 +95,6 @@ function compileLaunch({ projectileId }: ActionOf<'projectile'>, context: Mechan
     const name = deriveName(context.name, 'projectile');
     return {
         commands: [`${command} ${namespace}:${name}`],
-        entity: compileProjectile({ name, displayName, style: 'fireball', damage: FIREBALL_DAMAGE }, context),
+        content: compileProjectile({ name, displayName, style: 'fireball', damage: FIREBALL_DAMAGE }, context),
     };
 }

@@ -1,5 +1,6 @@
 import { deriveName } from '@/core/mod/identifiers';
 import type { ActionOf, Trigger } from '@/core/mod/mechanic/ruleSchema';
+import { getVictimTag } from '@/pack-script/protocol';
 
 import { combinePackContents } from '../combinePackContents';
 import type { CompiledAction } from './compiledAction';
@@ -20,8 +21,8 @@ const LIGHTNING: Hazard = {
     protectionCommands: [DAMAGE_PROTECTION_COMMAND, FIRE_PROTECTION_COMMAND],
 };
 
-export function compileLightning(trigger: Trigger): CompiledAction {
-    return { commands: buildHazardCommands(LIGHTNING, trigger) };
+export function compileLightning(trigger: Trigger, { namespace }: MechanicContext): CompiledAction {
+    return { commands: buildHazardCommands(LIGHTNING, trigger, namespace) };
 }
 
 export function compileExplosion(
@@ -38,8 +39,8 @@ export function compileExplosion(
     };
     const explode = { fuse_lit: true, fuse_length: 0.1, power, breaks_blocks: breaksBlocks, causes_fire: false };
     return {
-        commands: buildHazardCommands(hazard, trigger),
-        entity: combinePackContents([
+        commands: buildHazardCommands(hazard, trigger, context.namespace),
+        content: combinePackContents([
             compileMarker({ name, isPersistent: false, components: { 'minecraft:explode': explode } }, context),
             // A death message names the entity.
             { langEntries: { [`entity.${hazard.entityId}.name`]: context.displayName } },
@@ -48,10 +49,11 @@ export function compileExplosion(
 }
 
 /** Spares the player who triggers the hazard, except for a stepped-on block or a food, which act as traps. */
-function buildHazardCommands({ entityId, castDistanceBlocks, protectionCommands }: Hazard, trigger: Trigger): string[] {
+function buildHazardCommands(hazard: Hazard, trigger: Trigger, namespace: string): string[] {
+    const { entityId, protectionCommands } = hazard;
     switch (trigger.event) {
         case 'itemUsed':
-            return [`execute at @s rotated ~ 0 run summon ${entityId} ^ ^ ^${castDistanceBlocks}`];
+            return buildCastCommands(hazard, getVictimTag(namespace));
         case 'blockSteppedOn':
         case 'foodEaten':
             return [`summon ${entityId} ~ ~ ~`];
@@ -61,4 +63,15 @@ function buildHazardCommands({ entityId, castDistanceBlocks, protectionCommands 
         case 'playerJoined':
             return [...protectionCommands, `summon ${entityId} ~ ~ ~`];
     }
+}
+
+/** Casts the hazard at the mob that the player aims at, or without one ahead of them at a safe distance. */
+function buildCastCommands({ entityId, castDistanceBlocks, protectionCommands }: Hazard, victimTag: string): string[] {
+    const aimedMob = `@e[tag=${victimTag}]`;
+    const nearAimedMob = `@e[tag=${victimTag},r=${castDistanceBlocks}]`;
+    return [
+        ...protectionCommands.map((command) => `execute at @s if entity ${nearAimedMob} run ${command}`),
+        `execute at ${aimedMob} run summon ${entityId} ~ ~ ~`,
+        `execute unless entity ${aimedMob} at @s rotated ~ 0 run summon ${entityId} ^ ^ ^${castDistanceBlocks}`,
+    ];
 }

@@ -13,7 +13,6 @@ import { buildClockCondition, compileClock } from '../script/clock';
 
 type NightWaves = MechanicOf<'nightWaves'>;
 
-const DUSK_TIME_TICKS = 13000;
 // A night lasts 500 seconds.
 const WAVE_PERIOD_SECONDS = 450;
 const SPAWN_DISTANCE_BLOCKS = 14;
@@ -145,7 +144,8 @@ function compileHorn({ horn }: NightWaves, context: MechanicContext): PackConten
     if (horn === null) return {};
 
     const commands = [
-        `execute ${buildClockCondition(context.namespace, 'day')} run time set ${DUSK_TIME_TICKS}`,
+        // A named time moves the clock forwards, whereas a number resets the day count (minecraft.wiki, Commands/time).
+        `execute ${buildClockCondition(context.namespace, 'day')} run time set night`,
         `tag @s remove ${getStateNames(context).notifiedTag}`,
     ];
     return compileTrigger({ event: 'itemUsed', subject: horn }, commands, context);

@@ -34,7 +34,7 @@ export function compileRule(rule: Rule, context: MechanicContext, extraCommands:
                 ],
             }),
         },
-        ...actions.map(({ entity = {} }) => entity),
+        ...actions.map(({ content = {} }) => content),
     ]);
 }
 

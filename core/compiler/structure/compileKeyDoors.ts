@@ -13,6 +13,8 @@ import { compileItemDefinition } from '../item/compileItemDefinition';
 import type { PackContent } from '../packContent';
 
 const ADJACENT_OFFSETS = ['~1 ~ ~', '~-1 ~ ~', '~ ~ ~1', '~ ~ ~-1'];
+// A door has only one key, which must outlast the way back after a death (bedrock-wiki, items/item-components.md).
+const KEY_COMPONENTS = { 'minecraft:glint': true, 'minecraft:should_despawn': false };
 const LOCK_COMPONENTS = { 'minecraft:destructible_by_mining': false, 'minecraft:destructible_by_explosion': false };
 
 /** A key door is two lock blocks. They disappear, with the key, when a player who carries it walks up to them. */
@@ -35,10 +37,7 @@ export function compileKeyDoors(structure: Structure, scope: StructureScope, con
                 components: LOCK_COMPONENTS,
             };
             return [
-                compileItemDefinition(
-                    { ...key, menuCategory: 'items', components: { 'minecraft:glint': true } },
-                    namespace,
-                ),
+                compileItemDefinition({ ...key, menuCategory: 'items', components: KEY_COMPONENTS }, namespace),
                 compileStructureBlock(lock, namespace),
                 compileUnlocking(color, translate('game.structure.locked', { keyName: key.displayName }), scope),
             ];

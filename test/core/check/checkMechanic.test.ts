@@ -3,9 +3,8 @@ import { applyEdit } from '@/core/mod/modEdit';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
 import { createSampleContext, translateToEnglish } from '@/dev/samples/sampleMod';
+import { createTestMechanic } from '@/test/support/mechanicWorld';
 import { createTestSample } from '@/test/support/testSample';
-
-import { createTestMechanic } from '../compiler/mechanic/mechanicWorld';
 
 const BLANK_MESSAGE = { type: 'message', target: 'player', text: '##', channel: 'chat' };
 

@@ -2,9 +2,8 @@ import { checkMod } from '@/core/check/checkMod';
 import { createVanillaStack } from '@/core/mod/mechanic/stackSchema';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
+import { createTestMechanic } from '@/test/support/mechanicWorld';
 import { createTestSample } from '@/test/support/testSample';
-
-import { createTestMechanic } from '../compiler/mechanic/mechanicWorld';
 
 const STICK = createVanillaReference('stick');
 

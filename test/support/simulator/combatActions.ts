@@ -35,6 +35,8 @@ export function hurtEntity(state, entity, damage, source) {
     if (isImmune(entity, damageSource.cause)) return false;
     const event = emitBeforeEvent(state, 'entityHurt', { hurtEntity: entity, damage, damageSource });
     if (event.cancel) return false;
+    const fields = { hurtEntity: entity, damage: event.damage, damageSource };
+    state.queuedScriptEvents.push({ name: 'entityHurt', fields });
     if (event.damage >= entity.health) killEntity(state, entity, damageSource);
     else entity.health -= event.damage;
     return true;

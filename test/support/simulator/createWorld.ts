@@ -7,7 +7,14 @@ import { addItems, countItems, getEquipment, holdItem, listStacks } from './inve
 import { activateItem, activateItemOnBlock, eatItem } from './itemActions';
 import { disconnectPlayer, joinPlayer, loadWorld, respawnPlayer, runTick } from './lifecycle';
 import { installAddon } from './loadAddons';
-import { createWorldState, isPlayer, TICKS_PER_SECOND } from './worldState';
+import {
+    createWorldState,
+    getTimeOfDay,
+    isPlayer,
+    skipToTimeOfDay,
+    TICKS_PER_DAY,
+    TICKS_PER_SECOND,
+} from './worldState';
 import { findNestedValues } from '../validation/json';
 
 /**
@@ -51,9 +58,7 @@ function createControls(state) {
         /** Runs `line` as and at `executor`, or as the server. */
         runCommand: (line, executor = undefined) => runCommandLine(state, line, executor),
         /** Night is 13000 to 22999. The time advances by one each tick. */
-        setTimeOfDay(timeOfDay) {
-            state.timeOfDay = timeOfDay;
-        },
+        setTimeOfDay: (timeOfDay) => skipToTimeOfDay(state, timeOfDay),
         /** `difficulty` is `Peaceful`, `Easy`, `Normal` or `Hard`. */
         setDifficulty(difficulty) {
             state.difficulty = difficulty;
@@ -164,6 +169,8 @@ function createQueries(state) {
                 .map(({ position }) => position),
         /** `holder` is an entity or a name such as `.world`. Returns undefined for an unset score. */
         getScore: (holder, objective) => state.scoresByObjective.get(objective)?.get(holder),
-        getTimeOfDay: () => state.timeOfDay,
+        getTimeOfDay: () => getTimeOfDay(state),
+        /** Returns the number of whole days that have passed. */
+        getDayCount: () => Math.floor(state.absoluteTime / TICKS_PER_DAY),
     };
 }

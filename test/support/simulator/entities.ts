@@ -1,12 +1,15 @@
 import { mapValues } from 'es-toolkit';
 
+import { VANILLA_MOBS } from '@/core/catalog/mobs/vanillaMobs';
+
 import { createInventory, listStacks } from './inventory';
 import { rollLootTable } from './loot';
-import { assertSupportedKeys, isPlayer, TICKS_PER_SECOND } from './worldState';
+import { assertSupportedKeys, isPlayer, throwUnsupported, TICKS_PER_SECOND } from './worldState';
 import { toList } from '../validation/json';
 import { qualifyId, VANILLA_EFFECT_IDS } from '../validation/vanillaData';
 
 const DEFAULT_HEALTH = 20;
+const BASE_IDS_OUTSIDE_MOB_FAMILY = ['cod', 'goat', 'panda', 'piglinBrute', 'pufferfish', 'salmon', 'tropicalFish'];
 // `summon` names these mobs by their old identifiers and creates the current ones.
 const CURRENT_TYPE_IDS = {
     'minecraft:villager': 'minecraft:villager_v2',
@@ -61,6 +64,12 @@ export function resetEntityState(entity) {
 
 export function isAlive(entity) {
     return entity.health > 0;
+}
+
+export function hasFamily({ typeId, components }, family) {
+    if (!typeId.startsWith('minecraft:')) return components['minecraft:type_family']?.family.includes(family) ?? false;
+    if (family !== 'mob') throwUnsupported(`the family ${family} of a vanilla entity`);
+    return VANILLA_MOBS.some((mob) => mob.typeId === typeId && !BASE_IDS_OUTSIDE_MOB_FAMILY.includes(mob.baseId));
 }
 
 export function removeEntity(state, entity) {

@@ -5,7 +5,6 @@ import { flushAfterEvents, runScheduledCallbacks, startScripts } from './script/
 import { updateEntity } from './updateEntity';
 import { isPlayer } from './worldState';
 
-const TICKS_PER_DAY = 24_000;
 const SPAWN_LOCATION = { dimension: 'overworld', position: [0.5, 64, 0.5] };
 
 /** Opens the world with the installed add-ons. Scores, tags, blocks and saved entities stay, and players rejoin. */
@@ -23,7 +22,7 @@ export function loadWorld(state) {
 export function runTick(state) {
     flushAfterEvents(state);
     state.currentTick += 1;
-    state.timeOfDay = (state.timeOfDay + 1) % TICKS_PER_DAY;
+    state.absoluteTime += 1;
     for (const entity of [...state.entities]) updateEntity(state, entity);
     runScheduledCallbacks(state);
     for (const addon of state.addons) {

@@ -1,4 +1,5 @@
 export const TICKS_PER_SECOND = 20;
+export const TICKS_PER_DAY = 24_000;
 
 /** Returns the mutable state that every module of the simulator takes as its first parameter. */
 export function createWorldState({ seed, groundBlockId }) {
@@ -8,7 +9,8 @@ export function createWorldState({ seed, groundBlockId }) {
         content: undefined,
         commandsByFunctionName: new Map(),
         currentTick: 0,
-        timeOfDay: 1000,
+        /** The ticks of all days so far. */
+        absoluteTime: 1000,
         difficulty: 'Normal',
         nextEntityId: 1,
         /** Loaded entities, online players included. */
@@ -30,6 +32,15 @@ export function createWorldState({ seed, groundBlockId }) {
 
 export function getRandomInteger(state, min, max) {
     return min + Math.floor(state.getRandom() * (max - min + 1));
+}
+
+export function getTimeOfDay({ absoluteTime }) {
+    return absoluteTime % TICKS_PER_DAY;
+}
+
+/** Moves the clock forwards to the next `timeOfDay`. */
+export function skipToTimeOfDay(state, timeOfDay) {
+    state.absoluteTime += (timeOfDay - getTimeOfDay(state) + TICKS_PER_DAY) % TICKS_PER_DAY;
 }
 
 export function isPlayer(entity) {

@@ -35,6 +35,8 @@ it.each([
     ['food/effects is wrong', `${PIE}/components/minecraft:food/effects`, []],
     ['invisible without an attachable', 'RP/attachables/demo_helmet.json', undefined],
     ['demo:hat is not an item', `${ATTACHABLE}/identifier`, 'demo:hat'],
+    ['demo:cap is not an item', `${ATTACHABLE}/item`, { 'demo:cap': '1' }],
+    ['must be geometry.player.armor.helmet', `${ATTACHABLE}/item`, { 'demo:helmet': '1' }],
     ['must be geometry.humanoid.armor.helmet', `${ATTACHABLE}/geometry/default`, 'geometry.humanoid.armor.boots'],
     ['armor texture must be 64x32', 'RP/textures/demo/armor/helmet.png', createPng(16, 16)],
     ['has no key demo:sword', `${ITEM_ATLAS}#texture_data/demo:sword`, undefined],

@@ -4,8 +4,7 @@ import { createTexturedBlock } from '@/core/mod/block/blockEdits';
 import { createTexturedItem } from '@/core/mod/item/itemEdits';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
-
-import { buildElementsAddon, buildMechanicAddon, createTestMechanic, joinWorld } from '../mechanic/mechanicWorld';
+import { buildElementsAddon, buildMechanicAddon, createTestMechanic, joinWorld } from '@/test/support/mechanicWorld';
 
 const JOIN_ITEMS_ON = { givesItemsOnJoin: true };
 const SWORD_ID = 'test_000000:flame_blade';

@@ -3,11 +3,12 @@ import { PNG } from 'pngjs';
 import { ITEM_TYPES } from '@/core/mod/item/itemSchema';
 import { modSchema } from '@/core/mod/modSchema';
 import { createShapedRecipe } from '@/core/mod/recipe/createRecipe';
-import { createVanillaReference } from '@/core/mod/reference';
+import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createBitmap } from '@/core/paint/bitmap';
 import { packColor } from '@/core/paint/color';
 import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
 import { buildItemAddon, createTestItem } from '@/test/support/itemFixtures';
+import { buildElementsAddon, createTestMechanic } from '@/test/support/mechanicWorld';
 import { readAddon } from '@/test/support/readAddon';
 import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
@@ -100,6 +101,18 @@ it('gives a drink the drinking animation', async () => {
     expect(components['minecraft:use_animation']).toBe('drink');
 });
 
+it('lets a full player eat a food that starts a rule', async () => {
+    const addon = await buildElementsAddon((context) => {
+        const food = createTestItem('food', context);
+        const trigger = { event: 'foodEaten', subject: createElementReference(food.id) };
+        return [food, ...createTestMechanic('rule', context, { trigger })];
+    });
+
+    const { components } = readAddon(addon).behaviorPack.readJson('items/test_000000_food.json')['minecraft:item'];
+
+    expect(components['minecraft:food'].can_always_eat).toBe(true);
+});
+
 it('binds the plate of a shield to the hand that holds it', async () => {
     const { resourcePack } = readAddon(await buildItemAddon('shield'));
 
@@ -129,6 +142,19 @@ describe('armour', () => {
             identifier: 'test_000000:boots',
             geometry: { default: 'geometry.humanoid.armor.boots' },
             textures: { default: 'textures/test_000000/armor/boots' },
+        });
+    });
+
+    it('follows the body of a player through a second attachable', async () => {
+        const { resourcePack } = readAddon(await buildItemAddon('boots'));
+
+        expect(
+            resourcePack.readJson('attachables/test_000000_boots.player.json')['minecraft:attachable'].description,
+        ).toMatchObject({
+            item: { 'test_000000:boots': "query.is_owner_identifier_any('minecraft:player')" },
+            geometry: { default: 'geometry.player.armor.boots' },
+            animations: { offset: 'animation.armor.boots.offset' },
+            scripts: { animate: ['offset'] },
         });
     });
 

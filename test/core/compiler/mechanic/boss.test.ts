@@ -1,12 +1,11 @@
-import { readEntityComponents } from '@/test/support/readAddon';
-
 import {
     buildElementsAddon,
     buildMechanicAddon,
     createTestMechanic,
     joinMechanicWorld,
     joinWorld,
-} from './mechanicWorld';
+} from '@/test/support/mechanicWorld';
+import { readEntityComponents } from '@/test/support/readAddon';
 
 // The default boss has 200 health, so its phases begin at 133 and 66.
 const BOSS_ID = 'test_000000:bone_king';

@@ -1,16 +1,17 @@
 import { createVanillaStack } from '@/core/mod/mechanic/stackSchema';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
-
 import {
+    activateItem,
     buildElementsAddon,
     buildMechanicAddon,
     createTestMechanic,
+    hitZombie,
     joinMechanicWorld,
     joinWorld,
     killMobs,
     OTHER_MOD_FIELDS,
-} from './mechanicWorld';
+} from '@/test/support/mechanicWorld';
 
 const ZOMBIE_ID = 'minecraft:zombie';
 
@@ -59,12 +60,63 @@ it('ignores other mobs', async () => {
     expect(world.getInventory(player)).toEqual({});
 });
 
-it('ignores a kill by a pet', async () => {
+it('ignores a mob that a pet kills alone', async () => {
     const { world, player } = await joinMechanicWorld('hunt', { killCount: 1 });
 
     killMobs(world, world.spawn('minecraft:wolf'), ZOMBIE_ID, 1);
 
     expect(world.getInventory(player)).toEqual({});
+});
+
+describe('a mob that the player has wounded', () => {
+    async function woundZombie() {
+        const { world, player } = await joinMechanicWorld('hunt', { killCount: 1 });
+        return { world, player, zombie: hitZombie(world, player, 'minecraft:stick') };
+    }
+
+    it.each([
+        [29, ['Monster Hunt 1 / 1']],
+        [31, []],
+    ])('and that burns to death %d seconds later shows %j', async (delaySeconds, expectedMessages) => {
+        const { world, player, zombie } = await woundZombie();
+        world.runSeconds(delaySeconds);
+
+        world.kill(zombie, { cause: 'fireTick' });
+
+        expect(world.getMessages(player, 'actionbar')).toEqual(expectedMessages);
+    });
+
+    it('counts when their pet finishes it', async () => {
+        const { world, player, zombie } = await woundZombie();
+
+        world.kill(zombie, { attacker: world.spawn('minecraft:wolf') });
+
+        expect(world.getMessages(player, 'actionbar')).toEqual(['Monster Hunt 1 / 1']);
+    });
+
+    it('counts only for a friend who kills it', async () => {
+        const { world, player, zombie } = await woundZombie();
+        const friend = world.join('Sam');
+
+        world.kill(zombie, { attacker: friend });
+
+        expect(world.getMessages(player, 'actionbar')).toEqual([]);
+        expect(world.getMessages(friend, 'actionbar')).toEqual(['Monster Hunt 1 / 1']);
+    });
+});
+
+it('counts a mob that the lightning of a staff kills', async () => {
+    const addon = await buildElementsAddon((context) => [
+        ...createTestMechanic('hunt', context),
+        ...createTestMechanic('rule', context),
+    ]);
+    const { world, player } = joinWorld(addon);
+    const zombie = world.spawn(ZOMBIE_ID);
+    activateItem(world, player, 'test_000000:magic_staff');
+
+    world.kill(zombie, { cause: 'lightning' });
+
+    expect(world.getMessages(player, 'actionbar')).toEqual(['Monster Hunt 1 / 10']);
 });
 
 it('counts a mob that is unloaded before the event arrives', async () => {

@@ -7,7 +7,7 @@ import {
     joinMechanicWorld,
     joinWorld,
     OTHER_MOD_FIELDS,
-} from './mechanicWorld';
+} from '@/test/support/mechanicWorld';
 
 describe('the fire sword', () => {
     const SWORD_ID = 'test_000000:flame_blade';

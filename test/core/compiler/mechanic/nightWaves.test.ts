@@ -1,5 +1,3 @@
-import { createWorld } from '@/test/support/simulator/createWorld';
-
 import {
     activateItem,
     buildElementsAddon,
@@ -7,7 +5,8 @@ import {
     createTestMechanic,
     joinMechanicWorld,
     joinWorld,
-} from './mechanicWorld';
+} from '@/test/support/mechanicWorld';
+import { createWorld } from '@/test/support/simulator/createWorld';
 
 const ZOMBIE_ID = 'minecraft:zombie';
 const HORN_ID = 'test_000000:battle_horn';
@@ -155,6 +154,16 @@ describe('the horn', () => {
         world.runSeconds(2);
 
         expect(world.getEntities(ZOMBIE_ID)).toHaveLength(4);
+    });
+
+    it('keeps the number of days played', async () => {
+        const { world, player } = await joinMechanicWorld('nightWaves');
+        world.runCommand('time set 73000');
+        world.runSeconds(2);
+
+        activateItem(world, player, HORN_ID);
+
+        expect(world.getDayCount()).toBe(3);
     });
 
     it('does not rewind a night that has begun', async () => {

@@ -1,7 +1,6 @@
 import { createVanillaStack } from '@/core/mod/mechanic/stackSchema';
 import { createVanillaReference } from '@/core/mod/reference';
-
-import { activateItem, joinMechanicWorld } from './mechanicWorld';
+import { activateItem, joinMechanicWorld } from '@/test/support/mechanicWorld';
 
 const STAFF_ID = 'test_000000:magic_staff';
 const FORWARD_TELEPORT = { type: 'teleport', target: 'player', direction: 'forward', distanceBlocks: 6 };
@@ -110,13 +109,17 @@ it('teleports forwards', async () => {
     expect(player.position).toEqual([0.5, 64, 6.5]);
 });
 
-it('does not teleport into a block', async () => {
+it.each([
+    [64, [0.5, 65, 6.5]],
+    [69, [0.5, 70, 6.5]],
+    [70, [0.5, 64, 0.5]],
+])('teleporting into a hill whose top block is at %d ends at %j', async (topY, expectedPosition) => {
     const { world, player } = await joinMechanicWorld('rule', { actions: [FORWARD_TELEPORT] });
-    world.setBlock([0, 64, 6], 'minecraft:stone');
+    world.runCommand(`fill 0 64 6 0 ${topY} 6 minecraft:stone`);
 
     activateItem(world, player, STAFF_ID);
 
-    expect(player.position).toEqual([0.5, 64, 0.5]);
+    expect(player.position).toEqual(expectedPosition);
 });
 
 it('teleports to a random position on the ground', async () => {

@@ -1,6 +1,13 @@
 import { createVanillaReference } from '@/core/mod/reference';
-
-import { activateItem, hitZombie, joinMechanicWorld } from './mechanicWorld';
+import { createPaintedMob } from '@/dev/samples/createPaintedMob';
+import {
+    activateItem,
+    buildElementsAddon,
+    createTestMechanic,
+    hitZombie,
+    joinMechanicWorld,
+    joinWorld,
+} from '@/test/support/mechanicWorld';
 
 const STAFF_ID = 'test_000000:magic_staff';
 
@@ -11,6 +18,43 @@ it('strikes lightning ahead of a player who looks at the ground', async () => {
     activateItem(world, player, STAFF_ID);
 
     expect(world.getEntities()).toMatchObject([{ typeId: 'minecraft:lightning_bolt', position: [0.5, 64, 8.5] }]);
+});
+
+describe('a staff that points at a mob', () => {
+    async function castAtZombies(...positions) {
+        const { world, player } = await joinMechanicWorld('rule');
+        positions.forEach((position) => world.spawn('minecraft:zombie', position));
+        activateItem(world, player, STAFF_ID);
+        return { world, player };
+    }
+
+    it('strikes the nearest one', async () => {
+        const { world } = await castAtZombies([0.5, 64, 30], [0.5, 64, 20]);
+
+        expect(world.getEntities('minecraft:lightning_bolt')).toMatchObject([{ position: [0.5, 64, 20] }]);
+    });
+
+    it.each([
+        [3, ['resistance', 'fire_resistance']],
+        [20, []],
+    ])('%d blocks away protects the player with %j', async (z, expectedEffectNames) => {
+        const { world, player } = await castAtZombies([0.5, 64, z]);
+
+        expect(world.getEffects(player).map(({ name }) => name)).toEqual(expectedEffectNames);
+    });
+
+    it('spares a mount', async () => {
+        const addon = await buildElementsAddon((context) => [
+            { ...createPaintedMob('ghost', context), isRideable: true },
+            ...createTestMechanic('rule', context),
+        ]);
+        const { world, player } = joinWorld(addon);
+        world.spawn('test_000000:ghost');
+
+        activateItem(world, player, STAFF_ID);
+
+        expect(world.getEntities('minecraft:lightning_bolt')).toMatchObject([{ position: [0.5, 64, 8.5] }]);
+    });
 });
 
 it('casts each explosion with its own settings, beyond its blast radius', async () => {

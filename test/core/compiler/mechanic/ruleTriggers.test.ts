@@ -1,6 +1,5 @@
 import { createVanillaReference } from '@/core/mod/reference';
-
-import { activateItem, hitZombie, joinMechanicWorld } from './mechanicWorld';
+import { activateItem, hitZombie, joinMechanicWorld } from '@/test/support/mechanicWorld';
 
 const GOLD_POSITION = [4, 63, 4];
 

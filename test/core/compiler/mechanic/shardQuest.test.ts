@@ -1,7 +1,12 @@
 import { createElementReference } from '@/core/mod/reference';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
-
-import { buildElementsAddon, createTestMechanic, joinMechanicWorld, joinWorld, killMobs } from './mechanicWorld';
+import {
+    buildElementsAddon,
+    createTestMechanic,
+    joinMechanicWorld,
+    joinWorld,
+    killMobs,
+} from '@/test/support/mechanicWorld';
 
 const SHARD_ID = 'test_000000:dragon_shard';
 

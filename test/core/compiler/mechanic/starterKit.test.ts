@@ -1,6 +1,5 @@
 import { createVanillaStack } from '@/core/mod/mechanic/stackSchema';
-
-import { buildMechanicAddon, joinMechanicWorld } from './mechanicWorld';
+import { buildMechanicAddon, joinMechanicWorld } from '@/test/support/mechanicWorld';
 
 const KIT_FIELDS = { stacks: [createVanillaStack('bread', 16), createVanillaStack('bow', 1)], greeting: 'Hello!' };
 const KIT_INVENTORY = { 'minecraft:bread': 16, 'minecraft:bow': 1 };

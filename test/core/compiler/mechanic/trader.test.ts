@@ -1,8 +1,7 @@
 import { createTexturedItem } from '@/core/mod/item/itemEdits';
 import { createVanillaStack } from '@/core/mod/mechanic/stackSchema';
 import { createElementReference } from '@/core/mod/reference';
-
-import { buildElementsAddon, createTestMechanic, joinMechanicWorld, joinWorld } from './mechanicWorld';
+import { buildElementsAddon, createTestMechanic, joinMechanicWorld, joinWorld } from '@/test/support/mechanicWorld';
 
 const TRADER_ID = 'test_000000:merchant';
 

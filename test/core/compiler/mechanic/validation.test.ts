@@ -5,11 +5,10 @@ import { modSchema } from '@/core/mod/modSchema';
 import { createVanillaReference } from '@/core/mod/reference';
 import { createAllMechanicsSample } from '@/dev/samples/mechanicSamples';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
+import { buildMechanicAddon } from '@/test/support/mechanicWorld';
 import { readAddon } from '@/test/support/readAddon';
 import { buildSampleAddon } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
-
-import { buildMechanicAddon } from './mechanicWorld';
 
 describe('the sample all-mechanics', () => {
     const sample = createAllMechanicsSample();

@@ -1,6 +1,5 @@
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
-
-import { buildElementsAddon, joinWorld } from '../mechanic/mechanicWorld';
+import { buildElementsAddon, joinWorld } from '@/test/support/mechanicWorld';
 
 async function createDragonWorld() {
     const { world } = joinWorld(await buildElementsAddon((context) => [createPaintedMob('dragon', context)]));

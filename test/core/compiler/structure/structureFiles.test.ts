@@ -71,6 +71,14 @@ it('marks the upper half of a door', async () => {
     expect((await readBlock('north', [2, 2, 4])).states.upper_block_bit).toBe(1);
 });
 
+it('keeps a dropped key from despawning', async () => {
+    const sample = createTestSample(() => [createTestStructure(['###### #.1.g# ###D##'])]);
+
+    const keyFile = readAddon(await buildSampleAddon(sample)).behaviorPack.readJson('items/test_000000_hut_key0.json');
+
+    expect(keyFile['minecraft:item'].components['minecraft:should_despawn']).toBe(false);
+});
+
 it('writes no world generation files by default', async () => {
     expect((await compileHut()).paths.filter((path) => path.startsWith('worldgen/'))).toEqual([]);
 });

@@ -5,12 +5,12 @@ import { mapValues } from 'es-toolkit';
 import { buildWorld } from '@/core/compiler/world/buildWorld';
 import { createTexturedMob } from '@/core/mod/mob/createTexturedMob';
 import { createCompilerInput } from '@/dev/samples/sampleMod';
+import { joinWorld } from '@/test/support/mechanicWorld';
 
 import { readAddon } from '../../../support/readAddon';
 import { readWorld } from '../../../support/readWorld';
 import { createTestSample } from '../../../support/testSample';
 import { validateAddon } from '../../../support/validateAddon';
-import { joinWorld } from '../mechanic/mechanicWorld';
 
 const GAME_SAVED_WORLD_PATH = 'node_modules/@minecraft/creator-tools/data/content/flatcreativegt.mcworld';
 

@@ -1,9 +1,8 @@
 import { describeMechanic } from '@/core/mod/mechanic/describeMechanic';
 import { createAction } from '@/core/mod/mechanic/ruleEdits';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
+import { createTestMechanic } from '@/test/support/mechanicWorld';
 import { createTestSample } from '@/test/support/testSample';
-
-import { createTestMechanic } from '../../compiler/mechanic/mechanicWorld';
 
 function listSentences(template, fields) {
     const { mod } = createTestSample((context) => createTestMechanic(template, context, fields));

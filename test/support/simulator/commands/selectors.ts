@@ -1,11 +1,8 @@
-import { VANILLA_MOBS } from '@/core/catalog/mobs/vanillaMobs';
-
 import { calculateDistance, normalizeYaw } from '../coordinates';
-import { isAlive } from '../entities';
+import { hasFamily, isAlive } from '../entities';
 import { countItems, getEquipment, listStacks } from '../inventory';
 import { getRandomInteger, isPlayer, throwUnsupported } from '../worldState';
 
-const BASE_IDS_OUTSIDE_MOB_FAMILY = ['cod', 'goat', 'panda', 'piglinBrute', 'pufferfish', 'salmon', 'tropicalFish'];
 const EQUIPMENT_SLOTS = {
     'slot.weapon.mainhand': 'Mainhand',
     'slot.weapon.offhand': 'Offhand',
@@ -84,12 +81,6 @@ function matchesSelectorFilter(state, context, entity, { key, value }) {
         default:
             return throwUnsupported(`the selector argument ${key}`);
     }
-}
-
-function hasFamily({ typeId, components }, family) {
-    if (!typeId.startsWith('minecraft:')) return components['minecraft:type_family']?.family.includes(family) ?? false;
-    if (family !== 'mob') throwUnsupported(`the family ${family} of a vanilla entity`);
-    return VANILLA_MOBS.some((mob) => mob.typeId === typeId && !BASE_IDS_OUTSIDE_MOB_FAMILY.includes(mob.baseId));
 }
 
 function matchesScore(state, entity, { key, isNegated, value }) {

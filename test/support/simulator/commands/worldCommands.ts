@@ -1,4 +1,6 @@
-import { throwUnsupported } from '../worldState';
+import { skipToTimeOfDay, throwUnsupported } from '../worldState';
+
+const NIGHT_START_TICKS = 13_000;
 
 export function runParticle(state, context, { effect }) {
     state.particles.push(effect);
@@ -12,7 +14,10 @@ export function runScriptEvent(state, { executor }, { messageId, message }) {
     state.queuedScriptEvents.push({ name: 'scriptEventReceive', fields });
 }
 
-export function runTime(state, context, { mode, amount }) {
-    if (mode !== 'set' || amount === undefined) throwUnsupported('any time command but "time set <ticks>"');
-    state.timeOfDay = amount;
+/** A number replaces the absolute time, and a named time moves the clock forwards. */
+export function runTime(state, context, { mode, amount, time }) {
+    if (mode !== 'set') throwUnsupported(`time ${mode}`);
+    if (amount !== undefined) state.absoluteTime = amount;
+    else if (time === 'night') skipToTimeOfDay(state, NIGHT_START_TICKS);
+    else throwUnsupported(`time set ${time}`);
 }

@@ -4,11 +4,11 @@ import { runCommandLine } from '../commands/runCommand';
 import { calculateViewDirection } from '../coordinates';
 import { addEffect, getDefinition, igniteEntity, removeEntity, spawnEntity } from '../entities';
 import { getEquipment, setEquipment } from '../inventory';
+import { castViewRay, EYE_HEIGHT_BLOCKS } from '../viewRay';
 import { isPlayer, TICKS_PER_SECOND } from '../worldState';
 import { assertWritable, createApiObject, guardMethods, throwFatal, toPosition, toVector } from './apiObject';
 import { unwrapItemStack, wrapItemStack } from './itemStackApi';
 
-const EYE_HEIGHT = 1.62;
 const MAX_EFFECT_TICKS = 20_000_000;
 const VANILLA_PROJECTILE_IDS = ['arrow', 'snowball', 'egg', 'wind_charge_projectile'].map(qualifyId);
 
@@ -53,8 +53,14 @@ function createEntityWrapper(runtime, entity) {
 function createReadMethods(runtime, entity) {
     return {
         getComponent: (id) => wrapComponent(runtime, entity, qualifyId(id)),
-        getHeadLocation: () => ({ ...toVector(entity.position), y: entity.position[1] + EYE_HEIGHT }),
+        getEntitiesFromViewDirection: (options) =>
+            castViewRay(runtime.state, entity, options).map((hit) => ({
+                ...hit,
+                entity: wrapEntity(runtime, hit.entity),
+            })),
+        getHeadLocation: () => ({ ...toVector(entity.position), y: entity.position[1] + EYE_HEIGHT_BLOCKS }),
         getViewDirection: () => toVector(calculateViewDirection(entity)),
+        hasComponent: (id) => qualifyId(id) in entity.components,
         hasTag: (tag) => entity.tags.has(tag),
         ...(isPlayer(entity) && { getGameMode: () => entity.gameMode }),
     };

@@ -1,11 +1,12 @@
 import { SCRIPT_API_DECLARATIONS } from '../../validation/vanillaData';
-import { isPlayer } from '../worldState';
+import { getTimeOfDay, isPlayer } from '../worldState';
 import { assertReadable, assertWritable, createApiObject, guardMethods, throwFatal } from './apiObject';
 import { Entity, Player, wrapDimension, wrapEntity } from './entityApi';
 
 const WORLD_AFTER_EVENTS = [
     'entityDie',
     'entityHitEntity',
+    'entityHurt',
     'itemCompleteUse',
     'playerBreakBlock',
     'playerLeave',
@@ -72,7 +73,7 @@ function createWorldApi(runtime) {
             getAllPlayers: () => state.entities.filter(isPlayer).map((player) => wrapEntity(runtime, player)),
             getDifficulty: () => state.difficulty,
             getDimension: (id) => wrapDimension(runtime, id.replace('minecraft:', '')),
-            getTimeOfDay: () => state.timeOfDay,
+            getTimeOfDay: () => getTimeOfDay(state),
         }),
     });
 }

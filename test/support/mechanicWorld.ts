@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { createMechanicElements } from '@/core/mod/mechanic/createMechanic';
-import { createWorld } from '@/test/support/simulator/createWorld';
-import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
+
+import { createWorld } from './simulator/createWorld';
+import { buildSampleAddon, createTestSample } from './testSample';
 
 /** Gives a test mod the namespace `other_111111` and pack UUIDs of its own. */
 export const OTHER_MOD_FIELDS = {

@@ -1,0 +1,12 @@
+import type { Entity, Player } from '@minecraft/server';
+
+const MAX_AIM_DISTANCE_BLOCKS = 32;
+
+/** Returns the nearest mob in the line of sight of `player`. Pets and mounts, which have `is_tamed`, are skipped. */
+export function findAimedMob(player: Player): Entity | undefined {
+    const hits = player
+        .getEntitiesFromViewDirection({ maxDistance: MAX_AIM_DISTANCE_BLOCKS, families: ['mob'] })
+        .filter(({ entity }) => !entity.hasComponent('minecraft:is_tamed'))
+        .sort((first, second) => first.distance - second.distance);
+    return hits[0]?.entity;
+}
