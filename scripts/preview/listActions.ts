@@ -13,6 +13,7 @@ export async function addItems(driver: PreviewDriver, buttonId: MessageId, count
     }
 }
 
-export async function showText(driver: PreviewDriver, text: string): Promise<void> {
-    await driver.page.getByText(text).scrollIntoViewIfNeeded();
+/** Scrolls to the first match, because the live region for screen readers can repeat `text`. */
+export async function scrollToText(driver: PreviewDriver, text: string): Promise<void> {
+    await driver.page.getByText(text).first().scrollIntoViewIfNeeded();
 }

@@ -11,7 +11,7 @@ import { MAX_ACTION_COUNT, type ActionType } from '@/core/mod/mechanic/ruleSchem
 import type { MessageId } from '@/core/text/message';
 
 import type { Scenario } from './scenario';
-import { addItems, showText } from '../preview/listActions';
+import { addItems, scrollToText } from '../preview/listActions';
 import type { PreviewDriver } from '../preview/PreviewDriver';
 
 export const MECHANIC_SCENARIOS: Scenario[] = [
@@ -64,12 +64,12 @@ export const MECHANIC_SCENARIOS: Scenario[] = [
         async run(driver, captureState) {
             await createMechanic(driver, 'starterKit');
             await addItems(driver, 'mechanic.starterKit.addStack', MAX_KIT_STACK_COUNT - createDefaultKit().length);
-            await showText(driver, driver.translate('mechanic.starterKit.limit', { max: MAX_KIT_STACK_COUNT }));
+            await scrollToText(driver, driver.translate('mechanic.starterKit.limit', { max: MAX_KIT_STACK_COUNT }));
             await captureState('kit');
             await driver.page.goto('/');
             await createMechanic(driver, 'trader');
             await addItems(driver, 'mechanic.trader.addTrade', MAX_TRADE_COUNT - createDefaultTrades().length);
-            await showText(driver, driver.translate('mechanic.trader.limit', { max: MAX_TRADE_COUNT }));
+            await scrollToText(driver, driver.translate('mechanic.trader.limit', { max: MAX_TRADE_COUNT }));
             await captureState('trades');
         },
     },
@@ -104,7 +104,7 @@ export const MECHANIC_SCENARIOS: Scenario[] = [
                 await addAction(driver, type);
                 await captureState(type);
             }
-            await showText(driver, driver.translate('rule.actionLimit', { max: MAX_ACTION_COUNT }));
+            await scrollToText(driver, driver.translate('rule.actionLimit', { max: MAX_ACTION_COUNT }));
             await captureState('limit');
             await driver.tapButton('trigger.itemUsed');
             await driver.tapButton('trigger.playerJoined');

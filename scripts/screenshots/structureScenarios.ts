@@ -1,7 +1,7 @@
 import { MAX_LOOT_ENTRY_COUNT } from '@/core/mod/structure/structureSchema';
 
 import type { Scenario } from './scenario';
-import { addItems, showText } from '../preview/listActions';
+import { addItems, scrollToText } from '../preview/listActions';
 import { dragOnPlan, selectTool, startEmptyPlan, startTemplate, tapPlan } from '../preview/planActions';
 import type { PreviewDriver } from '../preview/PreviewDriver';
 import { waitForStablePage } from '../preview/waitForStablePage';
@@ -53,7 +53,7 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await captureState('generation');
             await driver.getControl('checkbox', 'biome.plains').tap();
             await driver.getControl('checkbox', 'biome.forest').tap();
-            await showText(driver, driver.translate('problem.structure.noBiomes.detail'));
+            await scrollToText(driver, driver.translate('problem.structure.noBiomes.detail'));
             await captureState('no-biomes');
         },
     },
@@ -97,7 +97,7 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await closeSheet(driver);
             await openNewFeature('trap', -1.5, -1.5);
             await driver.getControl('radio', 'structure.trap.tnt').tap();
-            await showText(driver, driver.translate('structure.trap.tnt.warning'));
+            await scrollToText(driver, driver.translate('structure.trap.tnt.warning'));
             await captureState('tnt');
             await closeSheet(driver);
             await selectTool(driver, 'select');
@@ -109,7 +109,7 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await openNewFeature('chest', 2.5, -2.5);
             await captureState('empty-chest');
             await addItems(driver, 'structure.loot.add', MAX_LOOT_ENTRY_COUNT);
-            await showText(driver, driver.translate('structure.limit.loot', { max: MAX_LOOT_ENTRY_COUNT }));
+            await scrollToText(driver, driver.translate('structure.limit.loot', { max: MAX_LOOT_ENTRY_COUNT }));
             await captureState('loot-limit');
         },
     },
