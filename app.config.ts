@@ -48,6 +48,8 @@ const config: ExpoConfig = {
         supportsTablet: true,
         // An iPad app that supports multitasking cannot be locked to portrait.
         requireFullScreen: true,
+        // Answers the export compliance question that App Store Connect otherwise asks for each upload.
+        config: { usesNonExemptEncryption: false },
     },
     // The recipient of "Suggest an idea". Without it, the user fills in the address.
     extra: { ideaEmail: process.env.IDEA_EMAIL },

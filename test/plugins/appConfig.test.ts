@@ -122,6 +122,10 @@ describe.each([
             expect(infoPlist.LSApplicationQueriesSchemes).toEqual(['minecraft']);
         });
 
+        it('declares that it uses no encryption', () => {
+            expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+        });
+
         it('supports tablets', () => {
             expect(config.ios.supportsTablet).toBe(true);
         });
