@@ -2,22 +2,21 @@ import { readAddonFiles } from './validation/addonFiles';
 import { checkAtlases } from './validation/checkAtlases';
 import { checkAttachables } from './validation/checkAttachables';
 import { checkBlocks } from './validation/checkBlocks';
-import { checkEntities, checkFilters } from './validation/checkEntities';
+import { checkEntities } from './validation/checkEntities';
+import { checkExperimentalFlags } from './validation/checkExperimentalFlags';
+import { checkFilters } from './validation/checkFilters';
+import { checkFormatVersions } from './validation/checkFormatVersions';
 import { checkFunctions } from './validation/checkFunctions';
 import { checkGeometry } from './validation/checkGeometry';
+import { checkIdentifiers } from './validation/checkIdentifiers';
 import { checkItems } from './validation/checkItems';
+import { checkLangFile } from './validation/checkLangFile';
 import { checkLootTables } from './validation/checkLootTables';
 import { checkManifests } from './validation/checkManifests';
 import { checkMenuCategories } from './validation/checkMenuCategories';
 import { checkMolang } from './validation/checkMolang';
-import {
-    checkExperimentalFlags,
-    checkFormatVersions,
-    checkIdentifiers,
-    checkLangFile,
-    checkPackIcons,
-    checkPaths,
-} from './validation/checkPackFiles';
+import { checkPackIcons } from './validation/checkPackIcons';
+import { checkPaths } from './validation/checkPaths';
 import { checkRecipes } from './validation/checkRecipes';
 import { checkSchemas } from './validation/checkSchemas';
 import { checkScripts } from './validation/checkScripts';

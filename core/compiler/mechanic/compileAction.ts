@@ -5,15 +5,17 @@ import { deriveName } from '@/core/mod/identifiers';
 import type { Action, ActionOf, ActionTarget, Rule } from '@/core/mod/mechanic/ruleSchema';
 import { getScriptEventId } from '@/pack-script/protocol';
 
-import { formatRawText } from '../functions/rawText';
-import { compileProjectile } from '../mob/compileProjectile';
-import type { PackContent } from '../packContent';
-import { sanitizeText } from '../sanitizeText';
-import { buildGiveCommand, buildSummonCommands, SOUND_NAMES } from './commands';
 import type { CompiledAction } from './compiledAction';
 import { compileExplosion, compileLightning } from './compileHazards';
 import { listTargetSelectors } from './listTargetSelectors';
 import type { MechanicContext } from './mechanicContext';
+import { buildGiveCommand } from './playerCommands';
+import { buildSummonCommands } from '../functions/buildSummonCommands';
+import { formatRawText } from '../functions/rawText';
+import { SOUND_NAMES } from '../functions/soundNames';
+import { compileProjectile } from '../mob/compileProjectile';
+import type { PackContent } from '../packContent';
+import { sanitizeText } from '../sanitizeText';
 
 const SOUND_RADIUS_BLOCKS = 16;
 const FIREBALL_DAMAGE = 6;

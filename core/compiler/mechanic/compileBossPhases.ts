@@ -4,10 +4,12 @@ import type { MechanicOf } from '@/core/mod/mechanic/mechanicSchema';
 import { getMobName } from '@/core/mod/mob/mobReference';
 
 import { combinePackContents } from '../combinePackContents';
-import type { PackContent } from '../packContent';
-import { buildSummonCommands, buildTitleCommands, SOUND_NAMES } from './commands';
 import { BOSS_RANGE_BLOCKS, getPhaseProperty } from './compileBossMob';
 import type { MechanicContext } from './mechanicContext';
+import { buildTitleCommands } from './playerCommands';
+import { buildSummonCommands } from '../functions/buildSummonCommands';
+import { SOUND_NAMES } from '../functions/soundNames';
+import type { PackContent } from '../packContent';
 
 const NEARBY_PLAYERS = `@a[r=${BOSS_RANGE_BLOCKS}]`;
 

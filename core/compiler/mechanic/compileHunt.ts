@@ -3,9 +3,9 @@ import type { MechanicOf } from '@/core/mod/mechanic/mechanicSchema';
 import { combinePackContents } from '../combinePackContents';
 import { formatRawCounter } from '../functions/rawText';
 import type { PackContent } from '../packContent';
-import { buildRewardCommands } from './commands';
 import { compileTrigger } from './compileTrigger';
 import type { MechanicContext } from './mechanicContext';
+import { buildRewardCommands } from './playerCommands';
 
 export function compileHunt(hunt: MechanicOf<'hunt'>, context: MechanicContext): PackContent {
     const { target, killCount, isRepeatable, reward } = hunt;

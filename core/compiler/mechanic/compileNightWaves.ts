@@ -2,11 +2,13 @@ import type { MechanicOf } from '@/core/mod/mechanic/mechanicSchema';
 import { WORLD_SCORE_HOLDER } from '@/pack-script/protocol';
 
 import { combinePackContents } from '../combinePackContents';
-import { buildRewardCommands, buildSummonCommands, SOUND_NAMES } from './commands';
 import { compileTrigger } from './compileTrigger';
 import type { MechanicContext } from './mechanicContext';
+import { buildRewardCommands } from './playerCommands';
+import { buildSummonCommands } from '../functions/buildSummonCommands';
 import { compileMarker, getConsumedTag } from '../functions/compileMarker';
 import { formatRawCounter, formatRawText } from '../functions/rawText';
+import { SOUND_NAMES } from '../functions/soundNames';
 import { resolveMobTypeId } from '../mob/resolveMobTypeId';
 import type { PackContent } from '../packContent';
 import { buildClockCondition, compileClock } from '../script/clock';

@@ -7,9 +7,9 @@ import { DEFAULT_RULE_SETTINGS } from '@/core/mod/mechanic/ruleEdits';
 import { combinePackContents } from '../combinePackContents';
 import { formatRawText } from '../functions/rawText';
 import type { PackContent } from '../packContent';
-import { buildRewardCommands } from './commands';
 import { compileRule } from './compileRule';
 import type { MechanicContext } from './mechanicContext';
+import { buildRewardCommands } from './playerCommands';
 
 type ShardQuest = MechanicOf<'shards'>;
 

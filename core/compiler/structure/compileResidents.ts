@@ -1,21 +1,22 @@
+import { findMobRole } from '@/core/mod/mechanic/roleMob';
 import { isHostileMob } from '@/core/mod/mob/mobReference';
+import type { Mod } from '@/core/mod/modSchema';
+import type { Reference } from '@/core/mod/reference';
 import { listHeldKeys } from '@/core/mod/structure/keyEdits';
-import type { LockColor, Resident, Structure } from '@/core/mod/structure/structureSchema';
+import type { Resident, Structure } from '@/core/mod/structure/structureSchema';
 
 import { RESIDENT_MARKER_NAME, type StructureScope } from './structureScope';
 import { combinePackContents } from '../combinePackContents';
 import type { CompileContext } from '../compileContext';
+import { compileKeyHolder } from './compileKeyHolder';
+import { buildSummonCommands } from '../functions/buildSummonCommands';
 import { buildConsumeCommands, compileMarker, getConsumedTag } from '../functions/compileMarker';
 import { formatRawText } from '../functions/rawText';
-import { buildSummonCommands, SOUND_NAMES } from '../mechanic/commands';
-import { resolveMobTypeId } from '../mob/resolveMobTypeId';
 import type { PackContent } from '../packContent';
 import { buildClockCondition, compileClock } from '../script/clock';
 
-const PLAYER_RADIUS = 16;
-const PEACEFUL_NOTICE_RADIUS = 3;
-/** Further than a mob moves in one tick, unless it teleports. */
-const TRACKING_RADIUS = 8;
+const SPAWN_RADIUS_BLOCKS = 16;
+const PEACEFUL_NOTICE_RADIUS_BLOCKS = 3;
 
 /** A resident starts as a marker, which summons its mobs once, when a player comes near. */
 export function compileResidents({ floors }: Structure, scope: StructureScope, context: CompileContext): PackContent {
@@ -26,21 +27,21 @@ export function compileResidents({ floors }: Structure, scope: StructureScope, c
     function buildDispatchCommands({ id, mob }: Resident): string[] {
         const prefix = `execute if entity @s[tag=${scope.getResidentTag(id)}]`;
         const spawnCall = `run function ${scope.getFunctionPath(`spawn_mobs_${scope.getLocationIndex(id)}`)}`;
-        if (!isHostileMob(mob, mod)) return [`${prefix} ${spawnCall}`];
+        if (!isHostileResident(mob, mod)) return [`${prefix} ${spawnCall}`];
         const notice = formatRawText(translate('game.structure.peaceful'));
         return [
             `${prefix} ${buildClockCondition(namespace, 'notPeaceful')} ${spawnCall}`,
-            `${prefix} ${buildClockCondition(namespace, 'peaceful')} run titleraw @a[r=${PEACEFUL_NOTICE_RADIUS}] actionbar ${notice}`,
+            `${prefix} ${buildClockCondition(namespace, 'peaceful')} run titleraw @a[r=${PEACEFUL_NOTICE_RADIUS_BLOCKS}] actionbar ${notice}`,
         ];
     }
 
     const markers = `@e[type=${scope.qualifyName(RESIDENT_MARKER_NAME)},tag=!${getConsumedTag(namespace)}]`;
     return combinePackContents([
         compileMarker({ name: RESIDENT_MARKER_NAME, isPersistent: true }, context),
-        residents.some(({ mob }) => isHostileMob(mob, mod)) ? compileClock(namespace) : {},
+        residents.some(({ mob }) => isHostileResident(mob, mod)) ? compileClock(namespace) : {},
         {
             secondCommands: [
-                `execute as ${markers} at @s if entity @a[r=${PLAYER_RADIUS}] run function ${scope.getFunctionPath('spawn_residents')}`,
+                `execute as ${markers} at @s if entity @a[r=${SPAWN_RADIUS_BLOCKS}] run function ${scope.getFunctionPath('spawn_residents')}`,
             ],
             behaviorFiles: scope.createFunctionFiles({ spawn_residents: residents.flatMap(buildDispatchCommands) }),
         },
@@ -53,6 +54,12 @@ export function compileResidents({ floors }: Structure, scope: StructureScope, c
     ]);
 }
 
+/** A boss is hostile and a trader is not, whatever the behaviour of its mob. */
+function isHostileResident(mob: Reference, mod: Mod): boolean {
+    const role = findMobRole(mob.id, mod);
+    return role ? role.template === 'necromancer' : isHostileMob(mob, mod);
+}
+
 function compileResident(resident: Resident, scope: StructureScope, context: CompileContext): PackContent {
     const commands = [
         ...buildSummonCommands(resident.mob, resident.count, context),
@@ -60,45 +67,5 @@ function compileResident(resident: Resident, scope: StructureScope, context: Com
     ];
     return {
         behaviorFiles: scope.createFunctionFiles({ [`spawn_mobs_${scope.getLocationIndex(resident.id)}`]: commands }),
-    };
-}
-
-/**
- * A vanilla mob's loot table cannot change, so the marker follows one of the mobs instead. When that mob is gone,
- * for whatever reason, the nearest player gets the keys.
- */
-function compileKeyHolder(
-    resident: Resident,
-    keyColors: LockColor[],
-    scope: StructureScope,
-    context: CompileContext,
-): PackContent {
-    const { namespace, translate } = context;
-    const index = scope.getLocationIndex(resident.id);
-    const holderTag = scope.getStateName(`key_holder_${index}`);
-    const trackerTag = scope.getStateName(`key_tracker_${index}`);
-    const trackers = `@e[type=${scope.qualifyName(RESIDENT_MARKER_NAME)},tag=${trackerTag},tag=!${getConsumedTag(namespace)}]`;
-    const holder = `@e[tag=${holderTag},r=${TRACKING_RADIUS},c=1]`;
-    const nearestPlayer = `@e[type=player,r=${PLAYER_RADIUS},c=1]`;
-    return {
-        tickCommands: [`execute as ${trackers} at @s run function ${scope.getFunctionPath(`track_key_${index}`)}`],
-        behaviorFiles: scope.createFunctionFiles({
-            [`spawn_mobs_${index}`]: [
-                ...buildSummonCommands(resident.mob, resident.count, context),
-                `tag @e[type=${resolveMobTypeId(resident.mob, context)},r=1,c=1] add ${holderTag}`,
-                `tag @s remove ${scope.getResidentTag(resident.id)}`,
-                `tag @s add ${trackerTag}`,
-            ],
-            [`track_key_${index}`]: [
-                `execute at ${holder} run tp @s ~ ~ ~`,
-                `execute unless entity ${holder} if entity ${nearestPlayer} run function ${scope.getFunctionPath(`give_key_${index}`)}`,
-            ],
-            [`give_key_${index}`]: [
-                ...keyColors.map((color) => `give ${nearestPlayer} ${scope.qualifyName(scope.getKeyName(color))} 1`),
-                `tellraw ${nearestPlayer} ${formatRawText(translate('game.structure.keyFound', { count: keyColors.length }))}`,
-                `playsound ${SOUND_NAMES.chime} ${nearestPlayer} ~ ~ ~`,
-                ...buildConsumeCommands(namespace),
-            ],
-        }),
     };
 }

@@ -2,10 +2,10 @@ import { breakBlock, lootChest, stepOnBlock } from './blockActions';
 import { getBlock, setBlock } from './blocks';
 import { applyLethalDamage, hitEntity, hurtEntity } from './combatActions';
 import { runCommandLine } from './commands/runCommand';
-import { isAlive, spawnEntity } from './entities';
+import { isAlive, removeEntity, spawnEntity } from './entities';
 import { addItems, countItems, getEquipment, holdItem, listStacks } from './inventory';
 import { activateItem, activateItemOnBlock, eatItem } from './itemActions';
-import { disconnectPlayer, joinPlayer, loadWorld, respawnPlayer, runTick } from './lifecycle';
+import { joinPlayer, loadWorld, respawnPlayer, runTick } from './lifecycle';
 import { installAddon } from './loadAddons';
 import {
     createWorldState,
@@ -101,7 +101,7 @@ function createActions(state) {
     return {
         /** Returns the player. `fields` may hold `position`, `dimension`, `yaw` and `gameMode`. */
         join: (name = 'Steve', fields = {}) => runAction(joinPlayer, name, fields),
-        leave: (player) => runAction(disconnectPlayer, player),
+        leave: (player) => runAction(removeEntity, player),
         respawn: (player) => runAction(respawnPlayer, player),
         /** Returns the entity, by default two blocks in front of a player that has just joined. */
         spawn: (typeId, position = [0.5, 64, 2.5], dimension = 'overworld') =>

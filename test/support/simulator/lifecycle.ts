@@ -1,5 +1,5 @@
 import { runCommandLine } from './commands/runCommand';
-import { applyDefinition, isAlive, removeEntity, resetEntityState, spawnEntity } from './entities';
+import { applyDefinition, isAlive, resetEntityState, spawnEntity } from './entities';
 import { loadContent } from './loadAddons';
 import { flushAfterEvents, runScheduledCallbacks, startScripts } from './script/scriptRuntime';
 import { updateEntity } from './updateEntity';
@@ -45,11 +45,6 @@ export function joinPlayer(state, name, fields) {
     }
     queueSpawnEvent(state, player, true);
     return Object.assign(player, fields);
-}
-
-export function disconnectPlayer(state, player) {
-    removeEntity(state, player);
-    state.queuedScriptEvents.push({ name: 'playerLeave', fields: { playerId: player.id, playerName: player.name } });
 }
 
 /** Items that the player was given while dead are lost. */

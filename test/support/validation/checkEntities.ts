@@ -1,6 +1,5 @@
 import { findNestedValues, listNestedEntries, toList } from './json';
 import { checkEntityId, checkFilePath, checkItemId, checkLangKey } from './references';
-import { getFilterTestNames } from './schemaNames';
 import { checkWrongForms } from './wrongForms';
 
 const MAX_PROPERTY_COUNT = 32;
@@ -30,14 +29,6 @@ export function* checkEntities(addon) {
         ...listSoundSets(addon),
     ]) {
         if (!addon.entities.has(id)) yield `${path}: unknown entity ${id}`;
-    }
-}
-
-export function* checkFilters(addon) {
-    for (const { path, definition } of addon.listDefinitions('BP/')) {
-        for (const name of findNestedValues(definition, 'test')) {
-            if (!getFilterTestNames().has(name)) yield `${path}: unknown filter test ${name}`;
-        }
     }
 }
 

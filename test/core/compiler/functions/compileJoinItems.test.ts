@@ -9,7 +9,7 @@ import { buildElementsAddon, buildMechanicAddon, createTestMechanic, joinWorld }
 const JOIN_ITEMS_ON = { givesItemsOnJoin: true };
 const SWORD_ID = 'test_000000:flame_blade';
 
-function joinAndWait(addon) {
+function receiveJoinItems(addon) {
     const { world, player } = joinWorld(addon);
     world.runSeconds(12);
     return { world, player };
@@ -22,13 +22,13 @@ it.each([
     ['fireSword', { [SWORD_ID]: 1 }],
     ['trader', { 'test_000000:merchant_spawn_egg': 4, 'minecraft:emerald': 3 }],
 ])('hands out what %s needs', async (template, expectedInventory) => {
-    const { world, player } = joinAndWait(await buildMechanicAddon(template, {}, JOIN_ITEMS_ON));
+    const { world, player } = receiveJoinItems(await buildMechanicAddon(template, {}, JOIN_ITEMS_ON));
 
     expect(world.getInventory(player)).toEqual(expectedInventory);
 });
 
 it('names the mod and says how to start each mechanic', async () => {
-    const { world, player } = joinAndWait(await buildMechanicAddon('rule', {}, JOIN_ITEMS_ON));
+    const { world, player } = receiveJoinItems(await buildMechanicAddon('rule', {}, JOIN_ITEMS_ON));
 
     expect(world.getMessages(player, 'chat')).toEqual([
         'Test Mod is on. Have fun!',
@@ -37,14 +37,14 @@ it('names the mod and says how to start each mechanic', async () => {
 });
 
 it('gives and says nothing when the switch is off', async () => {
-    const { world, player } = joinAndWait(await buildMechanicAddon('fireSword', {}, { givesItemsOnJoin: false }));
+    const { world, player } = receiveJoinItems(await buildMechanicAddon('fireSword', {}, { givesItemsOnJoin: false }));
 
     expect(world.getInventory(player)).toEqual({});
     expect(world.getMessages(player)).toEqual([]);
 });
 
 it('does not replace a lost item after a reload', async () => {
-    const { world, player } = joinAndWait(await buildMechanicAddon('fireSword', {}, JOIN_ITEMS_ON));
+    const { world, player } = receiveJoinItems(await buildMechanicAddon('fireSword', {}, JOIN_ITEMS_ON));
     world.runCommand(`clear @a ${SWORD_ID}`);
 
     world.reload();
@@ -54,7 +54,7 @@ it('does not replace a lost item after a reload', async () => {
 });
 
 it('hands out only what the player lacks after an update', async () => {
-    const { world, player } = joinAndWait(await buildMechanicAddon('fireSword', {}, JOIN_ITEMS_ON));
+    const { world, player } = receiveJoinItems(await buildMechanicAddon('fireSword', {}, JOIN_ITEMS_ON));
     const updatedAddon = await buildElementsAddon(
         (context) => [...createTestMechanic('fireSword', context), ...createTestMechanic('healingTotem', context)],
         { ...JOIN_ITEMS_ON, version: [1, 0, 1] },
@@ -73,7 +73,7 @@ it('withholds an item that is a reward', async () => {
         return [sword, ...createTestMechanic('hunt', context, { reward })];
     }, JOIN_ITEMS_ON);
 
-    const { world, player } = joinAndWait(addon);
+    const { world, player } = receiveJoinItems(addon);
 
     expect(world.getInventory(player)).toEqual({ 'minecraft:zombie_spawn_egg': 16 });
 });
@@ -81,7 +81,7 @@ it('withholds an item that is a reward', async () => {
 it('hands out the last 27 of 30 stacks', async () => {
     const createSwords = (context) => range(30).map(() => createTexturedItem('sword', 'flameBlade', context));
 
-    const { world, player } = joinAndWait(await buildElementsAddon(createSwords, JOIN_ITEMS_ON));
+    const { world, player } = receiveJoinItems(await buildElementsAddon(createSwords, JOIN_ITEMS_ON));
 
     const itemIds = Object.keys(world.getInventory(player));
     expect(itemIds).toHaveLength(27);
@@ -94,7 +94,7 @@ it('hands out one of each item and 16 of each block', async () => {
         { ...createTexturedBlock('ore', context), displayName: 'Rock' },
     ];
 
-    const { world, player } = joinAndWait(await buildElementsAddon(createElements, JOIN_ITEMS_ON));
+    const { world, player } = receiveJoinItems(await buildElementsAddon(createElements, JOIN_ITEMS_ON));
 
     expect(world.getInventory(player)).toEqual({ 'test_000000:snack': 1, 'test_000000:rock': 16 });
 });
@@ -107,7 +107,7 @@ it("hands out enough of the mod's own item for the first trade", async () => {
         return [coin, ...createTestMechanic('trader', context, { trades })];
     }, JOIN_ITEMS_ON);
 
-    const { world, player } = joinAndWait(addon);
+    const { world, player } = receiveJoinItems(addon);
 
     expect(world.getInventory(player)['test_000000:coin']).toBe(5);
 });
@@ -121,13 +121,17 @@ describe('a tameable mob', () => {
         ['cooked_beef', 32],
         ['diamond_sword', 1],
     ])('comes with one slot of its tame item %s', async (itemName, expectedCount) => {
-        const { world, player } = joinAndWait(await buildDragonAddon({ tameItem: createVanillaReference(itemName) }));
+        const { world, player } = receiveJoinItems(
+            await buildDragonAddon({ tameItem: createVanillaReference(itemName) }),
+        );
 
         expect(world.getInventory(player)[`minecraft:${itemName}`]).toBe(expectedCount);
     });
 
     it('comes with a chat line on how to tame it', async () => {
-        const { world, player } = joinAndWait(await buildDragonAddon({ tameItem: createVanillaReference('apple') }));
+        const { world, player } = receiveJoinItems(
+            await buildDragonAddon({ tameItem: createVanillaReference('apple') }),
+        );
 
         expect(world.getMessages(player, 'chat')).toContain(
             'Dragon: feed it Apple until you see hearts, and it’s yours.',

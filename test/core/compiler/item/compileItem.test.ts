@@ -1,14 +1,10 @@
-import { PNG } from 'pngjs';
-
 import { ITEM_TYPES } from '@/core/mod/item/itemSchema';
 import { modSchema } from '@/core/mod/modSchema';
 import { createShapedRecipe } from '@/core/mod/recipe/createRecipe';
 import { createElementReference, createVanillaReference } from '@/core/mod/reference';
-import { createBitmap } from '@/core/paint/bitmap';
-import { packColor } from '@/core/paint/color';
 import { SAMPLE_FACTORIES } from '@/dev/samples/sampleFactories';
 import { buildItemAddon, createTestItem } from '@/test/support/itemFixtures';
-import { buildElementsAddon, createTestMechanic } from '@/test/support/mechanicWorld';
+import { buildElementsAddon, buildMechanicAddon, createTestMechanic } from '@/test/support/mechanicWorld';
 import { readAddon } from '@/test/support/readAddon';
 import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 import { validateAddon } from '@/test/support/validateAddon';
@@ -16,23 +12,6 @@ import { validateAddon } from '@/test/support/validateAddon';
 async function compileComponents(itemType, overrides = {}) {
     const { behaviorPack } = readAddon(await buildItemAddon(itemType, overrides));
     return behaviorPack.readJson(`items/test_000000_${itemType}.json`)['minecraft:item'].components;
-}
-
-function createRedBitmap(width, height) {
-    const bitmap = createBitmap(width, height);
-    bitmap.pixels.fill(packColor(255, 0, 0));
-    return bitmap;
-}
-
-async function compileWornHelmet(createOverrides) {
-    const sample = createTestSample((context) => [createTestItem('helmet', context, createOverrides(context))]);
-    const { resourcePack } = readAddon(await buildSampleAddon(sample));
-    return PNG.sync.read(Buffer.from(resourcePack.readBytes('textures/test_000000/armor/helmet.png')));
-}
-
-function readPixel({ data, width }, x, y) {
-    const offset = 4 * (y * width + x);
-    return [...data.subarray(offset, offset + 4)];
 }
 
 describe('the all-items sample', () => {
@@ -121,58 +100,26 @@ it('binds the plate of a shield to the hand that holds it', async () => {
     );
 });
 
-describe('armour', () => {
-    it.each([
-        ['helmet', 'slot.armor.head'],
-        ['chestplate', 'slot.armor.chest'],
-        ['leggings', 'slot.armor.legs'],
-        ['boots', 'slot.armor.feet'],
-    ])('%s protects in %s', async (itemType, slot) => {
-        const components = await compileComponents(itemType, { armorPoints: 5 });
+it.each([
+    ['helmet', 'slot.armor.head'],
+    ['chestplate', 'slot.armor.chest'],
+    ['leggings', 'slot.armor.legs'],
+    ['boots', 'slot.armor.feet'],
+])('puts the protection of the %s in %s', async (itemType, slot) => {
+    const components = await compileComponents(itemType, { armorPoints: 5 });
 
-        expect(components['minecraft:wearable']).toEqual({ slot, protection: 5 });
-    });
+    expect(components['minecraft:wearable']).toEqual({ slot, protection: 5 });
+});
 
-    it('shows on its wearer through an attachable', async () => {
-        const { resourcePack } = readAddon(await buildItemAddon('boots'));
+it.each([
+    ['rule', 'magic_staff', true],
+    ['healingTotem', 'totem', true],
+    ['nightWaves', 'battle_horn', true],
+    ['fireSword', 'flame_blade', undefined],
+])('%s sets the touch button of %s to %s', async (template, itemName, expectedValue) => {
+    const { behaviorPack } = readAddon(await buildMechanicAddon(template));
 
-        expect(
-            resourcePack.readJson('attachables/test_000000_boots.json')['minecraft:attachable'].description,
-        ).toMatchObject({
-            identifier: 'test_000000:boots',
-            geometry: { default: 'geometry.humanoid.armor.boots' },
-            textures: { default: 'textures/test_000000/armor/boots' },
-        });
-    });
+    const { components } = behaviorPack.readJson(`items/test_000000_${itemName}.json`)['minecraft:item'];
 
-    it('follows the body of a player through a second attachable', async () => {
-        const { resourcePack } = readAddon(await buildItemAddon('boots'));
-
-        expect(
-            resourcePack.readJson('attachables/test_000000_boots.player.json')['minecraft:attachable'].description,
-        ).toMatchObject({
-            item: { 'test_000000:boots': "query.is_owner_identifier_any('minecraft:player')" },
-            geometry: { default: 'geometry.player.armor.boots' },
-            animations: { offset: 'animation.armor.boots.offset' },
-            scripts: { animate: ['offset'] },
-        });
-    });
-
-    it('takes the colour of its worn texture from its icon', async () => {
-        const png = await compileWornHelmet(({ addTexture }) => ({ texture: addTexture(createRedBitmap(16, 16)) }));
-
-        expect(readPixel(png, 9, 9)).toEqual([255, 0, 0, 255]);
-    });
-
-    it('leaves the face open in a derived helmet', async () => {
-        const png = await compileWornHelmet(() => ({}));
-
-        expect(readPixel(png, 12, 13)).toEqual([0, 0, 0, 0]);
-    });
-
-    it('exports a painted worn texture instead of the derived one', async () => {
-        const png = await compileWornHelmet(({ addTexture }) => ({ wornTexture: addTexture(createRedBitmap(64, 32)) }));
-
-        expect(readPixel(png, 12, 13)).toEqual([255, 0, 0, 255]);
-    });
+    expect(components['minecraft:interact_button']).toBe(expectedValue);
 });

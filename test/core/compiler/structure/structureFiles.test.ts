@@ -1,14 +1,8 @@
 import { parseUncompressed, simplify } from 'prismarine-nbt';
 
-import { checkMod } from '@/core/check/checkMod';
-import { modSchema } from '@/core/mod/modSchema';
-import { THEMES } from '@/core/mod/structure/structureSchema';
-import { createStructuresSample } from '@/dev/samples/structureSamples';
-
-import { createTestStructure } from '../../../support/createTestStructure';
-import { readAddon } from '../../../support/readAddon';
-import { buildSampleAddon, createTestSample } from '../../../support/testSample';
-import { validateAddon } from '../../../support/validateAddon';
+import { createTestStructure } from '@/test/support/createTestStructure';
+import { readAddon } from '@/test/support/readAddon';
+import { buildSampleAddon, createTestSample } from '@/test/support/testSample';
 
 // With its margin, the file of this plan is 7 blocks wide and 6 deep.
 const HUT = `
@@ -18,8 +12,8 @@ const HUT = `
     #D###
 `;
 
-async function compileHut(fields = {}) {
-    return readAddon(await buildSampleAddon(createTestSample(() => [createTestStructure([HUT], fields)]))).behaviorPack;
+async function compileHut() {
+    return readAddon(await buildSampleAddon(createTestSample(() => [createTestStructure([HUT])]))).behaviorPack;
 }
 
 async function readBlock(direction, [x, y, z]) {
@@ -77,55 +71,4 @@ it('keeps a dropped key from despawning', async () => {
     const keyFile = readAddon(await buildSampleAddon(sample)).behaviorPack.readJson('items/test_000000_hut_key0.json');
 
     expect(keyFile['minecraft:item'].components['minecraft:should_despawn']).toBe(false);
-});
-
-it('writes no world generation files by default', async () => {
-    expect((await compileHut()).paths.filter((path) => path.startsWith('worldgen/'))).toEqual([]);
-});
-
-it('spaces a rare structure 48 chunks apart', async () => {
-    const pack = await compileHut({ generatesNaturally: true, generationRarity: 'rare' });
-
-    const { placement } = pack.readJson('worldgen/structure_sets/test_000000_hut.json')['minecraft:structure_set'];
-
-    expect(placement).toMatchObject({ spacing: 48, separation: 12 });
-});
-
-it('generates only in the chosen biome', async () => {
-    const pack = await compileHut({ generatesNaturally: true, generationBiomes: ['badlands'] });
-
-    const jigsaw = pack.readJson('worldgen/structures/test_000000_hut.json')['minecraft:jigsaw'];
-
-    expect(jigsaw.biome_filters).toEqual([{ any_of: [{ test: 'has_biome_tag', operator: '==', value: 'mesa' }] }]);
-});
-
-it('exports valid files for every theme under the longest identifiers', async () => {
-    const sample = createTestSample(
-        ({ generateId }) =>
-            THEMES.map((theme) =>
-                createTestStructure(['####### #Lkx1c# ##D####'], {
-                    id: generateId(),
-                    theme,
-                    roofStyle: 'gable',
-                    displayName: 'A "very" long\nname @a of a hut',
-                }),
-            ),
-        { exportedNamespace: 'longname_000000' },
-    );
-
-    expect(validateAddon(await buildSampleAddon(sample))).toEqual([]);
-});
-
-describe('the structures sample', () => {
-    it('matches the schema', () => {
-        expect(modSchema.safeParse(createStructuresSample().mod).error).toBeUndefined();
-    });
-
-    it('has no problems', () => {
-        expect(checkMod(createStructuresSample().mod)).toEqual([]);
-    });
-
-    it('exports a valid add-on', async () => {
-        expect(validateAddon(await buildSampleAddon(createStructuresSample()))).toEqual([]);
-    });
 });

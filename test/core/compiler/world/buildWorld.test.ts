@@ -6,11 +6,10 @@ import { buildWorld } from '@/core/compiler/world/buildWorld';
 import { createTexturedMob } from '@/core/mod/mob/createTexturedMob';
 import { createCompilerInput } from '@/dev/samples/sampleMod';
 import { joinWorld } from '@/test/support/mechanicWorld';
-
-import { readAddon } from '../../../support/readAddon';
-import { readWorld } from '../../../support/readWorld';
-import { createTestSample } from '../../../support/testSample';
-import { validateAddon } from '../../../support/validateAddon';
+import { readAddon } from '@/test/support/readAddon';
+import { readWorld } from '@/test/support/readWorld';
+import { createTestSample } from '@/test/support/testSample';
+import { validateAddon } from '@/test/support/validateAddon';
 
 const GAME_SAVED_WORLD_PATH = 'node_modules/@minecraft/creator-tools/data/content/flatcreativegt.mcworld';
 

@@ -2,7 +2,7 @@ import { ENUMS } from '../../validation/commands/grammar';
 import { qualifyId } from '../../validation/vanillaData';
 import { runCommandLine } from '../commands/runCommand';
 import { calculateViewDirection } from '../coordinates';
-import { addEffect, getDefinition, igniteEntity, removeEntity, spawnEntity } from '../entities';
+import { addEffect, getDefinition, igniteEntity, spawnEntity } from '../entities';
 import { getEquipment, setEquipment } from '../inventory';
 import { castViewRay, EYE_HEIGHT_BLOCKS } from '../viewRay';
 import { isPlayer, TICKS_PER_SECOND } from '../worldState';
@@ -61,7 +61,6 @@ function createReadMethods(runtime, entity) {
         getHeadLocation: () => ({ ...toVector(entity.position), y: entity.position[1] + EYE_HEIGHT_BLOCKS }),
         getViewDirection: () => toVector(calculateViewDirection(entity)),
         hasComponent: (id) => qualifyId(id) in entity.components,
-        hasTag: (tag) => entity.tags.has(tag),
         ...(isPlayer(entity) && { getGameMode: () => entity.gameMode }),
     };
 }
@@ -80,11 +79,9 @@ function createWriteMethods(runtime, entity) {
             entity.tags.add(tag);
             return isNew;
         },
-        remove: () => removeEntity(state, entity),
         removeTag: (tag) => entity.tags.delete(tag),
         runCommand: (line) => runScriptCommand(runtime, line, entity),
         setOnFire: (seconds) => igniteEntity(state, entity, seconds),
-        ...(isPlayer(entity) && { playSound: (name) => state.sounds.push({ name, listeners: [entity] }) }),
     };
 }
 

@@ -11,9 +11,6 @@ export function wrapItemStack(runtime, originalStack) {
     const components = getItemComponents(runtime.state, stack);
     const wrapper = createApiObject(runtime, 'ItemStack', {
         typeId: stack.typeId,
-        amount: stack.count,
-        hasTag: (tag) => components['minecraft:tags']?.tags.includes(tag) ?? false,
-        hasComponent: (id) => qualifyId(id) in components,
         getComponent: (id) => wrapComponent(runtime, stack, qualifyId(id), components[qualifyId(id)]),
     });
     stacksByWrapper.set(wrapper, stack);
@@ -28,16 +25,12 @@ function wrapComponent(runtime, stack, id, definition) {
     if (definition === undefined) return undefined;
     if (id === 'minecraft:durability') return wrapDurability(runtime, stack, definition.max_durability);
     if (id === 'minecraft:enchantable') return wrapEnchantable(runtime, stack);
-    if (id.startsWith('minecraft:')) throwFatal(runtime, `the simulator does not model the item component ${id}`);
-    return createApiObject(runtime, 'ItemCustomComponentInstance', {
-        customComponentParameters: { params: definition },
-    });
+    return throwFatal(runtime, `the simulator does not model the item component ${id}`);
 }
 
 function wrapDurability(runtime, stack, maxDurability) {
     const members = {
         maxDurability,
-        unbreakable: false,
         get damage() {
             return stack.damage;
         },
@@ -55,7 +48,6 @@ function wrapDurability(runtime, stack, maxDurability) {
 function wrapEnchantable(runtime, { enchantments }) {
     const getLevel = (id) => enchantments[id.replace('minecraft:', '')];
     return createApiObject(runtime, 'ItemEnchantableComponent', {
-        hasEnchantment: (id) => getLevel(id) > 0,
         getEnchantment: (id) =>
             getLevel(id) > 0 ? createApiObject(runtime, 'Enchantment', { level: getLevel(id) }) : undefined,
     });

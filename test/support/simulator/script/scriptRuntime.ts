@@ -18,7 +18,7 @@ export function startScripts(state) {
         entityWrappers: new Map(),
     };
     state.scriptRuntime = runtime;
-    state.queuedScriptEvents = [{ name: 'worldLoad', fields: {} }];
+    state.queuedScriptEvents = [];
 
     const serverModule = createServerModule(runtime);
     for (const addon of state.addons) runScript(runtime, 'early', () => importScript(runtime, addon, serverModule));

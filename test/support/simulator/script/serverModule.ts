@@ -9,9 +9,7 @@ const WORLD_AFTER_EVENTS = [
     'entityHurt',
     'itemCompleteUse',
     'playerBreakBlock',
-    'playerLeave',
     'playerSpawn',
-    'worldLoad',
 ];
 
 /** Every enum of `@minecraft/server`, read from its declarations. */
@@ -50,13 +48,9 @@ function createSystemApi(runtime) {
     return createApiObject(runtime, 'system', {
         afterEvents: createSignals(runtime, 'afterEvents', ['scriptEventReceive']),
         beforeEvents: createSignals(runtime, 'beforeEvents', ['startup']),
-        get currentTick() {
-            return runtime.state.currentTick;
-        },
         run: (callback) => scheduleRun(callback, 1, false),
         runTimeout: (callback, delayTicks = 1) => scheduleRun(callback, delayTicks, false),
         runInterval: (callback, intervalTicks = 1) => scheduleRun(callback, intervalTicks, true),
-        clearRun: (runId) => runtime.scheduledRuns.delete(runId),
     });
 }
 
@@ -81,13 +75,10 @@ function createWorldApi(runtime) {
 function wrapObjective(runtime, name) {
     const scores = runtime.state.scoresByObjective.get(name);
     if (!scores) return undefined;
-    const getHolder = (participant) =>
-        typeof participant === 'string' ? participant : runtime.state.entities.find(({ id }) => id === participant.id);
     return createApiObject(runtime, 'ScoreboardObjective', {
-        getScore: (participant) => scores.get(getHolder(participant)),
-        setScore(participant, score) {
+        setScore(holderName, score) {
             assertWritable(runtime, 'ScoreboardObjective.setScore');
-            scores.set(getHolder(participant), score);
+            scores.set(holderName, score);
         },
     });
 }

@@ -50,13 +50,7 @@ function wrapField(runtime, fieldName, value) {
 function wrapBlock(runtime, { dimension, position }) {
     const [x, y, z] = position;
     return createApiObject(runtime, 'Block', {
-        x,
-        y,
-        z,
         typeId: getBlock(runtime.state, dimension, position).typeId,
-        dimension: wrapDimension(runtime, dimension),
-        location: toVector(position),
-        center: () => toVector([x + 0.5, y + 0.5, z + 0.5]),
         bottomCenter: () => toVector([x + 0.5, y, z + 0.5]),
     });
 }
