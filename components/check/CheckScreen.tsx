@@ -5,20 +5,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ModIllustration } from '@/components/common/ModIllustration';
 import { PlayActionBar } from '@/components/common/PlayActionBar';
-import { useTouchBlocker } from '@/components/editor/useTouchBlocker';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { layout } from '@/components/ui/theme';
 import { TONE_COLORS } from '@/components/ui/toneColors';
 import { useOpenMod } from '@/context/OpenModContext';
 import { checkMod } from '@/core/check/checkMod';
 import { isError, type Problem } from '@/core/check/problem';
-import type { Edit } from '@/core/mod/modEdit';
-import type { Mod } from '@/core/mod/modSchema';
-import { useEditMod } from '@/hooks/mutations/useEditMod';
 import { useRunCheck } from '@/hooks/mutations/useRunCheck';
 import { usePlayFlow } from '@/hooks/usePlayFlow';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -31,25 +28,14 @@ export function CheckScreen() {
     const mod = useOpenMod();
     const playFlow = usePlayFlow(mod.id);
     const runCheck = useRunCheck(mod.id);
-    const editMod = useEditMod(mod.id);
-    const { touchBlocker, blockTouches } = useTouchBlocker();
     const isFocused = useIsFocused();
     const [errors, warnings] = useMemo(() => partition(checkMod(mod), isError), [mod]);
+    const problemCount = errors.length + warnings.length;
     const result = errors.length > 0 ? 'error' : 'success';
 
     useEffect(() => {
         if (isFocused) runCheck();
     }, [isFocused, mod.status, runCheck]);
-
-    function applyFix(edit: Edit<Mod>): void {
-        blockTouches();
-        editMod(edit);
-    }
-
-    function renderProblem(problem: Problem) {
-        const key = [problem.elementId, problem.field, problem.titleId].join();
-        return <ProblemCard key={key} problem={problem} onFix={applyFix} />;
-    }
 
     return (
         <Screen
@@ -63,7 +49,7 @@ export function CheckScreen() {
                 />
             }
         >
-            {errors.length + warnings.length === 0 ? (
+            {problemCount === 0 ? (
                 <StateMessage
                     illustration={<ModIllustration size={140} />}
                     title={translate('check.noProblems.title')}
@@ -78,13 +64,18 @@ export function CheckScreen() {
                         </AppText>
                     )}
                     {warnings.map(renderProblem)}
-                    {touchBlocker}
+                    {/* A fix moves the next card under the finger. */}
+                    <DoubleTapGuard key={problemCount} />
                 </ScrollView>
             )}
             <PlayActionBar isLocked={result === 'error'} onPlay={playFlow.startFlow} />
             <PlaySheet flow={playFlow} />
         </Screen>
     );
+}
+
+function renderProblem(problem: Problem) {
+    return <ProblemCard key={[problem.elementId, problem.field, problem.titleId].join()} problem={problem} />;
 }
 
 const styles = StyleSheet.create({

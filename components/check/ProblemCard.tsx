@@ -18,18 +18,18 @@ import { TONE_COLORS } from '@/components/ui/toneColors';
 import { useOpenMod } from '@/context/OpenModContext';
 import type { Problem } from '@/core/check/problem';
 import { findElement } from '@/core/mod/elementEdits';
-import type { Edit } from '@/core/mod/modEdit';
-import type { Mod } from '@/core/mod/modSchema';
+import { useEditMod } from '@/hooks/mutations/useEditMod';
 import { useTranslate } from '@/hooks/useTranslate';
 
-type ProblemCardProps = { problem: Problem; onFix: (edit: Edit<Mod>) => void };
+type ProblemCardProps = { problem: Problem };
 
 const PICTURE_SIZE = 52;
 
-export function ProblemCard({ problem, onFix }: ProblemCardProps) {
+export function ProblemCard({ problem }: ProblemCardProps) {
     const { severity, elementId, field, titleId, values, item, fix } = problem;
     const translate = useTranslate();
     const mod = useOpenMod();
+    const editMod = useEditMod(mod.id);
     const detail = useProblemDetail(problem);
     const element = elementId === null ? undefined : findElement(mod, elementId);
 
@@ -65,7 +65,7 @@ export function ProblemCard({ problem, onFix }: ProblemCardProps) {
                         icon={WandSparkles}
                         variant="primary"
                         size="small"
-                        onPress={() => onFix(fix.edit)}
+                        onPress={() => editMod(fix.edit)}
                     />
                 )}
             </Row>

@@ -15,9 +15,10 @@ import { layout } from '@/components/ui/theme';
 import { useLocale } from '@/context/LocaleContext';
 import { searchEntries } from '@/core/text/searchEntries';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { indexEnglishTexts } from '@/i18n/indexEnglishTexts';
 import { loadLocale } from '@/i18n/loadLocale';
+
+import { useCardSizes } from './useCardSizes';
 
 export type CatalogEntry<Value> = {
     key: string;
@@ -70,8 +71,7 @@ export function CatalogBrowser<Value>({
     const ownListRef = useRef<FlashListRef<CatalogEntry<Value>>>(null);
     const gridRef = listRef ?? ownListRef;
     const [filter, setFilter] = useState({ query: '', category: ALL_CATEGORIES });
-    const { isNarrow } = useWindowSizeClass();
-    const pictureSize = isNarrow ? 72 : 88;
+    const { minCardWidth, pictureSize } = useCardSizes(catalog.isCompact);
     const locale = useLocale();
     const englishTexts = useMemo(() => indexEnglishTexts(loadLocale(locale)), [locale]);
     const entries =
@@ -112,7 +112,7 @@ export function CatalogBrowser<Value>({
                 listRef={gridRef}
                 items={entries}
                 getKey={({ key }) => key}
-                minCardWidth={catalog.isCompact ? 88 : 120}
+                minCardWidth={minCardWidth}
                 bottomInset={bottomInset}
                 renderCard={({ key, label, value, renderImage }) => (
                     <PictureCard
@@ -121,7 +121,7 @@ export function CatalogBrowser<Value>({
                         isSelected={key === selectedKey}
                         onPress={() => onSelect(value)}
                     >
-                        {renderImage(catalog.isCompact ? 48 : pictureSize)}
+                        {renderImage(pictureSize)}
                     </PictureCard>
                 )}
                 emptyState={<NoSearchResults />}

@@ -7,7 +7,6 @@ import type { Problem } from '@/core/check/problem';
 
 import { ProblemNotice } from './ProblemNotice';
 import { useKeyboardOffset } from './useKeyboardOffset';
-import { useTouchBlocker } from './useTouchBlocker';
 
 type EditorFormProps = PropsWithChildren<{
     problems: Problem[];
@@ -15,7 +14,7 @@ type EditorFormProps = PropsWithChildren<{
     highlightedField?: string;
 }>;
 
-type FormState = Omit<EditorFormProps, 'children'> & { scrollToField?: (y: number) => void; blockTouches?: () => void };
+type FormState = Omit<EditorFormProps, 'children'> & { scrollToField?: (y: number) => void };
 
 const FormContext = createContext<FormState>({ problems: [] });
 
@@ -24,7 +23,6 @@ export function EditorForm({ problems, highlightedField, children }: EditorFormP
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
     const hasScrolledRef = useRef(false);
     const keyboardOffset = useKeyboardOffset();
-    const { touchBlocker, blockTouches } = useTouchBlocker();
 
     function scrollToField(y: number): void {
         if (hasScrolledRef.current) return;
@@ -39,15 +37,9 @@ export function EditorForm({ problems, highlightedField, children }: EditorFormP
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         >
-            <FormContext value={{ problems, highlightedField, scrollToField, blockTouches }}>{children}</FormContext>
-            {touchBlocker}
+            <FormContext value={{ problems, highlightedField, scrollToField }}>{children}</FormContext>
         </KeyboardAwareScrollView>
     );
-}
-
-/** Returns the `blockTouches` of the surrounding form, for a press that moves its fields. */
-export function useBlockFormTouches(): (() => void) | undefined {
-    return use(FormContext).blockTouches;
 }
 
 type FormFieldProps = PropsWithChildren<{

@@ -12,6 +12,7 @@ import { AppHeader } from '@/components/shell/AppHeader';
 import { getModRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { RadialGlow } from '@/components/ui/RadialGlow';
 import { colors } from '@/components/ui/theme';
@@ -63,6 +64,7 @@ export function ElementEditorScreen({
     const [selectedTabId, setSelectedTabId] = useState(findFieldTab(tabs, highlightedField)?.labelId);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const problems = useMemo(() => checkElement(element, mod), [element, mod]);
+    const offersDefaultTexture = problems.some(({ fix }) => fix?.labelId === 'common.useDefaultTexture');
     const selectedTab = tabs.find(({ labelId }) => labelId === selectedTabId) ?? tabs[0];
 
     const navigateUp = useNavigateUp(getModRoute(mod.id));
@@ -96,13 +98,17 @@ export function ElementEditorScreen({
                 </>
             }
         >
-            <EditorForm
-                key={`${element.id} ${selectedTab.labelId}`}
-                problems={problems}
-                highlightedField={highlightedField}
-            >
-                {selectedTab.content}
-            </EditorForm>
+            <View style={styles.form}>
+                <EditorForm
+                    key={`${element.id} ${selectedTab.labelId}`}
+                    problems={problems}
+                    highlightedField={highlightedField}
+                >
+                    {selectedTab.content}
+                </EditorForm>
+                {/* The fields move up when the button that offers the default texture goes. */}
+                <DoubleTapGuard key={String(offersDefaultTexture)} />
+            </View>
             <ActionBar>
                 {secondaryAction}
                 {/* A user whom Check or a mechanic sent to a field returns there. */}
@@ -149,6 +155,7 @@ function findFieldTab(tabs: EditorTab[], field = ''): EditorTab | undefined {
 }
 
 const styles = StyleSheet.create({
+    form: { flex: 1 },
     previewClip: { marginTop: 4, overflow: 'hidden' },
     preview: { alignItems: 'center', justifyContent: 'center' },
 });

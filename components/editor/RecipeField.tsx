@@ -15,6 +15,7 @@ import { createEmptyRecipe } from '@/core/mod/recipe/createRecipe';
 import { hasIngredients } from '@/core/mod/recipe/ingredients';
 import { useEditElement } from '@/hooks/mutations/useEditElement';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import { FormField } from './EditorForm';
 
@@ -23,6 +24,7 @@ type RecipeFieldProps = { element: Craftable };
 /** Shows the recipe of an item or a block, and opens the Recipe screen. */
 export function RecipeField({ element }: RecipeFieldProps) {
     const translate = useTranslate();
+    const { isWide } = useWindowSizeClass();
     const modId = useOpenMod().id;
     const { setFields } = useEditElement(modId, element.id, isCraftable);
     const hasRecipe = element.recipe !== null;
@@ -50,7 +52,7 @@ export function RecipeField({ element }: RecipeFieldProps) {
                 <RecipeDiagram
                     recipe={recipe}
                     result={element}
-                    slotSize={48}
+                    slotSize={isWide ? 72 : 48}
                     resultCaption={
                         <AppText variant="label">
                             {translate('recipe.resultCount.value', { count: recipe.resultCount })}

@@ -9,7 +9,7 @@ import type { Texture } from '@/core/mod/textureSchema';
 import { useTextureBitmap } from '@/hooks/queries/useTextureBitmap';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { FormField, useBlockFormTouches } from './EditorForm';
+import { FormField } from './EditorForm';
 import { PaintRow } from './PaintRow';
 
 type TextureFieldProps = {
@@ -23,14 +23,8 @@ type TextureFieldProps = {
 /** Shows an element's main texture and opens it in Paint. It offers the default texture while there is no usable one. */
 export function TextureField({ elementId, field, label, texture, onUseDefault }: TextureFieldProps) {
     const translate = useTranslate();
-    const blockFormTouches = useBlockFormTouches();
     const { data: bitmap, isError } = useTextureBitmap(useOpenMod().id, texture);
     const state = getTextureState(texture, isError);
-
-    function handleUseDefault(): void {
-        blockFormTouches?.();
-        onUseDefault();
-    }
 
     return (
         <FormField name={field} areProblemsHidden={texture === null}>
@@ -50,7 +44,7 @@ export function TextureField({ elementId, field, label, texture, onUseDefault }:
                             icon={WandSparkles}
                             variant="primary"
                             size="small"
-                            onPress={handleUseDefault}
+                            onPress={onUseDefault}
                         />
                     </View>
                 )}

@@ -4,6 +4,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RECENT_CATEGORY, type CatalogEntry } from '@/components/common/CatalogBrowser';
+import { useCardSizes } from '@/components/common/useCardSizes';
 import { useItemCatalog } from '@/components/common/useItemCatalog';
 import { AppText } from '@/components/ui/AppText';
 import { FilterChips } from '@/components/ui/FilterChips';
@@ -29,9 +30,11 @@ type IngredientPaletteProps = PropsWithChildren<{
 }>;
 
 /** They follow the recent items, so that the first category is never empty. */
-const SUGGESTED_ITEMS = ['stick', 'diamond', 'iron_ingot', 'gold_ingot', 'emerald', 'redstone'].map(
-    createVanillaReference,
-);
+const SUGGESTED_ITEMS = [
+    ...['stick', 'diamond', 'iron_ingot', 'gold_ingot', 'emerald', 'redstone'],
+    ...['oak_planks', 'cobblestone', 'bone', 'leather', 'feather', 'string'],
+    ...['blaze_rod', 'ender_pearl', 'wheat', 'sugar', 'apple', 'egg'],
+].map(createVanillaReference);
 
 /** The items to place in a recipe. `children` scroll with them, above the heading. */
 export function IngredientPalette({
@@ -45,6 +48,7 @@ export function IngredientPalette({
     const translate = useTranslate();
     const { entries, recentEntries = [], categories, searchLabel } = useItemCatalog();
     const { isShort } = useWindowSizeClass();
+    const { minCardWidth, pictureSize } = useCardSizes(true);
     const { addRecentItem } = useRecentItems();
     const [category, setCategory] = useState(RECENT_CATEGORY);
     const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -113,7 +117,7 @@ export function IngredientPalette({
                 header={header}
                 items={category === RECENT_CATEGORY ? listSuggestedEntries() : listCategoryEntries(category)}
                 getKey={({ key }) => key}
-                minCardWidth={88}
+                minCardWidth={minCardWidth}
                 renderCard={({ key, label, value, renderImage }) => (
                     <PictureCard
                         isCompact
@@ -121,7 +125,7 @@ export function IngredientPalette({
                         isSelected={key === selectedItem?.id}
                         onPress={() => handleCardPress(value)}
                     >
-                        {renderImage(48)}
+                        {renderImage(pictureSize)}
                     </PictureCard>
                 )}
             />
