@@ -11,18 +11,13 @@ import { checkMob } from './checkMob';
 import { checkReferences } from './checkReferences';
 import { checkReferenceTypes } from './checkReferenceTypes';
 import { checkStructure } from './checkStructure';
+import { createError } from './createProblem';
 import type { ElementProblem, Problem } from './problem';
 
 /** For each `exportedName`, the first element that has it. */
 type FirstOwners = Map<string | null, ModElement>;
 
-const EMPTY_MOD_PROBLEM: Problem = {
-    severity: 'error',
-    elementId: null,
-    field: 'elements',
-    titleId: 'problem.emptyMod.title',
-    detailId: 'problem.emptyMod.detail',
-};
+const EMPTY_MOD_PROBLEM: Problem = { ...createError('emptyMod', 'elements'), elementId: null };
 
 export function checkMod(mod: Mod): Problem[] {
     if (mod.elements.length === 0) return [EMPTY_MOD_PROBLEM];
@@ -83,10 +78,7 @@ function checkIdentifier(element: ModElement, firstOwners: FirstOwners): Element
 
     return [
         {
-            severity: 'error',
-            field: 'displayName',
-            titleId: 'problem.duplicateIdentifier.title',
-            detailId: 'problem.duplicateIdentifier.detail',
+            ...createError('duplicateIdentifier', 'displayName'),
             values: { otherName: firstOwner.displayName },
             fix: { labelId: 'problem.duplicateIdentifier.fix', edit: releaseIdentifier },
         },

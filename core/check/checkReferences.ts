@@ -5,6 +5,7 @@ import type { ModElement } from '@/core/mod/elementSchema';
 import { listReferences } from '@/core/mod/listReferences';
 import type { Mod } from '@/core/mod/modSchema';
 
+import { createError } from './createProblem';
 import type { ElementProblem } from './problem';
 
 /** Reports each field of `element` that refers to a deleted element. */
@@ -13,10 +14,5 @@ export function checkReferences(element: ModElement, mod: Mod): ElementProblem[]
         .filter(({ reference }) => reference.source === 'mod' && !findElement(mod, reference.id))
         .map(({ field }) => field);
 
-    return uniq(danglingFields).map((field) => ({
-        severity: 'error',
-        field,
-        titleId: 'problem.deletedReference.title',
-        detailId: 'problem.deletedReference.detail',
-    }));
+    return uniq(danglingFields).map((field) => createError('deletedReference', field));
 }

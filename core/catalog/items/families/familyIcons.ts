@@ -11,6 +11,8 @@ type Rule<Value> = [namePattern: RegExp, value: Value];
 const { bone, brick, coal, copper, flame, glass, gold, iron, leaf, leather, oak, paper, red, stone, wood } = PALETTE;
 const DARK_IRON = '#5F6470';
 
+// In each list, the first rule that matches applies.
+
 /** Icons that keep their colours, whatever material the name mentions. */
 const FIXED_ICON_RULES: Rule<ItemIcon>[] = [
     [/_on_a_stick$/, ICONS.fishing_rod],
