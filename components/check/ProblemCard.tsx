@@ -58,7 +58,12 @@ export function ProblemCard({ problem }: ProblemCardProps) {
                 </View>
             </Row>
             <Row style={styles.actions}>
-                <Button label={translate('check.showMe')} size="small" onPress={openField} />
+                <Button
+                    label={translate('check.showMe')}
+                    variant={fix ? undefined : 'primary'}
+                    size="small"
+                    onPress={openField}
+                />
                 {fix && (
                     <Button
                         label={translate(fix.labelId, values)}

@@ -8,7 +8,6 @@ import { AppHeader } from '@/components/shell/AppHeader';
 import { getElementRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
@@ -20,6 +19,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { ItemPickerSheet } from '@/sheets/ItemPickerSheet';
 
+import { CompactSwitch } from './CompactSwitch';
 import { IngredientPalette } from './IngredientPalette';
 import { RecipeCard } from './RecipeCard';
 import { RecipeMenuSheet } from './RecipeMenuSheet';
@@ -98,15 +98,9 @@ export function RecipeEditor({ element }: RecipeEditorProps) {
             </IngredientPalette>
             {ingredients.length > 0 && <RecipeProblem element={element} />}
             <ActionBar>
-                {/* In a short window the switch would push every ingredient out of view. */}
+                {/* In a short window the switch row would push every ingredient out of view. */}
                 {isCrafting && isShort && (
-                    <Chip
-                        isFlexible
-                        role="checkbox"
-                        label={translate('recipe.isShaped')}
-                        isSelected={isShaped}
-                        onPress={toggleShaped}
-                    />
+                    <CompactSwitch label={translate('recipe.isShaped')} value={isShaped} onToggle={toggleShaped} />
                 )}
                 <Button
                     isFlexible

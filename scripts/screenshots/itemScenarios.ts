@@ -1,4 +1,3 @@
-import { MAX_NAME_LENGTH } from '@/core/mod/elementBaseSchema';
 import type { MessageId } from '@/core/text/message';
 import type { ElementCategory } from '@/core/thumbnail/elementCategory';
 
@@ -38,8 +37,9 @@ export const ITEM_SCENARIOS: Scenario[] = [
             await driver.getControl('radio', 'itemType.shield').tap();
             await driver.tapButton('sprite.knightShield');
             await driver.getControl('textbox', 'common.name').fill('');
+            await driver.page.getByRole('alert').last().scrollIntoViewIfNeeded();
             await captureState('empty-name');
-            await driver.getControl('textbox', 'common.name').fill('W'.repeat(MAX_NAME_LENGTH));
+            await driver.getControl('textbox', 'common.name').fill('The Big Shield of the Moon Kings');
             await driver.tapTab('editorTab.stats');
             await captureState('long-name');
         },

@@ -51,7 +51,7 @@ export const RECIPE_SCENARIOS: Scenario[] = [
             await driver.tapButton('item.stick');
             await tapEmptySlot(driver, 3, 1);
             await captureState('warning');
-            await driver.page.getByLabel(driver.translate('recipe.isShaped')).tap();
+            await driver.getControl('switch', 'recipe.isShaped').tap();
             await captureState('shapeless');
             await driver.tapButton('common.moreActions', { name: driver.translate('recipe.title') });
             await captureState('menu');
