@@ -7,7 +7,10 @@ import { AppText } from '@/components/ui/AppText';
 import { IconTile, type ColoredIcon } from '@/components/ui/IconTile';
 import { SquareImage } from '@/components/ui/SquareImage';
 import { colors, radii } from '@/components/ui/theme';
+import { useOpenMod } from '@/context/OpenModContext';
 import type { EffectId } from '@/core/mod/effectSchema';
+import { findModMob } from '@/core/mod/mob/mobReference';
+import type { Mod } from '@/core/mod/modSchema';
 import type { Reference } from '@/core/mod/reference';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -21,11 +24,12 @@ type ScenePictureProps = { picture: Picture; size: number };
 
 export function ScenePicture({ picture, size }: ScenePictureProps) {
     const translate = useTranslate();
+    const mod = useOpenMod();
     const { count = 1 } = picture;
 
     return (
         <View style={[styles.frame, { width: size, height: size }]}>
-            <SubjectImage picture={picture} size={Math.round(size * getSizeRatio(picture))} />
+            <SubjectImage picture={picture} size={Math.round(size * getSizeRatio(picture, mod))} />
             {count > 1 && (
                 <View style={styles.badge}>
                     <AppText variant="smallLabel">{translate('mechanic.times', { count })}</AppText>
@@ -35,9 +39,9 @@ export function ScenePicture({ picture, size }: ScenePictureProps) {
     );
 }
 
-/** A mob leaves much of its square empty and a tile fills it, so each is scaled to look as large as a sprite. */
-function getSizeRatio(picture: Picture): number {
-    if ('mob' in picture) return 1;
+/** A mob leaves much of its square empty and an icon fills it, so each is scaled to look as large as a sprite. */
+function getSizeRatio(picture: Picture, mod: Mod): number {
+    if ('mob' in picture && (picture.mob.source === 'vanilla' || findModMob(picture.mob, mod))) return 1;
     return 'item' in picture || 'image' in picture ? 0.72 : 0.6;
 }
 

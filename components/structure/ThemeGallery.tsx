@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { THEME_IMAGES } from '@/assets/generated/themeImages';
@@ -11,15 +11,14 @@ import { SquareImage } from '@/components/ui/SquareImage';
 import { createEmptyStructure } from '@/core/mod/structure/createStructure';
 import { THEMES } from '@/core/mod/structure/structureSchema';
 import { useTranslate } from '@/hooks/useTranslate';
-
-const MIN_WIDE_WINDOW_WIDTH = 600;
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 /** Starts an empty plan in the chosen theme. */
 export function ThemeGallery({ modId }: { modId?: string }) {
     const translate = useTranslate();
     const insets = useSafeAreaInsets();
     const openNewElement = useOpenNewElement(modId);
-    const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+    const { isWide } = useWindowSizeClass();
 
     return (
         <Screen

@@ -80,10 +80,16 @@ function createFix(defect: PlanDefect, structureId: string): ElementProblem['fix
             ),
         };
     }
-    if ('color' in defect && defect.isFixable) {
+    if ('color' in defect && (defect.hasReachableHolder || defect.chestIndex !== undefined)) {
+        const { color, chestIndex } = defect;
         return {
             labelId: 'problem.structure.missingKey.fix',
-            edit: createEdit(({ floors }) => assignReachableKeyHolder(floors, defect.color)),
+            edit: createEdit(({ floors }, { generateId }) => {
+                if (chestIndex !== undefined) {
+                    drawTiles(floors, { floorIndex: 0, cellIndices: [chestIndex], kind: 'chest' }, generateId);
+                }
+                assignReachableKeyHolder(floors, color);
+            }),
         };
     }
     return undefined;

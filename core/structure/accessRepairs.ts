@@ -1,10 +1,12 @@
 import { partition } from 'es-toolkit';
 
+import { MAX_CHESTS_PER_FLOOR, type Floor } from '@/core/mod/structure/structureSchema';
+
 import { DIRECTIONS } from './direction';
-import { calculateCellBounds, findNearestCell, findNeighborIndex } from './grid';
+import { calculateCellBounds, findNearestCell, findNeighborIndex, getCellPosition, NEIGHBOR_INDICES } from './grid';
 import { findLadderSupport } from './orientation';
 import { NO_ROOM, type FloorLayout } from './rooms';
-import { TILES } from './tiles';
+import { isDoorway, listTileCells, TILES } from './tiles';
 
 /**
  * Returns the wall or window where a door connects `closedCells` with a cell flagged in `isReached`. It prefers
@@ -50,6 +52,34 @@ export function findLadderCell(
             lowerTiles[cellIndex] === TILES.empty &&
             upperTiles[cellIndex] === TILES.empty &&
             findLadderSupport(lowerTiles, cellIndex) !== undefined,
+    );
+}
+
+/**
+ * Returns a cell of the ground floor, flagged in `isReached` and near `keyDoorIndex`, where a chest is in nobody's
+ * way. It prefers a cell in a room to one outdoors.
+ */
+export function findKeyChestCell(
+    { tiles, chests, residents }: Floor,
+    { roomIndices }: FloorLayout,
+    keyDoorIndex: number,
+    isReached: Uint8Array,
+): number | undefined {
+    if (chests.length >= MAX_CHESTS_PER_FLOOR) return undefined;
+
+    const residentCells = residents.map(({ cellIndex }) => cellIndex);
+    const [roomCells, outdoorCells] = partition(
+        listTileCells(tiles, 'empty').filter((cellIndex) => isReached[cellIndex] && !residentCells.includes(cellIndex)),
+        (cellIndex) => roomIndices[cellIndex] !== NO_ROOM,
+    );
+    const isSurroundedBySpace = (cellIndex: number) =>
+        NEIGHBOR_INDICES[cellIndex].every((neighborIndex) => tiles[neighborIndex] === TILES.empty);
+    const isClearOfDoorways = (cellIndex: number) =>
+        !NEIGHBOR_INDICES[cellIndex].some((neighborIndex) => isDoorway(tiles[neighborIndex]));
+    const target = getCellPosition(keyDoorIndex);
+    return (
+        findNearestCell(roomCells.filter(isSurroundedBySpace), target) ??
+        findNearestCell(outdoorCells.filter(isClearOfDoorways), target)
     );
 }
 

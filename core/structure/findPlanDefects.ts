@@ -1,21 +1,24 @@
 import { listHeldKeys } from '@/core/mod/structure/keyEdits';
 import type { Floor, LockColor } from '@/core/mod/structure/structureSchema';
 
-import { findDoorCell, findLadderCell } from './accessRepairs';
+import { findDoorCell, findKeyChestCell, findLadderCell } from './accessRepairs';
 import { CELL_INDICES, getCentralCell } from './grid';
 import { findLadderSupport, findPillarCell } from './orientation';
 import { findReachableCells, listKeyHolders, type CellLocation } from './reachability';
 import { detectRooms, isCovered, type FloorLayout } from './rooms';
 import { EMPTY_TILES, isLadderExit, listTileCells, TILES } from './tiles';
 
-/** `doorIndex` is a cell of the defect's floor, and `ladderIndex` one of the floor below, that would give access. */
+/**
+ * The optional indices name the cell where a new tile repairs the defect: `doorIndex` on the defect's floor,
+ * `ladderIndex` on the floor below, and `chestIndex`, for the key, on the ground floor.
+ */
 export type PlanDefect = CellLocation &
     (
         | { kind: 'empty' | 'blockedLadder' | 'emptyChest' | 'outdoorResident' }
         | { kind: 'noEntrance' | 'unreachableRoom'; doorIndex?: number }
         | { kind: 'unreachableFloor'; ladderIndex?: number }
         | { kind: 'unsupportedLadder'; isFixable: boolean }
-        | { kind: 'missingKey' | 'unreachableKey'; color: LockColor; isFixable: boolean }
+        | { kind: 'missingKey' | 'unreachableKey'; color: LockColor; hasReachableHolder: boolean; chestIndex?: number }
         | { kind: 'invertedLoot'; entryIndex: number; counts: { minCount: number; maxCount: number } }
     );
 
@@ -86,6 +89,7 @@ function findKeyDefects(floors: Floor[], layouts: FloorLayout[]): PlanDefect[] {
     const reachableHolders = listKeyHolders(floors).filter(
         ({ floorIndex, cellIndex }) => isReached[floorIndex][cellIndex],
     );
+    const hasReachableHolder = reachableHolders.length > 0;
     return floors.flatMap(({ keyDoors }, floorIndex) =>
         keyDoors
             .filter(({ keyHolderId }) => !reachableHolders.some(({ id }) => id === keyHolderId))
@@ -94,7 +98,10 @@ function findKeyDefects(floors: Floor[], layouts: FloorLayout[]): PlanDefect[] {
                 floorIndex,
                 cellIndex,
                 color,
-                isFixable: reachableHolders.length > 0,
+                hasReachableHolder,
+                chestIndex: hasReachableHolder
+                    ? undefined
+                    : findKeyChestCell(floors[0], layouts[0], cellIndex, isReached[0]),
             })),
     );
 }

@@ -1,4 +1,6 @@
-import { findNearestCell, getCellPosition, listLineCells, listOutlineCells } from './grid';
+import { clamp } from 'es-toolkit';
+
+import { findNearestCell, getCellIndex, getCellPosition, GRID_SIZE, listLineCells, listOutlineCells } from './grid';
 import { detectRooms, NO_ROOM } from './rooms';
 import { isBarrier, listTileCells, type TileKind } from './tiles';
 
@@ -17,6 +19,9 @@ export const TOOLS = [
 
 export type Tool = (typeof TOOLS)[number];
 export type DrawingTool = Exclude<Tool, 'select'>;
+
+/** The distance from a tap with the Room tool to the walls that it draws. */
+const TAPPED_ROOM_RADIUS = 2;
 
 /** Tells whether the tiles that `tool` draws have settings. */
 export function isFeatureTool(tool: Tool): boolean {
@@ -53,7 +58,8 @@ export function resolveStroke(
     path: number[],
     tiles: string,
 ): { kind: TileKind; cellIndices: number[] } {
-    const cellIndices = listStrokeCells(tool, path);
+    const isRoomTap = tool === 'room' && path.length === 1 && !isBarrier(tiles[path[0]]);
+    const cellIndices = isRoomTap ? listTappedRoomCells(path[0]) : listStrokeCells(tool, path);
     const openCells = cellIndices.filter((cellIndex) => !isBarrier(tiles[cellIndex]));
     switch (tool) {
         case 'room':
@@ -72,6 +78,13 @@ export function resolveStroke(
         case 'keyDoor':
             return { kind: tool, cellIndices };
     }
+}
+
+function listTappedRoomCells(cellIndex: number): number[] {
+    const clampCenter = (value: number) => clamp(value, TAPPED_ROOM_RADIUS, GRID_SIZE - 1 - TAPPED_ROOM_RADIUS);
+    const { x, z } = getCellPosition(cellIndex);
+    const getCorner = (offset: number) => getCellIndex({ x: clampCenter(x) + offset, z: clampCenter(z) + offset });
+    return listOutlineCells(getCorner(-TAPPED_ROOM_RADIUS), getCorner(TAPPED_ROOM_RADIUS));
 }
 
 /** Searches the eight cells around `cellIndex`, and prefers one in a room. */

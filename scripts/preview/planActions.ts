@@ -20,7 +20,8 @@ export async function startTemplate(driver: PreviewDriver, templateId: Structure
 export async function startEmptyPlan(driver: PreviewDriver): Promise<void> {
     await driver.startNewMod('customStructure');
     await driver.tapButton('structure.theme.wood');
-    await driver.getControl('radio', 'structure.tool.select').waitFor();
+    // The tap waits until the screen accepts touches.
+    await selectTool(driver, 'room');
 }
 
 export async function selectTool(driver: PreviewDriver, tool: Tool): Promise<void> {

@@ -95,6 +95,7 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await openNewFeature('keyDoor', 0.5, 2.5);
             await captureState('no-key-holder');
             await closeSheet(driver);
+            await captureState('missing-key');
             await openNewFeature('trap', -1.5, -1.5);
             await driver.getControl('radio', 'structure.trap.tnt').tap();
             await scrollToText(driver, driver.translate('structure.trap.tnt.warning'));

@@ -66,6 +66,19 @@ it('offers a new boss when the mod has no mob left', async () => {
     expect(screen.getByText(/^Bone King fights/)).toBeOnTheScreen();
 });
 
+it('offers a new boss in place of a deleted one while the mod has another mob', async () => {
+    await renderElementEditor(
+        createTestSample((context) => [
+            createTestMechanic('necromancer', context)[0],
+            ...createTestMechanic('trader', context),
+        ]),
+    );
+
+    await pressButton('Make a new boss');
+
+    expect(screen.getByText(/^Bone King fights/)).toBeOnTheScreen();
+});
+
 it('plays a hunt for the picked mob and count', async () => {
     const services = await renderElementEditor(createMechanicSample('hunt'));
     await pressButton('Zombie');

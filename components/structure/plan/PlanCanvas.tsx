@@ -46,9 +46,16 @@ type PlanCanvasProps = {
 };
 
 const ZOOM_OUT_FACTOR = 0.7;
+const OVERVIEW_SIZE = 256;
 
 /** The whole grid at a low resolution, which fills in around the sharp layer until the camera comes to rest. */
-const OVERVIEW: PlanView = { width: 256, height: 256, left: 0, top: 0, cellSize: 256 / GRID_SIZE };
+const OVERVIEW: PlanView = {
+    width: OVERVIEW_SIZE,
+    height: OVERVIEW_SIZE,
+    left: 0,
+    top: 0,
+    cellSize: OVERVIEW_SIZE / GRID_SIZE,
+};
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

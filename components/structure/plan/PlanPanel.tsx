@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { planColors } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toasts';
@@ -14,6 +15,7 @@ import { isFeatureTool, resolveStroke, type DrawingTool } from '@/core/structure
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { FloorBar } from './FloorBar';
+import { inspectCell } from './inspectCell';
 import { PlanCanvas } from './PlanCanvas';
 import { PlanStatus } from './PlanStatus';
 import { ToolDock } from './ToolDock';
@@ -52,11 +54,11 @@ export function PlanPanel({
     // A new plan is not a mistake, unless Check sent the user here.
     const problems = isBlank && !highlightedField ? [] : floorProblems;
 
-    const selectedCells = selection?.floorIndex === floorIndex ? [selection.cellIndex] : [];
-    const feature = selectedCells.length > 0 ? findFeature(floor, layout, selectedCells[0]) : undefined;
-    const featureCells = feature?.type === 'room' ? feature.cellIndices : selectedCells;
-    const selectedProblems = problems.filter(({ cellIndex }) => featureCells.includes(cellIndex));
-    const shownProblem = selectedProblems.at(0) ?? (feature ? undefined : problems.at(0));
+    const selectedCell = selection?.floorIndex === floorIndex ? selection.cellIndex : undefined;
+    const selected = inspectCell(floor, layout, problems, selectedCell);
+    // Without a selection, the status row leads to the first problem.
+    const shown = selected ?? inspectCell(floor, layout, problems, problems.at(0)?.cellIndex);
+    const shownProblem = selected ? selected.problems.at(0) : problems.at(0);
 
     const selectRoomTool = useCallback(() => selectTool('room'), [selectTool]);
 
@@ -74,16 +76,17 @@ export function PlanPanel({
         }
     }
 
-    /** A tap opens a feature's settings with the select tool, and with the tool that placed the feature. */
+    function openFeature(cellIndex: number): void {
+        setSelection({ floorIndex, cellIndex });
+        setIsSheetOpen(true);
+    }
+
+    /** A tap opens a feature's settings with the select tool, and with the tool that drew the feature. */
     function handleStroke(path: number[]): void {
-        const cellIndex = path[path.length - 1];
-        const tappedFeature = path.length === 1 ? findFeature(floor, layout, cellIndex) : undefined;
-        if (tool === 'select' || (isFeatureTool(tool) && tappedFeature?.type === tool)) {
-            setSelection({ floorIndex, cellIndex });
-            setIsSheetOpen(tappedFeature !== undefined);
-        } else {
-            drawStroke(tool, path);
-        }
+        const tappedFeature = path.length === 1 ? findFeature(floor, layout, path[0]) : undefined;
+        if (tappedFeature && (tool === 'select' || tool === tappedFeature.type)) openFeature(path[0]);
+        else if (tool === 'select') setSelection(undefined);
+        else drawStroke(tool, path);
     }
 
     return (
@@ -96,10 +99,11 @@ export function PlanPanel({
                     floorIndex={floorIndex}
                     layout={layout}
                     tool={tool}
-                    selectedCells={feature ? featureCells : []}
+                    selectedCells={selected?.cellIndices ?? []}
                     problemCells={problems.map(({ cellIndex }) => cellIndex)}
                     onStroke={handleStroke}
                 />
+                <DoubleTapGuard />
             </CanvasFrame>
             <FloorBar
                 floorCount={floors.length}
@@ -111,20 +115,20 @@ export function PlanPanel({
             {(!isCompact || isBlank || shownProblem) && (
                 <PlanStatus
                     floors={floors}
-                    feature={feature}
+                    feature={shown?.feature}
                     problem={shownProblem}
                     tool={tool}
-                    onOpenFeature={() => setIsSheetOpen(true)}
+                    onOpenFeature={() => shown && openFeature(shown.cellIndex)}
                     onFix={onFix}
                 />
             )}
             <ToolDock tool={tool} isCompact={isCompact} onSelect={selectTool} />
-            {isSheetOpen && feature && (
+            {isSheetOpen && selected && (
                 <FeatureSheet
-                    feature={feature}
+                    feature={selected.feature}
                     floors={floors}
                     floorIndex={floorIndex}
-                    problems={selectedProblems}
+                    problems={selected.problems}
                     editPlan={editPlan}
                     onClose={() => setIsSheetOpen(false)}
                 />

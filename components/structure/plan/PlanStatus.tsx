@@ -36,7 +36,7 @@ type PlanStatusProps = {
 
 const PICTURE_SIZE = 36;
 
-/** The row under the plan: the first there is of a problem with a fix, the selected feature, a problem and a hint. */
+/** The row under the plan: the first there is of a problem with a fix, a feature, a problem and a hint. */
 export function PlanStatus({ floors, feature, problem, tool, onOpenFeature, onFix }: PlanStatusProps) {
     const translate = useTranslate();
     const mod = useOpenMod();

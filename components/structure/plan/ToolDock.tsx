@@ -5,12 +5,13 @@ import { ActionBar } from '@/components/shell/ActionBar';
 import { ToolPicker } from '@/components/ui/ToolPicker';
 import { TOOLS, type Tool } from '@/core/structure/tools';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import { TOOL_ICONS } from '../structureIcons';
 
 type ToolDockProps = {
     tool: Tool;
-    /** Shows one scrolling row instead of two rows. */
+    /** Shows one scrolling row. */
     isCompact: boolean;
     onSelect: (tool: Tool) => void;
 };
@@ -19,8 +20,9 @@ const COMPACT_TOOL_WIDTH = 64;
 
 export const ToolDock = memo(function ToolDock({ tool, isCompact, onSelect }: ToolDockProps) {
     const translate = useTranslate();
+    const { isWide } = useWindowSizeClass();
     const picker = (
-        <View style={isCompact ? styles.singleRow : styles.twoRows}>
+        <View style={isCompact ? styles.scrolling : styles.fitted}>
             <ToolPicker
                 label={translate('structure.tools')}
                 tools={TOOLS.map((value) => ({
@@ -28,7 +30,7 @@ export const ToolDock = memo(function ToolDock({ tool, isCompact, onSelect }: To
                     label: translate(`structure.tool.${value}`),
                     icon: TOOL_ICONS[value],
                 }))}
-                columnCount={isCompact ? TOOLS.length : TOOLS.length / 2}
+                columnCount={isCompact || isWide ? TOOLS.length : TOOLS.length / 2}
                 value={tool}
                 onSelect={onSelect}
             />
@@ -39,6 +41,6 @@ export const ToolDock = memo(function ToolDock({ tool, isCompact, onSelect }: To
 });
 
 const styles = StyleSheet.create({
-    singleRow: { width: TOOLS.length * COMPACT_TOOL_WIDTH },
-    twoRows: { flex: 1 },
+    scrolling: { width: TOOLS.length * COMPACT_TOOL_WIDTH },
+    fitted: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import type { Problem } from '@/core/check/problem';
 import { parseCellField } from '@/core/mod/structure/cellField';
 import type { Structure } from '@/core/mod/structure/structureSchema';
 
-type CellProblem = Problem & { cellIndex: number };
+export type CellProblem = Problem & { cellIndex: number };
 
 /** The check traverses every floor, so it runs after the render that shows an edit. */
 export function useFloorProblems(structure: Structure, floorIndex: number): CellProblem[] {

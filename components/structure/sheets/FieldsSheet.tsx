@@ -14,14 +14,19 @@ export function FieldsSheet({ title, onClose, children }: FieldsSheetProps) {
     const sheet = useSheet(onClose);
 
     return (
-        <Sheet controller={sheet} title={title}>
+        <Sheet
+            controller={sheet}
+            title={title}
+            footer={
+                <Button
+                    label={translate('common.done')}
+                    icon={Check}
+                    variant="primary"
+                    onPress={() => sheet.dismissSheet()}
+                />
+            }
+        >
             {children}
-            <Button
-                label={translate('common.done')}
-                icon={Check}
-                variant="primary"
-                onPress={() => sheet.dismissSheet()}
-            />
         </Sheet>
     );
 }

@@ -55,6 +55,24 @@ it('fixes a problem from the row under the plan', async () => {
     expect(screen.queryByText('Hut has no way in')).toBeNull();
 });
 
+it('opens the feature of a problem from the row under the plan', async () => {
+    const legend = { e: { type: 'chest', lootEntries: [] } };
+    await renderElementEditor(createTestSample(() => [createTestStructure(['#### #.e# #D##'], { legend })]));
+
+    await pressButton(/needs prizes/);
+
+    expect(screen.getByRole('button', { name: 'Add a prize' })).toBeOnTheScreen();
+});
+
+it('opens a room that is tapped with the Room tool', async () => {
+    await renderStructure(['### #.# #D#']);
+    await pressControl('radio', 'Room');
+
+    await tapPlanCenter();
+
+    expect(screen.getByRole('heading', { name: 'Room 1' })).toBeOnTheScreen();
+});
+
 it('undoes a fix', async () => {
     await renderStructure(['### #.# ###']);
     await pressButton('Add a door');

@@ -69,6 +69,8 @@ it('accepts a room that is entered from the floor above', () => {
 it.each([
     ['inverted loot', ['#### #.i# #D##']],
     ['a key behind its own door', ['###### #c.1g# ##D###']],
+    ['a locked entrance', ['### #g# #1#']],
+    ['a key door with nothing to hold its key', ['####### #...#.# #...1.# #...#.# ##D####']],
     ['a ladder without a wall', ['#W# WLW #D#']],
     ['a building without an entrance', ['### #.# ###']],
     ['a building whose south side is lined with chests', ['#### #..# #cc# ####']],
@@ -89,6 +91,14 @@ it('opens a closed room towards another room rather than outdoors', () => {
     applyFirstFix(structure);
 
     expect(structure.floors[0].tiles[getPlanCellIndex(structure, 2, 1)]).toBe('D');
+});
+
+it('puts a new chest for a key in a room rather than outdoors', () => {
+    const structure = createTestStructure(['####### #...#.# #...1.# #...#.# ##D####']);
+
+    applyFirstFix(structure);
+
+    expect(structure.floors[0].chests).toMatchObject([{ cellIndex: getPlanCellIndex(structure, 2, 2) }]);
 });
 
 it.each([

@@ -13,6 +13,12 @@ it('outlines a room between the first and the last cell of a drag', () => {
     });
 });
 
+it('outlines a room of 5 by 5 cells, within the grid, around a tap', () => {
+    expect(resolveStroke('room', [1], EMPTY_TILES).cellIndices).toEqual([
+        0, 1, 2, 3, 4, 32, 36, 64, 68, 96, 100, 128, 129, 130, 131, 132,
+    ]);
+});
+
 it('keeps a door in a wall that a new room shares', () => {
     const tiles = replaceTiles(EMPTY_TILES, [1], 'door');
 
