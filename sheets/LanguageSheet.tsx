@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { colors } from '@/components/ui/theme';
+import { colors, radii } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toasts';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocale, useSelectLocale } from '@/context/LocaleContext';
@@ -28,39 +27,40 @@ export function LanguageSheet({ onClose }: LanguageSheetProps) {
 
     return (
         <Sheet controller={sheet} title={translate('language.title')}>
-            <View role="radiogroup" aria-label={translate('language.title')}>
-                <RowGroup>
-                    {LOCALES.map((locale) => {
-                        const isSelected = locale.tag === currentLocale.tag;
-                        return (
-                            <Touchable
-                                key={locale.tag}
-                                role="radio"
-                                label={locale.nativeName}
-                                accessibilityLanguage={locale.tag}
-                                aria-checked={isSelected}
-                                onPress={() => handleSelect(locale)}
-                                style={[styles.row, isSelected && styles.selectedRow]}
-                            >
-                                <AppText variant="rowTitle">{locale.nativeName}</AppText>
-                                {isSelected && <Icon source={Check} color={colors.link} />}
-                            </Touchable>
-                        );
-                    })}
-                </RowGroup>
+            <View role="radiogroup" aria-label={translate('language.title')} style={styles.grid}>
+                {LOCALES.map((locale) => {
+                    const isSelected = locale.tag === currentLocale.tag;
+                    return (
+                        <Touchable
+                            key={locale.tag}
+                            role="radio"
+                            label={locale.nativeName}
+                            accessibilityLanguage={locale.tag}
+                            aria-checked={isSelected}
+                            onPress={() => handleSelect(locale)}
+                            style={[styles.option, isSelected && styles.selectedOption]}
+                        >
+                            <AppText variant="label">{locale.nativeName}</AppText>
+                            {isSelected && <Icon source={Check} size={18} color={colors.link} />}
+                        </Touchable>
+                    );
+                })}
             </View>
         </Sheet>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {
+    grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8 },
+    option: {
+        width: '49%',
         minHeight: 52,
-        paddingHorizontal: 16,
+        paddingHorizontal: 12,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',
+        borderRadius: radii.medium,
         backgroundColor: colors.surface,
     },
-    selectedRow: { backgroundColor: colors.primaryTint },
+    selectedOption: { backgroundColor: colors.primaryTint },
 });

@@ -15,11 +15,14 @@ export function LicenseSheet({ license: { packageName, licenseId, text }, onClos
     const sheet = useSheet(onClose);
 
     return (
-        <Sheet controller={sheet} title={packageName}>
+        <Sheet
+            controller={sheet}
+            title={packageName}
+            footer={<Button label={translate('common.close')} onPress={sheet.dismissSheet} />}
+        >
             <AppText variant="caption" color={colors.textMuted}>
                 {text || translate('licenses.noText', { licenseId })}
             </AppText>
-            <Button label={translate('common.close')} onPress={sheet.dismissSheet} />
         </Sheet>
     );
 }

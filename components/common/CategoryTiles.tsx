@@ -35,7 +35,7 @@ const SMALL_TILES = [
 const TILE_METRICS = {
     narrow: { largeImageSize: 84, largeLabelOffset: 82, smallImageSize: 50, smallTileHeight: 66 },
     regular: { largeImageSize: 104, largeLabelOffset: 98, smallImageSize: 60, smallTileHeight: 84 },
-    wide: { largeImageSize: 168, largeLabelOffset: 128, smallImageSize: 88, smallTileHeight: 120 },
+    wide: { largeImageSize: 160, largeLabelOffset: 114, smallImageSize: 84, smallTileHeight: 112 },
 };
 
 /** One tile for each kind of element that the user can make. */

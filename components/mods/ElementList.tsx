@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getNewElementRoute } from '@/components/shell/navigation';
@@ -13,6 +13,7 @@ import { colors, layout } from '@/components/ui/theme';
 import { useOpenMod } from '@/context/OpenModContext';
 import type { ModElement } from '@/core/mod/elementSchema';
 import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
+import { postponeThumbnails } from '@/hooks/queries/thumbnailQueue';
 import { useTranslate } from '@/hooks/useTranslate';
 import { AddElementSheet } from '@/sheets/AddElementSheet';
 import { ElementMenuSheet } from '@/sheets/ElementMenuSheet';
@@ -37,15 +38,20 @@ export function ElementList({ isHighlighted, footer }: ElementListProps) {
     const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
     const isFull = elements.length >= MAX_ELEMENT_COUNT;
     const openAddSheet = () => setIsAddSheetOpen(true);
+    const renderRow: ListRenderItem<ModElement> = useCallback(
+        ({ item, index }) => (
+            <ElementListRow modId={modId} element={item} isFirst={index === 0} onOpenMenu={setMenuElement} />
+        ),
+        [modId],
+    );
 
     return (
         <View style={styles.container}>
             <FlashList
                 data={elements}
                 keyExtractor={({ id }) => id}
-                renderItem={({ item, index }) => (
-                    <ElementListRow modId={modId} element={item} isFirst={index === 0} onOpenMenu={setMenuElement} />
-                )}
+                renderItem={renderRow}
+                onScroll={postponeThumbnails}
                 ListHeaderComponent={
                     <Row style={styles.heading}>
                         <AppText role="heading" variant="sectionTitle">

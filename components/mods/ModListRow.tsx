@@ -13,9 +13,9 @@ import type { ModSummary } from '@/storage/modIndex';
 
 import { StatusBadge } from './StatusBadge';
 
-type ModListRowProps = { summary: ModSummary; onOpenMenu: (summary: ModSummary) => void };
+type ModListRowProps = { summary: ModSummary; iconSize: number; onOpenMenu: (summary: ModSummary) => void };
 
-export const ModListRow = memo(function ModListRow({ summary, onOpenMenu }: ModListRowProps) {
+export const ModListRow = memo(function ModListRow({ summary, iconSize, onOpenMenu }: ModListRowProps) {
     const translate = useTranslate();
     const time = useRelativeTime(summary.updatedAt);
 
@@ -26,7 +26,7 @@ export const ModListRow = memo(function ModListRow({ summary, onOpenMenu }: ModL
                 subtitle={translate('myMods.rowSubtitle', { count: summary.elementCount, time })}
                 childrenLabel={translate(`modStatus.${summary.status}`)}
                 // The key keeps a recycled row from showing the previous mod's icon.
-                leading={<ModIcon key={summary.id} summary={summary} size={76} />}
+                leading={<ModIcon key={summary.id} summary={summary} size={iconSize} />}
                 trailing={
                     <IconButton
                         label={translate('common.moreActions', { name: summary.name })}

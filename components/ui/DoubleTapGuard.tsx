@@ -21,5 +21,10 @@ export function DoubleTapGuard() {
         }, []),
     );
 
-    return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+    return isActive && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.guard]} />;
 }
+
+const styles = StyleSheet.create({
+    // On Android, gesture-handler hit-tests through a view without a background, and alpha 0 sets none.
+    guard: { backgroundColor: '#00000001' },
+});

@@ -23,5 +23,5 @@ export function StateMessage({ children, ...messageProps }: StateMessageProps) {
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: 12, gap: 20, justifyContent: 'center' },
-    actions: { minWidth: 200, maxWidth: '100%', alignSelf: 'center', gap: 4 },
+    actions: { minWidth: 232, maxWidth: '100%', alignSelf: 'center', gap: 4 },
 });

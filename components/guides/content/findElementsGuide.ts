@@ -12,7 +12,7 @@ import type { Guide } from '../guide';
 export const findElementsGuide: Guide = {
     id: 'findElements',
     image: MOB_IMAGES.fox,
-    category: 'armor',
+    category: 'block',
     relatedGuideIds: ['update', 'troubleshoot'],
     steps: [
         {

@@ -13,6 +13,7 @@ import { colors, layout } from '@/components/ui/theme';
 import type { ModBundle } from '@/core/backup/backupFormat';
 import type { UnreadableMod } from '@/core/backup/readBackup';
 import type { PickedBackup } from '@/hooks/mutations/usePickBackup';
+import { postponeThumbnails } from '@/hooks/queries/thumbnailQueue';
 import { useTranslate } from '@/hooks/useTranslate';
 import { ConfirmSheet } from '@/sheets/ConfirmSheet';
 import type { RestoreRequest } from '@/storage/restoreMods';
@@ -74,6 +75,7 @@ export function BackupPreview({ backup, existingMods, onRestore }: BackupPreview
                 extraData={replacedModIds}
                 renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
                 ListHeaderComponent={header}
+                onScroll={postponeThumbnails}
                 contentContainerStyle={styles.list}
             />
             <ActionBar>

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileX from 'lucide-react-native/icons/file-x';
 import Package from 'lucide-react-native/icons/package';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
+import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { ActionBar } from '@/components/shell/ActionBar';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
 import { Button } from '@/components/ui/Button';
+import { FailureIllustration } from '@/components/ui/FailureIllustration';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { MessageBlock } from '@/components/ui/MessageBlock';
 import { Notice } from '@/components/ui/Notice';
@@ -24,6 +27,7 @@ export function RestoreResult({ report, onRetry }: RestoreResultProps) {
     const translate = useTranslate();
     const { restoredModIds, skippedCount, unreadableCount, failedCount, isStorageFull } = report;
     const restoredCount = restoredModIds.length;
+    const hasFailures = failedCount > 0;
     const rows = [
         { messageId: 'restore.result.restored', count: restoredCount, icon: Check, tone: 'success' },
         { messageId: 'restore.result.skipped', count: skippedCount, icon: SkipForward, tone: 'info' },
@@ -34,10 +38,16 @@ export function RestoreResult({ report, onRetry }: RestoreResultProps) {
         <>
             <ScrollingBody>
                 <MessageBlock
-                    illustration={<BackupIllustration tone={restoredCount > 0 ? 'success' : 'neutral'} />}
+                    illustration={
+                        hasFailures ? (
+                            <FailureIllustration tone="error" image={ITEM_IMAGES.chest} icon={CircleAlert} />
+                        ) : (
+                            <BackupIllustration tone={restoredCount > 0 ? 'success' : 'neutral'} />
+                        )
+                    }
                     title={translate('restore.result.title', { count: restoredCount })}
                 />
-                {failedCount > 0 && (
+                {hasFailures && (
                     <Notice
                         tone="error"
                         text={translate(isStorageFull ? 'restore.result.storageFull' : 'restore.result.failed', {
@@ -62,10 +72,10 @@ export function RestoreResult({ report, onRetry }: RestoreResultProps) {
                     isFlexible
                     label={translate('myMods.open')}
                     icon={Package}
-                    variant={failedCount > 0 ? 'secondary' : 'primary'}
+                    variant={hasFailures ? 'secondary' : 'primary'}
                     onPress={() => router.dismissTo('/mods')}
                 />
-                {failedCount > 0 && (
+                {hasFailures && (
                     <Button
                         isFlexible
                         label={translate('common.tryAgain')}
