@@ -11,6 +11,7 @@ import { Screen } from '@/components/shell/Screen';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
@@ -21,7 +22,6 @@ import { TitledSection } from '@/components/ui/TitledSection';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { getAppVersion } from './appInfo';
-import { DetailRow } from '@/components/ui/DetailRow';
 
 const PRIVACY_TOPICS = [
     { topic: 'storage', icon: Smartphone },

@@ -8,6 +8,7 @@ import { EditorForm } from '@/components/editor/EditorForm';
 import { ActionBar } from '@/components/shell/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SquareImage } from '@/components/ui/SquareImage';
@@ -18,7 +19,6 @@ import { useWriteSetting } from '@/hooks/mutations/useWriteSetting';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { getAppVersion, getIdeaEmail } from './appInfo';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { IDEA_DRAFT_SETTING, IDEA_TOPICS, MAX_IDEA_LENGTH, type IdeaDraft } from './ideaDraft';
 
 type IdeaFormProps = { initialDraft: IdeaDraft };

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ModBundle } from '@/core/backup/backupFormat';
 import type { MessageId } from '@/core/text/message';
@@ -12,7 +13,6 @@ import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ModSummary } from '@/storage/modIndex';
 
-import { DetailRow } from '@/components/ui/DetailRow';
 import { BundleIcon } from './BundleIcon';
 
 type BackupModCardProps = {

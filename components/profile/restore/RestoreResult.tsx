@@ -10,6 +10,7 @@ import { ITEM_IMAGES } from '@/assets/generated/itemImages';
 import { ActionBar } from '@/components/shell/ActionBar';
 import { ScrollingBody } from '@/components/shell/ScrollingBody';
 import { Button } from '@/components/ui/Button';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { FailureIllustration } from '@/components/ui/FailureIllustration';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { MessageBlock } from '@/components/ui/MessageBlock';
@@ -18,7 +19,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { RestoreReport } from '@/storage/restoreMods';
 
-import { DetailRow } from '@/components/ui/DetailRow';
 import { BackupIllustration } from './BackupIllustration';
 
 type RestoreResultProps = { report: RestoreReport; onRetry: () => void };

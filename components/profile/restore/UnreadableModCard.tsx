@@ -2,12 +2,12 @@ import FileX from 'lucide-react-native/icons/file-x';
 import X from 'lucide-react-native/icons/x';
 
 import { Badge } from '@/components/ui/Badge';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { UnreadableMod } from '@/core/backup/readBackup';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { DetailRow } from '@/components/ui/DetailRow';
 import { BUNDLE_ICON_SIZE } from './BundleIcon';
 
 type UnreadableModCardProps = { unreadableMod: UnreadableMod };
