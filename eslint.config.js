@@ -62,6 +62,7 @@ const HERMES_MISSING_GLOBALS = [
     'crypto',
     'CompressionStream',
     'DecompressionStream',
+    'FinalizationRegistry',
     'Iterator',
     'WebAssembly',
     'document',

@@ -1,4 +1,4 @@
-import { createUniqueName } from '@/core/mod/names';
+import { createUniqueName } from '@/core/mod/displayNames';
 
 import { useGetModList } from './queries/useModList';
 

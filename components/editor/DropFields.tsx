@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { MAX_DROP_COUNT, type Drop } from '@/core/mod/dropSchema';
+import { MAX_DROP_ENTRY_COUNT, type Drop } from '@/core/mod/dropSchema';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { AddItemButton } from './AddItemButton';
@@ -23,13 +23,13 @@ export function DropFields({ drops, emptyText, onChange }: DropFieldsProps) {
                     />
                 </FormField>
             ))}
-            {drops.length < MAX_DROP_COUNT ? (
+            {drops.length < MAX_DROP_ENTRY_COUNT ? (
                 <AddItemButton
                     labelId="drop.add"
                     onSelect={(item) => onChange([...drops, { item, minCount: 1, maxCount: 1, chancePercent: 100 }])}
                 />
             ) : (
-                <Notice tone="info" text={translate('drop.limit', { max: MAX_DROP_COUNT })} />
+                <Notice tone="info" text={translate('drop.limit', { max: MAX_DROP_ENTRY_COUNT })} />
             )}
         </>
     );

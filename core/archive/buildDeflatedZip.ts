@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { Zip, ZipDeflate, type DeflateOptions } from 'fflate';
 
-import { concatBytes } from '@/core/paint/pngChunks';
+import { concatBytes } from '@/core/bytes/concatBytes';
 import type { ProgressListener } from '@/core/progress/progressListener';
 
 export type ZipEntries = Record<string, Uint8Array>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRangeSchema, type NumberRange } from './numberRange';
 import { referenceSchema } from './reference';
 
-export const MAX_DROP_COUNT = 12;
+export const MAX_DROP_ENTRY_COUNT = 12;
 export const DROP_QUANTITY_RANGE: NumberRange = { min: 0, max: 64, step: 1 };
 export const CHANCE_PERCENT_RANGE: NumberRange = { min: 1, max: 100, step: 1 };
 
@@ -14,6 +14,6 @@ const dropSchema = z.object({
     chancePercent: createRangeSchema(CHANCE_PERCENT_RANGE),
 });
 
-export const dropsSchema = z.array(dropSchema).max(MAX_DROP_COUNT);
+export const dropsSchema = z.array(dropSchema).max(MAX_DROP_ENTRY_COUNT);
 
 export type Drop = z.infer<typeof dropSchema>;

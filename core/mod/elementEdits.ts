@@ -1,10 +1,10 @@
 import { clamp } from 'es-toolkit';
 import { current } from 'immer';
 
+import { createUniqueName } from './displayNames';
 import type { ModElement } from './elementSchema';
 import type { Edit } from './modEdit';
 import type { Mod } from './modSchema';
-import { createUniqueName } from './names';
 
 export type ElementGuard<Element extends ModElement> = (element: ModElement) => element is Element;
 

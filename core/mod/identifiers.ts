@@ -1,3 +1,5 @@
+// In this module a name is an identifier without its namespace, never a display name.
+
 import type { ModElement } from './elementSchema';
 import type { Mod } from './modSchema';
 
@@ -43,6 +45,7 @@ export function getNamespace(mod: Mod): string {
 /** Returns each element's identifier without its namespace, in the order of `mod.elements`. */
 export function listElementNames(mod: Mod): string[] {
     const usedNames = new Set<string>();
+    // Holds `dragon` once `dragon_key` is used, because an element `dragon` could derive that name.
     const usedOwnerNames = new Set<string>();
 
     function reserveName(name: string): string {
@@ -63,7 +66,8 @@ export function listElementNames(mod: Mod): string[] {
         return usedNames.has(name) || usedOwnerNames.has(name) || usedNames.has(getOwnerName(name));
     }
 
-    [...RESERVED_NAMES, ...mod.elements.flatMap(({ exportedName }) => exportedName ?? [])].forEach(reserveName);
+    const frozenNames = mod.elements.flatMap(({ exportedName }) => exportedName ?? []);
+    for (const name of [...RESERVED_NAMES, ...frozenNames]) reserveName(name);
     return mod.elements.map((element) => element.exportedName ?? reserveName(findFreeName(element)));
 }
 

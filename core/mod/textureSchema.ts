@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { Bitmap } from '@/core/paint/bitmap';
 
-export const MAX_TEXTURE_SIZE_PX = 1024;
+const MAX_TEXTURE_SIZE_PX = 1024;
 
-const sizeSchema = z.int().min(1).max(MAX_TEXTURE_SIZE_PX);
+export const textureSizeSchema = z.int().min(1).max(MAX_TEXTURE_SIZE_PX);
 const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/);
 
 /**
@@ -13,8 +13,8 @@ const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/);
  */
 export const textureSchema = z.object({
     id: z.uuid(),
-    width: sizeSchema,
-    height: sizeSchema,
+    width: textureSizeSchema,
+    height: textureSizeSchema,
     opacity: z.enum(['opaque', 'partial', 'transparent']),
     primaryColor: hexColorSchema,
     secondaryColor: hexColorSchema,

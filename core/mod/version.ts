@@ -38,6 +38,7 @@ function incrementMinorVersion([major, minor]: ModVersion): ModVersion {
     return minor < MAX_VERSION_COMPONENT ? [major, minor + 1, 0] : [major + 1, 0, 0];
 }
 
+/** Compares the first components that differ. */
 function isHigherVersion(first: ModVersion, second: ModVersion): boolean {
     return (first[0] - second[0] || first[1] - second[1] || first[2] - second[2]) > 0;
 }

@@ -25,7 +25,7 @@ const NEGATIVE_Y: Vector3 = [0, -1, 0];
 const POSITIVE_Z: Vector3 = [0, 0, 1];
 const NEGATIVE_Z: Vector3 = [0, 0, -1];
 
-/** Lists the six faces in Bedrock's box UV layout. */
+/** Lists the six faces of Bedrock's box UV layout, in the order of `FACE_NAMES`. */
 export function listFaces({ size: [width, height, depth], uv: [u, v] }: Pick<Part, 'size' | 'uv'>): Face[] {
     const right = { x: u, y: v + depth, width: depth, height };
     const front = { x: u + depth, y: v + depth, width, height };

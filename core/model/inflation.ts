@@ -20,14 +20,20 @@ export function calculateInflations(parts: Part[]): number[] {
 
 function hasCoplanarFace(first: Part, second: Part): boolean {
     const isTouching = AXES.every(
-        (axis) => first.origin[axis] <= getMax(second, axis) && second.origin[axis] <= getMax(first, axis),
+        (axis) =>
+            first.origin[axis] <= getMaxCoordinate(second, axis) &&
+            second.origin[axis] <= getMaxCoordinate(first, axis),
     );
     return (
         isTouching &&
-        AXES.some((axis) => first.origin[axis] === second.origin[axis] || getMax(first, axis) === getMax(second, axis))
+        AXES.some(
+            (axis) =>
+                first.origin[axis] === second.origin[axis] ||
+                getMaxCoordinate(first, axis) === getMaxCoordinate(second, axis),
+        )
     );
 }
 
-function getMax(part: Part, axis: number): number {
+function getMaxCoordinate(part: Part, axis: number): number {
     return part.origin[axis] + part.size[axis];
 }

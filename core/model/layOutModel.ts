@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 
 import { getNetSize, type Model, type Part } from './modelSchema';
 
-const MIN_TEXTURE_SIZE = 64;
+const MIN_TEXTURE_SIZE_PX = 64;
 
 export type UnmappedPart = Omit<Part, 'uv'>;
 
@@ -13,8 +13,9 @@ export function layOutModel(parts: UnmappedPart[]): Model {
     const nets = parts.map(({ size }, partIndex) => ({ partIndex, ...getNetSize(size) }));
     const tallestFirst = orderBy(nets, ['height', 'width', 'partIndex'], ['desc', 'desc', 'asc']);
 
-    let textureWidth = MIN_TEXTURE_SIZE;
-    let textureHeight = MIN_TEXTURE_SIZE;
+    let textureWidth = MIN_TEXTURE_SIZE_PX;
+    let textureHeight = MIN_TEXTURE_SIZE_PX;
+    // Each attempt doubles the area, so the nets fit after a few.
     for (;;) {
         const offsets = packNets(tallestFirst, textureWidth, textureHeight);
         if (offsets) {

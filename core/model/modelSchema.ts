@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createRangeSchema, type NumberRange } from '@/core/mod/numberRange';
-import { MAX_TEXTURE_SIZE_PX } from '@/core/mod/textureSchema';
+import { textureSizeSchema } from '@/core/mod/textureSchema';
 
 export const MAX_PART_COUNT = 64;
 export const PART_SIZE_RANGE: NumberRange = { min: 1, max: 32, step: 1 };
@@ -36,8 +36,6 @@ const partSchema = z.object({
     /** The top left texel of the box's UV net. */
     uv: z.tuple([z.int().nonnegative(), z.int().nonnegative()]),
 });
-
-const textureSizeSchema = z.int().min(1).max(MAX_TEXTURE_SIZE_PX);
 
 const partsSchema = z
     .array(partSchema)

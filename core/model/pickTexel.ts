@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { mat3, mat4, vec3 } from 'gl-matrix';
 
-import { listFaces, type Face } from './faces';
+import { FACE_NAMES, listFaces, type Face } from './faces';
 import { calculateInflations } from './inflation';
 import type { Part, Vector3 } from './modelSchema';
 import { calculatePartMatrices, REST_POSE } from './partMatrices';
@@ -27,9 +27,9 @@ type FaceHit = { face: Face; x: number; y: number; distance: number };
 /** Where a ray enters `part`, and in `exit` where it leaves. */
 export type TexelHit = FaceHit & { part: Part; exit: FaceHit };
 
-// Indices into `listFaces`, by axis.
-const MIN_FACE_INDICES = [0, 3, 5];
-const MAX_FACE_INDICES = [1, 2, 4];
+// Indices into `PickBox.faces`, by axis.
+const MIN_FACE_INDICES = (['right', 'bottom', 'front'] as const).map((name) => FACE_NAMES.indexOf(name));
+const MAX_FACE_INDICES = (['left', 'top', 'back'] as const).map((name) => FACE_NAMES.indexOf(name));
 
 /** Call once per model. Filter the result to make parts unpickable. */
 export function createPickBoxes(parts: Part[]): PickBox[] {

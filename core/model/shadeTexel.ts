@@ -9,9 +9,11 @@ import type { Face } from './faces';
 const SHADE_LEVELS = [-2, -1, 0, 1, 2];
 const LIGHTNESS_PER_LEVEL = 3.2;
 const HUE_DEGREES_PER_LEVEL = 2;
-const LIGHT_HUE = 55;
-const SHADOW_HUE = 240;
+const LIGHT_HUE_DEGREES = 55;
+const SHADOW_HUE_DEGREES = 240;
 const NOISE_PATCH_SIZE_PX = 2;
+const MAX_DARK_NOISE = 0.24;
+const MIN_LIGHT_NOISE = 0.78;
 const MIN_EDGE_SHADED_HEIGHT_PX = 3;
 
 /** Varies `hexColor` like the game's art: noise in 2×2 patches, a lighter top row and a darker bottom row. */
@@ -25,8 +27,8 @@ function getNoiseLevel({ rect }: Face, column: number, row: number): number {
     // Alternate patch rows are offset by one texel, which hides the patch grid.
     const patchColumn = Math.floor((column + (patchRow % 2)) / NOISE_PATCH_SIZE_PX);
     const noise = sampleNoise(rect.x + patchColumn, rect.y + patchRow, rect.x);
-    if (noise < 0.24) return -1;
-    return noise > 0.78 ? 1 : 0;
+    if (noise < MAX_DARK_NOISE) return -1;
+    return noise > MIN_LIGHT_NOISE ? 1 : 0;
 }
 
 function getEdgeLevel({ name, rect }: Face, row: number): number {
@@ -39,7 +41,7 @@ function getEdgeLevel({ name, rect }: Face, row: number): number {
 const getShadeRamp = memoize((hexColor: string): Color[] => {
     const { h, s, l } = colord(hexColor).toHsl();
     return SHADE_LEVELS.map((level) => {
-        const hueDistance = (((level > 0 ? LIGHT_HUE : SHADOW_HUE) - h + 540) % 360) - 180;
+        const hueDistance = (((level > 0 ? LIGHT_HUE_DEGREES : SHADOW_HUE_DEGREES) - h + 540) % 360) - 180;
         const hue = h + Math.sign(hueDistance) * Math.abs(level) * HUE_DEGREES_PER_LEVEL;
         const lightness = clamp(l + level * LIGHTNESS_PER_LEVEL, 0, 100);
         return parseHexColor(level === 0 ? hexColor : colord({ h: hue, s, l: lightness }).toHex());

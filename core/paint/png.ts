@@ -1,8 +1,10 @@
 import { strFromU8, zlibSync } from 'fflate';
 
+import { concatBytes } from '@/core/bytes/concatBytes';
+
 import { createBitmap, getRgbaBytes, type Bitmap } from './bitmap';
 import { indexPixels } from './indexPixels';
-import { concatBytes, readPngChunks, writePngChunks, type PngChunk } from './pngChunks';
+import { readPngChunks, writePngChunks, type PngChunk } from './pngChunks';
 import { encodePngHeader, INDEXED_COLOR_TYPE, readPngHeader, RGBA_COLOR_TYPE } from './pngHeader';
 import { createSampleConverter, encodePalette } from './pngSamples';
 import { readScanlines } from './pngScanlines';

@@ -1,6 +1,7 @@
 import { buf as calculateCrc32 } from 'crc-32';
-import { sumBy } from 'es-toolkit';
 import { strFromU8, strToU8 } from 'fflate';
+
+import { concatBytes } from '@/core/bytes/concatBytes';
 
 export type PngChunk = { type: string; data: Uint8Array };
 
@@ -42,14 +43,4 @@ export function createDataView(bytes: Uint8Array): DataView {
 
 export function encodeUint32(value: number): Uint8Array {
     return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
-}
-
-export function concatBytes(arrays: Uint8Array[]): Uint8Array {
-    const result = new Uint8Array(sumBy(arrays, (array) => array.length));
-    let offset = 0;
-    for (const array of arrays) {
-        result.set(array, offset);
-        offset += array.length;
-    }
-    return result;
 }

@@ -1,7 +1,9 @@
 import { strFromU8 } from 'fflate';
 
+import { concatBytes } from '@/core/bytes/concatBytes';
+
 import type { Bitmap } from './bitmap';
-import { concatBytes, createDataView, encodeUint32, hasPngSignature, type PngChunk } from './pngChunks';
+import { createDataView, encodeUint32, hasPngSignature, type PngChunk } from './pngChunks';
 
 export type PngHeader = {
     width: number;
@@ -12,14 +14,17 @@ export type PngHeader = {
     isInterlaced: boolean;
 };
 
+const GRAY_COLOR_TYPE = 0;
+const RGB_COLOR_TYPE = 2;
 export const INDEXED_COLOR_TYPE = 3;
+const GRAY_ALPHA_COLOR_TYPE = 4;
 export const RGBA_COLOR_TYPE = 6;
 
 const FORMATS_BY_COLOR_TYPE = new Map([
-    [0, { channelCount: 1, bitDepths: [1, 2, 4, 8, 16] }],
-    [2, { channelCount: 3, bitDepths: [8, 16] }],
+    [GRAY_COLOR_TYPE, { channelCount: 1, bitDepths: [1, 2, 4, 8, 16] }],
+    [RGB_COLOR_TYPE, { channelCount: 3, bitDepths: [8, 16] }],
     [INDEXED_COLOR_TYPE, { channelCount: 1, bitDepths: [1, 2, 4, 8] }],
-    [4, { channelCount: 2, bitDepths: [8, 16] }],
+    [GRAY_ALPHA_COLOR_TYPE, { channelCount: 2, bitDepths: [8, 16] }],
     [RGBA_COLOR_TYPE, { channelCount: 4, bitDepths: [8, 16] }],
 ]);
 

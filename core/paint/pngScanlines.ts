@@ -16,6 +16,11 @@ const ADAM7_PASSES = [
     { startX: 1, startY: 0, stepX: 2, stepY: 2 },
     { startX: 0, startY: 1, stepX: 1, stepY: 2 },
 ];
+const NO_FILTER = 0;
+const SUB_FILTER = 1;
+const UP_FILTER = 2;
+const AVERAGE_FILTER = 3;
+const PAETH_FILTER = 4;
 const INFLATE_SLICE_BYTE_COUNT = 16 * 1024;
 
 /** Inflates and unfilters the concatenated IDAT chunks. */
@@ -68,7 +73,7 @@ function inflateExactly(compressedData: Uint8Array, byteCount: number): Uint8Arr
 }
 
 function unfilterRow(filterType: number, row: Uint8Array, previousRow: Uint8Array, pixelByteCount: number): void {
-    if (filterType === 0) return;
+    if (filterType === NO_FILTER) return;
     for (let index = 0; index < row.length; index++) {
         const leftIndex = index - pixelByteCount;
         const left = leftIndex < 0 ? 0 : row[leftIndex];
@@ -79,13 +84,13 @@ function unfilterRow(filterType: number, row: Uint8Array, previousRow: Uint8Arra
 
 function predictByte(filterType: number, left: number, upper: number, upperLeft: number): number {
     switch (filterType) {
-        case 1:
+        case SUB_FILTER:
             return left;
-        case 2:
+        case UP_FILTER:
             return upper;
-        case 3:
+        case AVERAGE_FILTER:
             return (left + upper) >> 1;
-        case 4:
+        case PAETH_FILTER:
             return predictPaeth(left, upper, upperLeft);
         default:
             throw new RangeError(`filterType must be between 0 and 4, got ${filterType}`);

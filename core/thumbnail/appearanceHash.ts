@@ -1,4 +1,4 @@
-// Apart from the renderers, because storage needs the hashes at start-up and the renderers import the catalogs.
+// Separate from the renderers, because storage needs the hashes at start-up and the renderers import the catalogs.
 
 import { str as calculateCrc32 } from 'crc-32';
 

@@ -1,9 +1,9 @@
 import { createMod } from '@/core/mod/createMod';
+import { createDefaultModName } from '@/core/mod/displayNames';
 import { insertElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';
 import { applyEdit, type EditContext } from '@/core/mod/modEdit';
 import { MAX_ELEMENT_COUNT, type Mod } from '@/core/mod/modSchema';
-import { createDefaultModName } from '@/core/mod/names';
 import { useFetchMod } from '@/hooks/queries/useMod';
 import { useEditContext } from '@/hooks/useEditContext';
 import { useUniqueModName } from '@/hooks/useUniqueModName';

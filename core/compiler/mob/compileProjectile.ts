@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { buildBaseModel } from '@/core/catalog/mobs/buildBaseModel';
 import { paintBaseSkin } from '@/core/catalog/mobs/paintBaseSkin';
-import type { Animation, Axis, Channel, InputName } from '@/core/model/animation/animation';
+import type { Animation, AxisName, Channel, InputName } from '@/core/model/animation/animation';
 import { encodePng } from '@/core/paint/png';
 
 import type { CompileContext } from '../compileContext';
@@ -88,6 +88,6 @@ function buildProjectileComponents({ style, damage, ignoresPlayers }: Projectile
     };
 }
 
-function createHeadingChannel(axis: Axis, input: InputName): Channel {
+function createHeadingChannel(axis: AxisName, input: InputName): Channel {
     return { partId: 'body', property: 'rotation', axis, amplitude: -1, signal: { shape: 'linear', input } };
 }

@@ -28,13 +28,13 @@ export type Signal = { shape: 'constant' } | { shape: 'linear'; input: InputName
 
 export const AXIS_INDICES = { x: 0, y: 1, z: 2 } as const;
 
-export type Axis = keyof typeof AXIS_INDICES;
+export type AxisName = keyof typeof AXIS_INDICES;
 
 /** Adds `amplitude` × `signal` to one axis of a part's rest pose: degrees of rotation or pixels of position. */
 export type Channel = {
     partId: string;
     property: 'rotation' | 'position';
-    axis: Axis;
+    axis: AxisName;
     amplitude: number;
     signal: Signal;
 };

@@ -4,7 +4,7 @@ import type { Part } from '../modelSchema';
 import { REST_POSE, type Pose } from '../partMatrices';
 import { calculateLowestY } from '../partSpace';
 import { getBoxCenter, isOnRightSide, isSidewaysLimb } from '../pivot';
-import type { Animation, Axis, Channel, InputName, Signal, Wave } from './animation';
+import type { Animation, AxisName, Channel, InputName, Signal, Wave } from './animation';
 import { buildRig, type Rig } from './rig';
 
 const CONSTANT: Signal = { shape: 'constant' };
@@ -23,7 +23,7 @@ const ATTACK_ARM_PITCH_DEGREES = -100;
 const MIN_ATTACK_SWING_DEGREES = 45;
 const SIT_LEG_PITCH_DEGREES = -80;
 const SIT_ARM_PITCH_DEGREES = -45;
-const MIN_SIT_DROP_PX = 1;
+const MIN_SIT_DESCENT_PX = 1;
 
 /** Generates the animations of a model from its part types. An animation that would move no part is omitted. */
 export function buildAnimations(parts: Part[]): Animation[] {
@@ -129,8 +129,8 @@ function buildSitChannels({ roots, arms, legs }: Rig, parts: Part[]): Channel[] 
         limbChannels.map(({ partId, amplitude }) => [partId, { rotation: [amplitude, 0, 0], position: [0, 0, 0] }]),
     );
     const clearancePx = Math.round(calculateLowestY(parts, limbPose) - calculateLowestY(parts, REST_POSE));
-    const dropPx = Math.max(clearancePx, MIN_SIT_DROP_PX);
-    return [...limbChannels, ...roots.map((root) => createTranslation(root, 'y', -dropPx, CONSTANT))];
+    const descentPx = Math.max(clearancePx, MIN_SIT_DESCENT_PX);
+    return [...limbChannels, ...roots.map((root) => createTranslation(root, 'y', -descentPx, CONSTANT))];
 }
 
 /** False for a spider's leg, and for a flipper that is more than twice as long as it is high. */
@@ -166,11 +166,11 @@ function createSwing(limb: Part, degrees: number, signal: Signal): Channel {
         : createRotation(limb, 'x', degrees, signal);
 }
 
-function createRotation(part: Part, axis: Axis, degrees: number, signal: Signal): Channel {
+function createRotation(part: Part, axis: AxisName, degrees: number, signal: Signal): Channel {
     return { partId: part.id, property: 'rotation', axis, amplitude: degrees, signal };
 }
 
-function createTranslation(part: Part, axis: Axis, distancePx: number, signal: Signal): Channel {
+function createTranslation(part: Part, axis: AxisName, distancePx: number, signal: Signal): Channel {
     return { partId: part.id, property: 'position', axis, amplitude: distancePx, signal };
 }
 

@@ -1,3 +1,5 @@
+import { glMatrix } from 'gl-matrix';
+
 import type { Vector3 } from '../modelSchema';
 import type { Pose } from '../partMatrices';
 import { AXIS_INDICES, type Animation, type AnimationInputs, type Signal } from './animation';
@@ -6,7 +8,6 @@ export type PreviewMode = 'idle' | 'walk' | 'attack';
 
 type PreviewState = { mode: PreviewMode; timeSeconds: number; medium: 'ground' | 'air' | 'water' };
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const WALK_SPEED_RATIO = 0.8;
 const WALK_DISTANCE_PER_SECOND = 10;
 const ATTACK_INTERVAL_SECONDS = 1;
@@ -50,7 +51,7 @@ function evaluateSignal(signal: Signal, inputs: AnimationInputs): number {
             return Number(inputs[signal.input]);
         case 'sine': {
             const degrees = Number(inputs[signal.input]) * signal.degreesPerUnit + signal.phaseDegrees;
-            return Math.sin(degrees * RADIANS_PER_DEGREE);
+            return Math.sin(glMatrix.toRadian(degrees));
         }
         case 'rectifiedSine':
             return Math.abs(evaluateSignal({ ...signal, shape: 'sine' }, inputs));

@@ -2,8 +2,9 @@ import { deflateSync } from 'node:zlib';
 
 import { range } from 'es-toolkit';
 
+import { concatBytes } from '@/core/bytes/concatBytes';
 import { sampleNoise } from '@/core/paint/noise';
-import { concatBytes, encodeUint32, writePngChunks } from '@/core/paint/pngChunks';
+import { encodeUint32, writePngChunks } from '@/core/paint/pngChunks';
 
 const CHANNEL_COUNTS = { 0: 1, 2: 3, 3: 1, 4: 2, 6: 4 };
 // The pass of each pixel in an 8×8 tile.

@@ -1,4 +1,4 @@
-import { createDefaultModName, createUniqueName } from '@/core/mod/names';
+import { createDefaultModName, createUniqueName } from '@/core/mod/displayNames';
 import { translateToEnglish } from '@/dev/samples/sampleMod';
 
 it.each([
