@@ -1,4 +1,4 @@
-import { MAX_DROP_COUNT } from '@/core/mod/dropSchema';
+import { MAX_DROP_ENTRY_COUNT } from '@/core/mod/dropSchema';
 
 import type { Scenario } from './scenario';
 
@@ -41,13 +41,13 @@ export const MOB_SCENARIOS: Scenario[] = [
             await driver.tapButton('drop.add');
             await captureState('item-picker');
             await driver.tapButton('item.diamond');
-            for (let dropCount = 2; dropCount < MAX_DROP_COUNT; dropCount++) {
+            for (let dropCount = 2; dropCount < MAX_DROP_ENTRY_COUNT; dropCount++) {
                 await driver.tapButton('drop.add');
                 await driver.getControl('textbox', 'itemPicker.search').waitFor();
                 await driver.tapButton('item.emerald');
             }
             await driver.page
-                .getByText(driver.translate('drop.limit', { max: MAX_DROP_COUNT }))
+                .getByText(driver.translate('drop.limit', { max: MAX_DROP_ENTRY_COUNT }))
                 .scrollIntoViewIfNeeded();
             await captureState('drop-limit');
             await driver.tapTab('editorTab.appearance');
