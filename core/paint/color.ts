@@ -26,8 +26,8 @@ export function setAlpha(color: Color, alpha: number): Color {
 
 /** Returns the perceived brightness between 0 and 255, with the weights of Rec. 601. */
 export function getLuma(color: Color): number {
-    const { red, green, blue } = unpackColor(color);
-    return 0.299 * red + 0.587 * green + 0.114 * blue;
+    // Runs once per pixel, so it avoids the object that `unpackColor` allocates.
+    return 0.299 * (color & 0xff) + 0.587 * ((color >>> 8) & 0xff) + 0.114 * ((color >>> 16) & 0xff);
 }
 
 /** Parses `#RRGGBB` or `#RRGGBBAA`. */

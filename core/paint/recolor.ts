@@ -1,8 +1,7 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
-import { cloneBitmap, type Bitmap } from './bitmap';
-import { getAlpha, getLuma, mixColors, parseHexColor, setAlpha, TRANSPARENT, type Color } from './color';
-import { countColors } from './countColors';
+import { createBitmap, type Bitmap } from './bitmap';
+import { getAlpha, getLuma, mixColors, parseHexColor, setAlpha, type Color } from './color';
 
 /** Each ramp runs from the darkest shade to the lightest. */
 const RECOLOR_RAMPS = {
@@ -28,26 +27,38 @@ export const RECOLOR_PRESETS = Object.keys(RECOLOR_RAMPS).filter((id): id is Rec
 
 /** The luma difference that spans a whole ramp. Below 255, it raises the contrast slightly. */
 const RAMP_LUMA_SPAN = 210;
+const LUMA_LEVEL_COUNT = 256;
 
 /** Returns a copy of `bitmap` in the colours of `preset`. Alpha and the order from dark to light are kept. */
 export function recolorBitmap(bitmap: Bitmap, preset: RecolorPreset): Bitmap {
+    const { width, height, pixels } = bitmap;
+    const { lumas, meanLuma } = measureLumas(bitmap);
     const ramp = RECOLOR_RAMPS[preset].map(parseHexColor);
-    const colorCounts = countColors(bitmap);
     // The mean maps to the middle of the ramp, so that very dark and very light textures take the hue too.
-    const meanLuma =
-        sumBy(colorCounts, ({ color, count }) => getLuma(color) * count) / sumBy(colorCounts, ({ count }) => count);
-    const replacements = new Map(
-        colorCounts.map(({ color }) => {
-            const ratio = clamp(0.5 + (getLuma(color) - meanLuma) / RAMP_LUMA_SPAN, 0, 1);
-            return [color, setAlpha(sampleRamp(ramp, ratio), getAlpha(color))];
-        }),
+    const colorsByLuma = range(LUMA_LEVEL_COUNT).map((luma) =>
+        sampleRamp(ramp, clamp(0.5 + (luma - meanLuma) / RAMP_LUMA_SPAN, 0, 1)),
     );
 
-    const result = cloneBitmap(bitmap);
-    for (let index = 0; index < result.pixels.length; index++) {
-        result.pixels[index] = replacements.get(result.pixels[index]) ?? TRANSPARENT;
+    const result = createBitmap(width, height);
+    for (let index = 0; index < pixels.length; index++) {
+        const alpha = getAlpha(pixels[index]);
+        if (alpha > 0) result.pixels[index] = setAlpha(colorsByLuma[lumas[index]], alpha);
     }
     return result;
+}
+
+/** Returns the rounded luma of each visible pixel, and the mean of those. */
+function measureLumas({ pixels }: Bitmap): { lumas: Uint8ClampedArray; meanLuma: number } {
+    const lumas = new Uint8ClampedArray(pixels.length);
+    let lumaSum = 0;
+    let visibleCount = 0;
+    for (let index = 0; index < pixels.length; index++) {
+        if (getAlpha(pixels[index]) === 0) continue;
+        lumas[index] = getLuma(pixels[index]);
+        lumaSum += lumas[index];
+        visibleCount++;
+    }
+    return { lumas, meanLuma: lumaSum / Math.max(visibleCount, 1) };
 }
 
 function sampleRamp(ramp: Color[], ratio: number): Color {
