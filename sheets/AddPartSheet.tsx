@@ -8,12 +8,14 @@ import { LIMB_TYPES } from '@/core/mod/creature/addPart';
 import { PART_TYPES, type PartType } from '@/core/model/modelSchema';
 import { useSheet } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 type AddPartSheetProps = { onSelect: (type: PartType) => void; onClose: () => void };
 
 export function AddPartSheet({ onSelect, onClose }: AddPartSheetProps) {
     const translate = useTranslate();
     const sheet = useSheet(onClose);
+    const { isNarrow } = useWindowSizeClass();
 
     return (
         <Sheet controller={sheet} title={translate('creature.add.title')}>
@@ -24,7 +26,7 @@ export function AddPartSheet({ onSelect, onClose }: AddPartSheetProps) {
                             label={translate(`partType.${type}.${LIMB_TYPES.includes(type) ? 'pair' : 'single'}`)}
                             onPress={() => sheet.dismissSheet(() => onSelect(type))}
                         >
-                            <SquareImage source={PART_IMAGES[type]} size={76} />
+                            <SquareImage source={PART_IMAGES[type]} size={isNarrow ? 56 : 68} />
                         </PictureCard>
                     </View>
                 ))}
@@ -35,5 +37,5 @@ export function AddPartSheet({ onSelect, onClose }: AddPartSheetProps) {
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
-    cell: { flexGrow: 1, flexBasis: '33%' },
+    cell: { flexGrow: 1, flexBasis: '24%' },
 });

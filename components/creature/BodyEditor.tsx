@@ -1,7 +1,7 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import Pause from 'lucide-react-native/icons/pause';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PaintButton } from '@/components/editor/PaintButton';
@@ -26,13 +26,21 @@ import { PartActions } from './PartActions';
 import { PartChips } from './PartChips';
 import { PartCounter } from './PartCounter';
 import { PartFields } from './PartFields';
-import { useBodyEditor } from './useBodyEditor';
+import { useBodyController, type BodyController } from './useBodyController';
 
 type BodyEditorProps = { mob: Mob; skin: Bitmap };
+type BodyEditorViewProps = { mob: Mob; controller: BodyController };
 
 export function BodyEditor({ mob, skin }: BodyEditorProps) {
+    const controller = useBodyController(mob, skin);
+    // The view takes the body from the controller, and the builder changes no other setting of the mob.
+    const [initialMob] = useState(mob);
+    return <BodyEditorView mob={initialMob} controller={controller} />;
+}
+
+const BodyEditorView = memo(function BodyEditorView({ mob, controller }: BodyEditorViewProps) {
     const translate = useTranslate();
-    const { body, selectedPart, selectPart, editBody, undoRedo } = useBodyEditor(mob, skin);
+    const { body, selectedPart, selectPart, editBody, undoRedo } = controller;
     const [isWalking, setIsWalking] = useState(false);
     const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
     const windowWidth = useWindowDimensions().width;
@@ -128,7 +136,7 @@ export function BodyEditor({ mob, skin }: BodyEditorProps) {
             )}
         </>
     );
-}
+});
 
 const styles = StyleSheet.create({
     stage: { flex: 1 },

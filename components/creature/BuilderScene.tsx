@@ -21,6 +21,7 @@ import { calculateFrameBounds } from './calculateFrameBounds';
 import { createBuilderGesture } from './createBuilderGesture';
 import { MoveGizmo } from './MoveGizmo';
 import { MoveGizmoMesh } from './MoveGizmoMesh';
+import { SelectionOutline } from './SelectionOutline';
 
 type BuilderSceneProps = {
     mob: Mob;
@@ -73,6 +74,7 @@ function EditableBodyMesh({ body, gizmo }: { body: Body; gizmo: MoveGizmo }) {
     return (
         <>
             <BoxModelMesh model={body.model} texture={texture} getPose={() => gizmo.getPose()} />
+            <SelectionOutline gizmo={gizmo} />
             <MoveGizmoMesh gizmo={gizmo} />
         </>
     );

@@ -23,9 +23,8 @@ export function CreatureBuilder({ mob }: MobProps) {
 
     function renderContent() {
         if (skin) return <BodyEditor mob={mob} skin={skin} />;
-        if (isError)
-            return <FailureMessage description={translate('creature.unreadableSkin')} onRetry={() => void refetch()} />;
-        return <SkeletonList />;
+        if (!isError) return <SkeletonList />;
+        return <FailureMessage description={translate('creature.unreadableSkin')} onRetry={() => void refetch()} />;
     }
 
     return (

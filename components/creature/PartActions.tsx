@@ -3,16 +3,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
+import { DockButton, type DockButtonProps } from '@/components/ui/DockButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { getPartName } from '@/core/mod/creature/listPartEntries';
 import { listPairIds, listPairSubtreeIds } from '@/core/model/partTree';
 import { useTranslate } from '@/hooks/useTranslate';
 import { DeletePartSheet } from '@/sheets/DeletePartSheet';
 
-import { PartActionButton } from './PartActionButton';
 import type { SelectedPartProps } from './PartFields';
 
 type PartActionsProps = SelectedPartProps & {
-    /** Shows icons without their labels. */
+    /** Shows icons without their labels, styled to float over the 3D view. */
     isCompact?: boolean;
 };
 
@@ -55,5 +56,13 @@ export function PartActions({ parts, entries, part, isCompact, onEdit }: PartAct
                 />
             )}
         </>
+    );
+}
+
+function PartActionButton({ isCompact, ...buttonProps }: DockButtonProps & { isCompact?: boolean }) {
+    return isCompact ? (
+        <IconButton variant="overlay" {...buttonProps} />
+    ) : (
+        <DockButton hasEqualWidth {...buttonProps} />
     );
 }

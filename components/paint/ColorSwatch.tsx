@@ -44,7 +44,7 @@ export function getContrastColor(backgroundColor: Color): string {
 }
 
 const styles = StyleSheet.create({
-    touchArea: { width: layout.minTouchSize, height: layout.minTouchSize, padding: 2 },
+    touchArea: { minWidth: layout.minTouchSize, height: layout.minTouchSize, padding: 2 },
     swatch: {
         flex: 1,
         alignItems: 'center',

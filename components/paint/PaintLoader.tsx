@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Href } from 'expo-router';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useId, useState } from 'react';
 
 import { ActionBar } from '@/components/shell/ActionBar';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { FailureMessage } from '@/components/shell/FailureMessage';
+import { getElementRoute, getModRoute } from '@/components/shell/navigation';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
@@ -22,13 +24,16 @@ import { readSetting, RECENT_COLORS_SETTING } from '@/storage/settings';
 import { PaintScreen } from './PaintScreen';
 
 type PaintLoaderProps = { elementId?: string; field?: string };
+type DocumentLoaderProps = { target: PaintTarget; parentRoute: Href };
 
 export function PaintLoader({ elementId, field }: PaintLoaderProps) {
-    const target = resolvePaintTarget(useOpenMod(), elementId, field);
-    return target ? <DocumentLoader target={target} /> : <NotFoundScreen />;
+    const mod = useOpenMod();
+    const target = resolvePaintTarget(mod, elementId, field);
+    const parentRoute = elementId === undefined ? getModRoute(mod.id) : getElementRoute(mod.id, elementId);
+    return target ? <DocumentLoader target={target} parentRoute={parentRoute} /> : <NotFoundScreen />;
 }
 
-function DocumentLoader({ target }: { target: PaintTarget }) {
+function DocumentLoader({ target, parentRoute }: DocumentLoaderProps) {
     const translate = useTranslate();
     const { textureStore } = useStorage();
     const { settingsStore } = useServices();
@@ -49,7 +54,7 @@ function DocumentLoader({ target }: { target: PaintTarget }) {
         gcTime: 0,
     });
 
-    if (data) return <PaintScreen target={target} {...data} />;
+    if (data) return <PaintScreen target={target} parentRoute={parentRoute} {...data} />;
     return (
         <Screen header={<AppHeader title={translate('common.paint')} />}>
             {isError ? (

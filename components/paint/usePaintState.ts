@@ -4,11 +4,11 @@ import type { PaintDocument, PaintState } from '@/core/paint/editor/PaintDocumen
 
 export type PaintDocumentProps = { paintDocument: PaintDocument };
 
-/** Returns one field of the document's state, and renders only when that field changes. */
-export function usePaintState<Key extends keyof PaintState>(paintDocument: PaintDocument, key: Key): PaintState[Key] {
+/** Returns what `selectValue` reads from the document's state, and renders only when that changes. */
+export function usePaintState<Value>(paintDocument: PaintDocument, selectValue: (state: PaintState) => Value): Value {
     const subscribeToState = useCallback(
         (listener: () => void) => paintDocument.addListener('state', listener),
         [paintDocument],
     );
-    return useSyncExternalStore(subscribeToState, () => paintDocument.getState()[key]);
+    return useSyncExternalStore(subscribeToState, () => selectValue(paintDocument.getState()));
 }

@@ -8,7 +8,7 @@ import { usePaintState } from './usePaintState';
 
 /** Stores the document's recent colours, with which the next document starts. */
 export function useSaveRecentColors(paintDocument: PaintDocument): void {
-    const recentColors = usePaintState(paintDocument, 'recentColors');
+    const recentColors = usePaintState(paintDocument, (state) => state.recentColors);
     const { mutate: saveColors } = useWriteSetting(RECENT_COLORS_SETTING);
 
     useEffect(() => {

@@ -6,7 +6,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
-type UndoRedoButtonsProps = { canUndo: boolean; canRedo: boolean; onUndo: () => void; onRedo: () => void };
+export type UndoRedoButtonsProps = { canUndo: boolean; canRedo: boolean; onUndo: () => void; onRedo: () => void };
 
 export function UndoRedoButtons({ canUndo, canRedo, onUndo, onRedo }: UndoRedoButtonsProps) {
     const translate = useTranslate();

@@ -3,6 +3,8 @@ import type { MessageId } from '@/core/text/message';
 import type { Scenario } from './scenario';
 import type { PreviewDriver } from '../preview/PreviewDriver';
 
+const LONG_NAME = 'The Three-Headed Dragon of Doom!';
+
 async function addPart(driver: PreviewDriver, nameId: MessageId): Promise<void> {
     await driver.tapButton('creature.add');
     await driver.tapButton(nameId);
@@ -31,6 +33,10 @@ export const CREATURE_SCENARIOS: Scenario[] = [
             await driver.tapButton('common.done');
             await driver.getControl('tab', 'editorTab.stats').waitFor();
             await captureState('settings');
+            await driver.getControl('textbox', 'common.name').fill(LONG_NAME);
+            await driver.tapButton('mobEditor.changeBody');
+            await driver.getControl('button', 'creature.copy').waitFor();
+            await captureState('long-name');
         },
     },
     {

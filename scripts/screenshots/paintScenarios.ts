@@ -1,5 +1,6 @@
 import { zombieBase } from '@/core/catalog/mobs/bases/zombie';
 import { paintBaseSkin } from '@/core/catalog/mobs/paintBaseSkin';
+import { getStampBitmap } from '@/core/catalog/stamps/stamps';
 import { createBitmap } from '@/core/paint/bitmap';
 import { encodePng } from '@/core/paint/png';
 import { recolorBitmap } from '@/core/paint/recolor';
@@ -26,6 +27,10 @@ export const PAINT_SCENARIOS: Scenario[] = [
             await driver.getControl('radio', 'paint.view.flat').tap();
             await driver.getControl('radio', 'paint.tool.shade').tap();
             await captureState('flat');
+            await driver.tapButton('paint.zoom.label', { zoom: 1 });
+            await driver.getControl('radio', 'paint.tool.erase').tap();
+            await driver.getControl('radio', 'paint.brush.size', { size: 3 }).tap();
+            await captureState('zoomed');
             await driver.getControl('radio', 'paint.view.model').tap();
             await driver.getControl('radio', 'paint.tool.stamp').tap();
             await captureState('stamps');
@@ -47,6 +52,11 @@ export const PAINT_SCENARIOS: Scenario[] = [
             await captureState('canvas');
             await driver.tapButton('paint.presets.title');
             await captureState('looks');
+            await driver.tapButton('paint.preset.blank');
+            await captureState('blank');
+            await driver.pickFile('paint.import.label', encodePng(getStampBitmap('heart')));
+            await driver.page.getByText(driver.translate('paint.import.done')).first().waitFor();
+            await captureState('imported');
         },
     },
     {

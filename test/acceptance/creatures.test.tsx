@@ -5,7 +5,7 @@ import { createZombieSample } from '@/dev/samples/mobSamples';
 
 import { readAddon } from '../support/readAddon';
 import { readGeometry } from '../support/readGeometry';
-import { pressButton, pressControl, readLaunchedFile, renderElementEditor } from '../support/renderApp';
+import { advanceTime, pressButton, pressControl, readLaunchedFile, renderElementEditor } from '../support/renderApp';
 
 async function openBuilder(sample = createZombieSample()) {
     const services = await renderElementEditor(sample);
@@ -13,13 +13,42 @@ async function openBuilder(sample = createZombieSample()) {
     return services;
 }
 
-it('turns a mob into a creature with the same stats', async () => {
+async function applyLooks(...names) {
+    await pressButton('Paint');
+    for (const name of names) {
+        await pressButton('Looks');
+        await pressButton(name);
+        await advanceTime(2000);
+    }
+    await pressButton('Done');
+}
+
+async function exportAddon(services) {
+    await pressButton('Done');
+    await pressButton('Play in game');
+    return readLaunchedFile(services);
+}
+
+function readHeadWidth(addon) {
+    return readGeometry(addon, 'zombie').bones.find(({ name }) => name === 'head').cubes[0].size[0];
+}
+
+it('turns a mob into a creature with the same stats on the first edit', async () => {
     await openBuilder();
 
+    await pressButton('Copy');
     await pressButton('Done');
     await pressButton('Done');
 
     expect(screen.getByText('Creature · 10 hearts · Hostile')).toBeOnTheScreen();
+});
+
+it('exports a widened box', async () => {
+    const services = await openBuilder();
+
+    await pressButton('Increase Width');
+
+    expect(readHeadWidth(await exportAddon(services))).toBe(9);
 });
 
 it('restores the body and the pixels together on undo', async () => {
@@ -29,13 +58,22 @@ it('restores the body and the pixels together on undo', async () => {
     await pressButton('Increase Width');
 
     await pressButton('Undo');
-    await pressButton('Done');
-    await pressButton('Play in game');
 
-    const addon = await readLaunchedFile(services);
+    const addon = await exportAddon(services);
     const { resourcePack } = readAddon(addon);
-    expect(readGeometry(addon, 'zombie').bones.find(({ name }) => name === 'head').cubes[0].size[0]).toBe(8);
+    expect(readHeadWidth(addon)).toBe(8);
     expect(resourcePack.readBytes(resourcePack.findPath(/zombie\.png$/))).toEqual(originalPng);
+});
+
+it('keeps its undo history over a visit to Paint, which is one step', async () => {
+    await openBuilder();
+    await pressButton('Copy');
+    await applyLooks('Ice', 'Fire');
+
+    await pressButton('Undo');
+    await pressButton('Undo');
+
+    expect(screen.getByText('6 / 64 boxes')).toBeOnTheScreen();
 });
 
 it('repeats an undone edit on redo', async () => {

@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
-import { findPngPixels } from '../support/findPngPixels';
-import { readAddon } from '../support/readAddon';
+import { findSkinPixels } from '../support/findSkinPixels';
 
 test('a colour mixed by touch reaches the exported skin', async ({ page, driver }) => {
     await page.goto('/?ad=none');
@@ -18,7 +17,6 @@ test('a colour mixed by touch reaches the exported skin', async ({ page, driver 
     await driver.getControl('img', 'paint.canvas.model').tap();
     await driver.tapButton('common.done');
 
-    const { resourcePack } = readAddon(await driver.captureDownload(() => driver.tapButton('play.game')));
-    const skinPath = resourcePack.findPath(/\/entity\/zombie\.png$/);
-    expect(findPngPixels(resourcePack.readBytes(skinPath), '#00ffff')).toHaveLength(1);
+    const addon = await driver.captureDownload(() => driver.tapButton('play.game'));
+    expect(findSkinPixels(addon, 'zombie', '#00ffff')).toHaveLength(1);
 });

@@ -1,21 +1,18 @@
 import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
-import { findPngPixels } from '../support/findPngPixels';
-import { readAddon } from '../support/readAddon';
+import { findSkinPixels } from '../support/findSkinPixels';
 import { readGeometry } from '../support/readGeometry';
 import { validateAddon } from '../support/validateAddon';
 
-const PALETTE_RED = '#e84141';
-
-/** Starts a two-legged creature, and returns a function from fractions of the 3D view to a page position. */
+/** Starts a two-legged creature, and returns the 3D view. */
 async function openBiped(driver) {
     await driver.page.goto('/?ad=none');
     await driver.startNewMod('creature');
     await driver.tapButton('bodyPlan.biped');
     const viewport = driver.getControl('img', 'creature.viewport', { name: 'Creature' });
     await viewport.locator('canvas').waitFor();
-    return (xRatio, yRatio) => driver.getPoint(viewport, xRatio, yRatio);
+    return viewport;
 }
 
 async function paintCenterTexel(driver) {
@@ -32,25 +29,25 @@ async function exportCreature(driver) {
     return driver.captureDownload(() => driver.tapButton('play.game'));
 }
 
-function findRedTexels(addon) {
-    const { resourcePack } = readAddon(addon);
-    return findPngPixels(resourcePack.readBytes(resourcePack.findPath(/creature\.png$/)), PALETTE_RED);
-}
-
-test('a creature that is built, dragged and painted by touch reaches the game', async ({ driver }) => {
-    const getPoint = await openBiped(driver);
-    await driver.dragFingers([await getPoint(0.5, 0.18), await getPoint(0.5, 0.07)]);
+test('a creature that is built and painted by touch exports as a valid add-on', async ({ driver }) => {
+    await openBiped(driver);
     await driver.tapButton('creature.add');
     await driver.tapButton('partType.wing.pair');
     await paintCenterTexel(driver);
 
     const addon = await exportCreature(driver);
 
-    const { bones } = readGeometry(addon, 'creature');
     expect(validateAddon(addon)).toEqual([]);
-    expect(bones).toHaveLength(8);
+    expect(readGeometry(addon, 'creature').bones).toHaveLength(8);
+});
+
+test('a drag on the vertical handle raises the exported box', async ({ driver }) => {
+    const viewport = await openBiped(driver);
+
+    await driver.dragFingers([await driver.getPoint(viewport, 0.5, 0.18), await driver.getPoint(viewport, 0.5, 0.07)]);
+
+    const { bones } = readGeometry(await exportCreature(driver), 'creature');
     expect(bones.find(({ name }) => name === 'head').cubes[0].origin).toEqual([-4, 22, -4]);
-    expect(findRedTexels(addon)).toHaveLength(1);
 });
 
 test('an edit after painting keeps the new paint', async ({ driver }) => {
@@ -59,12 +56,12 @@ test('an edit after painting keeps the new paint', async ({ driver }) => {
 
     await driver.tapButton('number.increase', { label: 'Width' });
 
-    expect(findRedTexels(await exportCreature(driver))).toHaveLength(1);
+    expect(findSkinPixels(await exportCreature(driver), 'creature')).toHaveLength(1);
 });
 
 test('a tap on the model selects the box under the finger', async ({ page, driver }) => {
-    const getPoint = await openBiped(driver);
-    const leg = await getPoint(0.45, 0.8);
+    const viewport = await openBiped(driver);
+    const leg = await driver.getPoint(viewport, 0.45, 0.8);
 
     await page.touchscreen.tap(leg.x, leg.y);
 
@@ -72,10 +69,13 @@ test('a tap on the model selects the box under the finger', async ({ page, drive
 });
 
 test('a drag on the selected box moves it with the finger', async ({ driver }) => {
-    const getPoint = await openBiped(driver);
+    const viewport = await openBiped(driver);
     await driver.tapTab('creature.tab.position');
 
-    await driver.dragFingers([await getPoint(0.61, 0.26), await getPoint(0.61, 0.15)]);
+    await driver.dragFingers([
+        await driver.getPoint(viewport, 0.61, 0.26),
+        await driver.getPoint(viewport, 0.61, 0.15),
+    ]);
 
     await expect(driver.getControl('group', 'creature.position.y')).toHaveText('Up26');
 });

@@ -1,31 +1,34 @@
 import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
-import { findPngPixels } from '../support/findPngPixels';
-import { readAddon } from '../support/readAddon';
+import { findSkinPixels } from '../support/findSkinPixels';
 
-const PALETTE_RED = '#e84141';
-
-/** Opens a new zombie in Paint, and returns a function from fractions of the canvas to a page position. */
+/** Opens a new zombie in Paint, and returns the canvas. */
 async function openZombie(driver) {
     await driver.page.goto('/?ad=none');
     await driver.createMob('zombie');
     await driver.tapButton('common.paint');
     const canvas = driver.getControl('img', 'paint.canvas.model');
     await canvas.locator('canvas').waitFor();
-    return (xRatio, yRatio) => driver.getPoint(canvas, xRatio, yRatio);
+    return canvas;
+}
+
+/** Doubles the distance between two fingers. */
+async function spreadFingers(driver, canvas) {
+    await driver.dragFingers(
+        [await driver.getPoint(canvas, 0.45, 0.25), await driver.getPoint(canvas, 0.45, 0.1)],
+        [await driver.getPoint(canvas, 0.45, 0.6), await driver.getPoint(canvas, 0.45, 0.8)],
+    );
 }
 
 async function exportRedTexels(driver) {
     await driver.tapButton('common.done');
-    const { resourcePack } = readAddon(await driver.captureDownload(() => driver.tapButton('play.game')));
-    const skinPath = resourcePack.findPath(/\/entity\/zombie\.png$/);
-    return findPngPixels(resourcePack.readBytes(skinPath), PALETTE_RED);
+    return findSkinPixels(await driver.captureDownload(() => driver.tapButton('play.game')), 'zombie');
 }
 
 test('a touch on the upper tooth of the 3D model paints that texel of the exported skin', async ({ page, driver }) => {
-    const getPoint = await openZombie(driver);
-    const tooth = await getPoint(0.511, 0.279);
+    const canvas = await openZombie(driver);
+    const tooth = await driver.getPoint(canvas, 0.511, 0.279);
 
     await page.touchscreen.tap(tooth.x, tooth.y);
 
@@ -34,20 +37,26 @@ test('a touch on the upper tooth of the 3D model paints that texel of the export
 });
 
 test('a pinch on the model paints nothing', async ({ driver }) => {
-    const getPoint = await openZombie(driver);
+    const canvas = await openZombie(driver);
 
-    await driver.dragFingers(
-        [await getPoint(0.45, 0.2), await getPoint(0.45, 0.1)],
-        [await getPoint(0.45, 0.6), await getPoint(0.45, 0.8)],
-    );
+    await spreadFingers(driver, canvas);
 
     expect(await exportRedTexels(driver)).toEqual([]);
 });
 
+test('a pinch zooms the flat view', async ({ driver }) => {
+    await openZombie(driver);
+    await driver.getControl('radio', 'paint.view.flat').tap();
+
+    await spreadFingers(driver, driver.getControl('img', 'paint.canvas.flat'));
+
+    await expect(driver.getControl('button', 'paint.zoom.label', { zoom: 2 })).toBeVisible();
+});
+
 test('a drag on the background turns the back of the head towards the finger', async ({ page, driver }) => {
-    const getPoint = await openZombie(driver);
-    await driver.dragFingers([await getPoint(0.1, 0.7), await getPoint(0.72, 0.7)]);
-    const head = await getPoint(0.52, 0.218);
+    const canvas = await openZombie(driver);
+    await driver.dragFingers([await driver.getPoint(canvas, 0.1, 0.7), await driver.getPoint(canvas, 0.72, 0.7)]);
+    const head = await driver.getPoint(canvas, 0.52, 0.218);
 
     await page.touchscreen.tap(head.x, head.y);
 

@@ -10,7 +10,7 @@ import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 /** The texture at about the size of an inventory slot in the game. */
 export function ActualSizePreview({ paintDocument }: PaintDocumentProps) {
     const translate = useTranslate();
-    const bitmap = useDeferredValue(usePaintState(paintDocument, 'bitmap'));
+    const bitmap = useDeferredValue(usePaintState(paintDocument, (state) => state.bitmap));
     const { model } = paintDocument;
 
     return (

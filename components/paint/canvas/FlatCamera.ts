@@ -4,9 +4,14 @@ import { OrthographicCamera, Vector2 } from 'three';
 import { MAX_ZOOM, MIN_ZOOM, ViewportCamera } from '@/components/scene/ViewportCamera';
 import type { Point, Rect } from '@/core/paint/bitmap';
 
+/** `scale` is in points per texel at zoom 1. */
+type Fit = { scale: number; bottomInset: number };
+
 const MARGIN_POINTS = 8;
 /** How far a zoomed texture can be pulled past its edge, which clears the buttons that float over it. */
 const OVERSCROLL_POINTS = 64;
+/** The area that a button in a bottom corner of the viewport covers. */
+const CORNER_BUTTON_POINTS = { width: 60, height: 52 };
 
 /** Looks straight at a texture. One scene unit is one texel, and y increases downwards. */
 export class FlatCamera extends ViewportCamera {
@@ -16,9 +21,13 @@ export class FlatCamera extends ViewportCamera {
     /** The viewport position of the texture's top left corner. */
     readonly origin = new Vector2();
     private zoom = MIN_ZOOM;
+    private hasPanned = false;
 
-    /** `frame` is the area of the texture that fills the viewport at zoom 1. */
-    constructor(readonly frame: Rect) {
+    /** `frame` is the area of the texture that fills the viewport at zoom 1, clear of any corner buttons. */
+    constructor(
+        readonly frame: Rect,
+        private readonly hasCornerButtons = false,
+    ) {
         super();
     }
 
@@ -26,10 +35,13 @@ export class FlatCamera extends ViewportCamera {
         return this.zoom;
     }
 
+    /** True while the view is zoomed in and the user has never moved it. */
+    needsPanHint(): boolean {
+        return this.zoom > MIN_ZOOM && !this.hasPanned;
+    }
+
     getPointsPerTexel(): number {
-        const width = Math.max(this.viewportSize.x - 2 * MARGIN_POINTS, 1);
-        const height = Math.max(this.viewportSize.y - 2 * MARGIN_POINTS, 1);
-        return this.zoom * Math.min(width / this.frame.width, height / this.frame.height);
+        return this.zoom * this.calculateFit().scale;
     }
 
     /** Returns the texel under a viewport position. It can lie outside the texture. */
@@ -39,6 +51,7 @@ export class FlatCamera extends ViewportCamera {
     }
 
     panBy(deltaX: number, deltaY: number): void {
+        this.hasPanned ||= this.zoom > MIN_ZOOM;
         this.origin.add({ x: deltaX, y: deltaY });
         this.updateCamera();
     }
@@ -54,6 +67,10 @@ export class FlatCamera extends ViewportCamera {
         this.updateCamera();
     }
 
+    resetView(): void {
+        this.zoomAt(MIN_ZOOM / this.zoom);
+    }
+
     protected updateCamera(): void {
         const { camera, frame, origin, viewportSize } = this;
         const scale = this.getPointsPerTexel();
@@ -65,7 +82,7 @@ export class FlatCamera extends ViewportCamera {
         );
         const frameTop = constrainFrameStart(
             origin.y + frame.y * scale,
-            viewportSize.y - frame.height * scale,
+            viewportSize.y - this.calculateFit().bottomInset - frame.height * scale,
             overscroll,
         );
         origin.set(frameLeft - frame.x * scale, frameTop - frame.y * scale);
@@ -76,6 +93,20 @@ export class FlatCamera extends ViewportCamera {
         camera.bottom = (viewportSize.y - origin.y) / scale;
         camera.updateProjectionMatrix();
         this.requestRender();
+    }
+
+    /** Fits the frame above the corner buttons or between them, whichever shows it larger. */
+    private calculateFit(): Fit {
+        if (!this.hasCornerButtons) return this.fitFrame(MARGIN_POINTS, 0);
+        const fitAbove = this.fitFrame(MARGIN_POINTS, CORNER_BUTTON_POINTS.height);
+        const fitBetween = this.fitFrame(CORNER_BUTTON_POINTS.width, 0);
+        return fitAbove.scale >= fitBetween.scale ? fitAbove : fitBetween;
+    }
+
+    private fitFrame(sideInset: number, bottomInset: number): Fit {
+        const width = Math.max(this.viewportSize.x - 2 * sideInset, 1);
+        const height = Math.max(this.viewportSize.y - 2 * MARGIN_POINTS - bottomInset, 1);
+        return { scale: Math.min(width / this.frame.width, height / this.frame.height), bottomInset };
     }
 }
 

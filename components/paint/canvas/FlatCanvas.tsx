@@ -8,6 +8,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 import { createPaintGesture } from './createPaintGesture';
 import type { FlatCamera } from './FlatCamera';
+import { FlatControls } from './FlatControls';
 import { FlatScene } from './FlatScene';
 import { PartLabels } from './PartLabels';
 import { useLiveTexture } from './useLiveTexture';
@@ -29,6 +30,7 @@ export const FlatCanvas = memo(function FlatCanvas({ paintDocument, flatCamera }
                 <FlatScene paintDocument={paintDocument} texture={texture} flatCamera={flatCamera} />
             </SceneViewport>
             {paintDocument.model && <PartLabels model={paintDocument.model} flatCamera={flatCamera} />}
+            <FlatControls paintDocument={paintDocument} flatCamera={flatCamera} />
         </>
     );
 });

@@ -19,7 +19,7 @@ const MIN_GRID_POINTS_PER_TEXEL = 5;
 const LAYER_MATERIAL = { transparent: true, depthTest: false, side: DoubleSide, forceSinglePass: true };
 
 export function FlatScene({ paintDocument, texture, flatCamera }: FlatSceneProps) {
-    const { isMirrored } = usePaintState(paintDocument, 'settings');
+    const isMirrored = usePaintState(paintDocument, (state) => state.settings.isMirrored);
     const gridRef = useRef<LineSegments>(null);
     const resources = useMemo(() => createResources(paintDocument, flatCamera.frame), [paintDocument, flatCamera]);
     const hasModel = paintDocument.model !== null;

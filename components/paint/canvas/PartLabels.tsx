@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -23,10 +24,15 @@ export function PartLabels({ model, flatCamera }: PartLabelsProps) {
     const viewTransform = useSharedValue(getViewTransform(flatCamera));
     const labeledParts = labelParts(model.parts, translate).filter(({ part }) => !hasMirroredUv(part, model.parts));
 
-    useEffect(
-        () => flatCamera.subscribeToChanges(() => viewTransform.set(getViewTransform(flatCamera))),
-        [flatCamera, viewTransform],
-    );
+    useEffect(() => {
+        let previousTransform: ViewTransform | undefined;
+        return flatCamera.subscribeToChanges(() => {
+            // Each painted texel requests a frame too, which must not restyle every label.
+            const transform = getViewTransform(flatCamera);
+            if (!isEqual(transform, previousTransform)) viewTransform.set(transform);
+            previousTransform = transform;
+        });
+    }, [flatCamera, viewTransform]);
 
     return (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>

@@ -1,6 +1,7 @@
 import SprayCan from 'lucide-react-native/icons/spray-can';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DockButton, dockStyles } from '@/components/ui/DockButton';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -9,19 +10,23 @@ import { Touchable } from '@/components/ui/Touchable';
 import { BRUSH_SIZES_PX, type PaintSettings } from '@/core/paint/editor/paintSettings';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { dockStyles } from './dockStyles';
 import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 
 const TIP_POINTS_PER_PIXEL = 6;
+const MIN_LABELED_WINDOW_WIDTH = 600;
 
 export function BrushOptions({ paintDocument }: PaintDocumentProps) {
     const translate = useTranslate();
-    const { brushSizePx, isTextured } = usePaintState(paintDocument, 'settings');
+    const { brushSizePx, isTextured } = usePaintState(paintDocument, (state) => state.settings);
+    const isLabeled = useWindowDimensions().width >= MIN_LABELED_WINDOW_WIDTH;
+    const texturedLabel = translate('paint.brush.textured');
 
     function updateBrush(changes: Partial<PaintSettings>): void {
         playSelectionHaptic();
         paintDocument.updateSettings(changes);
     }
+
+    const toggleTextured = () => updateBrush({ isTextured: !isTextured });
 
     return (
         <>
@@ -39,15 +44,19 @@ export function BrushOptions({ paintDocument }: PaintDocumentProps) {
                     </Touchable>
                 ))}
             </Row>
-            <Touchable
-                role="switch"
-                label={translate('paint.brush.textured')}
-                aria-checked={isTextured}
-                onPress={() => updateBrush({ isTextured: !isTextured })}
-                style={[dockStyles.button, isTextured && dockStyles.active]}
-            >
-                <Icon source={SprayCan} size={20} color={isTextured ? colors.link : colors.text} />
-            </Touchable>
+            {isLabeled ? (
+                <DockButton label={texturedLabel} icon={SprayCan} isActive={isTextured} onPress={toggleTextured} />
+            ) : (
+                <Touchable
+                    role="switch"
+                    label={texturedLabel}
+                    aria-checked={isTextured}
+                    onPress={toggleTextured}
+                    style={[dockStyles.button, isTextured && dockStyles.active]}
+                >
+                    <Icon source={SprayCan} size={20} color={isTextured ? colors.link : colors.text} />
+                </Touchable>
+            )}
         </>
     );
 }

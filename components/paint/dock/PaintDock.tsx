@@ -10,6 +10,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
+import { DockButton } from '@/components/ui/DockButton';
 import { Row } from '@/components/ui/Row';
 import { layout } from '@/components/ui/theme';
 import { ToolPicker } from '@/components/ui/ToolPicker';
@@ -19,7 +20,6 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import { BrushOptions } from './BrushOptions';
-import { DockButton } from './DockButton';
 import { PalettePanel } from './PalettePanel';
 import { ShadePanel } from './ShadePanel';
 import { StampPanel } from './StampPanel';
@@ -34,7 +34,7 @@ const TOOL_ICONS = { draw: Pencil, fill: PaintBucket, pick: Pipette, erase: Eras
 
 export const PaintDock = memo(function PaintDock({ paintDocument, defaultBitmap, allowsPartialAlpha }: PaintDockProps) {
     const translate = useTranslate();
-    const settings = usePaintState(paintDocument, 'settings');
+    const settings = usePaintState(paintDocument, (state) => state.settings);
     const [openSheet, setOpenSheet] = useState<'colors' | 'stamps' | 'presets' | null>(null);
     const panelRowCount = useWindowSizeClass().isShort ? 1 : 2;
 
@@ -47,7 +47,7 @@ export const PaintDock = memo(function PaintDock({ paintDocument, defaultBitmap,
 
     function renderPanel() {
         if (settings.tool === 'shade') return <ShadePanel paintDocument={paintDocument} rowCount={panelRowCount} />;
-        if (settings.tool === 'stamp')
+        if (settings.tool === 'stamp') {
             return (
                 <StampPanel
                     stampId={settings.stampId}
@@ -55,6 +55,7 @@ export const PaintDock = memo(function PaintDock({ paintDocument, defaultBitmap,
                     onPress={() => setOpenSheet('stamps')}
                 />
             );
+        }
         return (
             <PalettePanel
                 paintDocument={paintDocument}

@@ -37,7 +37,7 @@ const ORDERED_PALETTE = union(DOCK_COLORS, PALETTE);
 
 export function PalettePanel({ paintDocument, rowCount, onOpenSheet }: PalettePanelProps) {
     const translate = useTranslate();
-    const { color: selectedColor } = usePaintState(paintDocument, 'settings');
+    const selectedColor = usePaintState(paintDocument, (state) => state.settings.color);
 
     return (
         <View style={styles.panel}>
@@ -53,9 +53,10 @@ export function PalettePanel({ paintDocument, rowCount, onOpenSheet }: PalettePa
                 role="radiogroup"
                 aria-label={translate('paint.colors.palette')}
                 showsHorizontalScrollIndicator={false}
+                contentContainerStyle={styles.flexible}
             >
                 {chunk(ORDERED_PALETTE, rowCount).map((column) => (
-                    <View key={column[0].name}>
+                    <View key={column[0].name} style={styles.flexible}>
                         {column.map(({ color }) => (
                             <ColorSwatch
                                 key={color}
@@ -73,6 +74,7 @@ export function PalettePanel({ paintDocument, rowCount, onOpenSheet }: PalettePa
 
 const styles = StyleSheet.create({
     panel: { flex: 1, flexDirection: 'row', gap: 6 },
+    flexible: { flexGrow: 1 },
     selectedColor: {
         width: layout.minTouchSize,
         alignItems: 'center',

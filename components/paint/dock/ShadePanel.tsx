@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { dockStyles } from '@/components/ui/DockButton';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,14 +10,13 @@ import { DEFAULT_PAINT_SETTINGS, SHADE_DIRECTIONS, type ShadeDirection } from '@
 import { SHADE_LIGHTNESS_OFFSETS, shiftLightness } from '@/core/paint/editor/shading';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { dockStyles } from './dockStyles';
 import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 
 const RAMP_STROKE_COUNTS = [0, 1, 2, 3];
 
 export function ShadePanel({ paintDocument, rowCount }: PaintDocumentProps & { rowCount: number }) {
     const translate = useTranslate();
-    const { shadeDirection } = usePaintState(paintDocument, 'settings');
+    const { shadeDirection } = usePaintState(paintDocument, (state) => state.settings);
 
     return (
         <View role="radiogroup" aria-label={translate('paint.tool.shade')} style={styles.panel}>
@@ -30,7 +30,12 @@ export function ShadePanel({ paintDocument, rowCount }: PaintDocumentProps & { r
                         label={label}
                         aria-checked={isSelected}
                         onPress={() => paintDocument.updateSettings({ shadeDirection: direction })}
-                        style={[dockStyles.button, styles.option, isSelected && dockStyles.active]}
+                        style={[
+                            dockStyles.button,
+                            styles.option,
+                            rowCount === 1 && styles.compactOption,
+                            isSelected && dockStyles.active,
+                        ]}
                     >
                         <ShadeRamp direction={direction} stepSize={rowCount * 13} />
                         <AppText variant="smallLabel" color={isSelected ? colors.link : colors.text}>
@@ -66,5 +71,6 @@ function ShadeRamp({ direction, stepSize }: { direction: ShadeDirection; stepSiz
 const styles = StyleSheet.create({
     panel: { flex: 1, flexDirection: 'row', gap: 6 },
     option: { flex: 1, height: '100%', justifyContent: 'space-evenly' },
+    compactOption: { flexDirection: 'row' },
     ramp: { borderRadius: 4, overflow: 'hidden' },
 });

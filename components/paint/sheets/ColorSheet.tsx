@@ -1,6 +1,6 @@
 import Palette from 'lucide-react-native/icons/palette';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,21 +12,26 @@ import { useSheet } from '@/hooks/useSheet';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { CustomColorPicker } from './CustomColorPicker';
+import { Grid } from './Grid';
 import { ColorSwatch } from '../ColorSwatch';
 import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 
 type ColorSheetProps = PaintDocumentProps & { allowsPartialAlpha: boolean; onClose: () => void };
 
-const MAX_TEXTURE_COLOR_COUNT = 16;
+const TEXTURE_COLOR_ROW_COUNT = 2;
 const PALETTE_COLORS = PALETTE.map(({ color }) => color);
 
 export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: ColorSheetProps) {
     const translate = useTranslate();
     const sheet = useSheet(onClose);
-    const settings = usePaintState(paintDocument, 'settings');
-    const bitmap = usePaintState(paintDocument, 'bitmap');
-    const recentColors = usePaintState(paintDocument, 'recentColors');
-    const textureColors = useMemo(() => listTextureColors(bitmap, MAX_TEXTURE_COLOR_COUNT), [bitmap]);
+    const settings = usePaintState(paintDocument, (state) => state.settings);
+    const bitmap = usePaintState(paintDocument, (state) => state.bitmap);
+    const recentColors = usePaintState(paintDocument, (state) => state.recentColors);
+    const columnCount = getColumnCount(useWindowDimensions().width);
+    const textureColors = useMemo(
+        () => listTextureColors(bitmap, TEXTURE_COLOR_ROW_COUNT * columnCount),
+        [bitmap, columnCount],
+    );
     const [isPickerShown, setIsPickerShown] = useState(false);
 
     function selectColor(color: Color): void {
@@ -39,7 +44,7 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
         return (
             <View style={styles.section}>
                 <AppText variant="label">{title}</AppText>
-                <View role="radiogroup" aria-label={title} style={styles.swatches}>
+                <Grid role="radiogroup" aria-label={title} columnCount={columnCount} style={styles.swatches}>
                     {sectionColors.map((color) => (
                         <ColorSwatch
                             key={color}
@@ -48,7 +53,7 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
                             onPress={() => selectColor(color)}
                         />
                     ))}
-                </View>
+                </Grid>
             </View>
         );
     }
@@ -81,7 +86,13 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
     );
 }
 
+/** Each count divides the palette into full rows. */
+function getColumnCount(windowWidth: number): number {
+    if (windowWidth >= 700) return 12;
+    return windowWidth >= 384 ? 8 : 6;
+}
+
 const styles = StyleSheet.create({
     section: { gap: 6 },
-    swatches: { marginHorizontal: -2, flexDirection: 'row', flexWrap: 'wrap' },
+    swatches: { marginHorizontal: -2 },
 });

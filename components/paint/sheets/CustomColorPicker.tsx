@@ -51,11 +51,9 @@ export function CustomColorPicker({ initialColor, onSelect }: CustomColorPickerP
             <View style={styles.picker}>
                 <Animated.View style={[styles.preview, previewStyle]} />
                 <GradientPad
-                    label={translate('paint.colors.shade')}
                     height={190}
-                    xRatio={saturation}
-                    yRatio={brightness}
-                    initialRatio={v / 100}
+                    xAxis={{ label: translate('paint.colors.saturation'), ratio: saturation, initialRatio: s / 100 }}
+                    yAxis={{ label: translate('paint.colors.shade'), ratio: brightness, initialRatio: v / 100 }}
                     thumbColor={mixedColor}
                 >
                     <Animated.View style={[StyleSheet.absoluteFill, hueStyle]} />
@@ -63,10 +61,8 @@ export function CustomColorPicker({ initialColor, onSelect }: CustomColorPickerP
                     <LinearGradient colors={BRIGHTNESS_STOPS} style={StyleSheet.absoluteFill} />
                 </GradientPad>
                 <GradientPad
-                    label={translate('paint.colors.hue')}
                     height={layout.minTouchSize}
-                    xRatio={hue}
-                    initialRatio={h / 360}
+                    xAxis={{ label: translate('paint.colors.hue'), ratio: hue, initialRatio: h / 360 }}
                     thumbColor={hueColor}
                 >
                     <LinearGradient colors={HUE_STOPS} {...LEFT_TO_RIGHT} style={StyleSheet.absoluteFill} />

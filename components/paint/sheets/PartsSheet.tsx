@@ -36,6 +36,7 @@ export function PartsSheet({ model, bitmap, hiddenPartIds, onChange, onClose }: 
     const arePreviewsShown = useDeferredValue(true, false);
     const partModels = useMemo(() => model.parts.map((part) => ({ ...model, parts: [part] })), [model]);
     const partIds = model.parts.map(({ id }) => id);
+    const shownPartCount = partIds.length - hiddenPartIds.length;
 
     function hidePartsAndClose(newHiddenPartIds: string[]): void {
         onChange(newHiddenPartIds);
@@ -84,6 +85,7 @@ export function PartsSheet({ model, bitmap, hiddenPartIds, onChange, onClose }: 
                                 icon={isShown ? Eye : EyeOff}
                                 variant="secondary"
                                 isActive={isShown}
+                                isDisabled={isShown && shownPartCount === 1}
                                 onPress={() => onChange(xor(hiddenPartIds, [id]))}
                             />
                         </Row>

@@ -16,7 +16,7 @@ type StampSheetProps = PaintDocumentProps & { onClose: () => void };
 export function StampSheet({ paintDocument, onClose }: StampSheetProps) {
     const translate = useTranslate();
     const sheet = useSheet(onClose);
-    const { stampId: selectedStampId } = usePaintState(paintDocument, 'settings');
+    const selectedStampId = usePaintState(paintDocument, (state) => state.settings.stampId);
     const [category, setCategory] = useState(
         () => STAMP_CATEGORIES.find((candidate) => listStampIds(candidate).includes(selectedStampId)) ?? 'faces',
     );

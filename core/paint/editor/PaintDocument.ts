@@ -4,7 +4,7 @@ import { cloneBitmap, containsPoint, getPixel, type Bitmap, type Point } from '@
 import { getAlpha, setAlpha, type Color } from '@/core/paint/color';
 import { recolorBitmap, type RecolorPreset } from '@/core/paint/recolor';
 
-import { DEFAULT_PAINT_SETTINGS, type PaintSettings } from './paintSettings';
+import { DEFAULT_PAINT_SETTINGS, isColorTool, type ColorTool, type PaintSettings } from './paintSettings';
 import { listRegions, type Region } from './regions';
 import { createSnapshot, recordSnapshot, restoreSnapshot, updateSnapshot, type Snapshot } from './snapshot';
 import { createToolOperation, type ToolOperation } from './tools';
@@ -35,6 +35,7 @@ export class PaintDocument {
     private readonly subscriptions = new Set<{ event: PaintEvent; listener: () => void }>();
     private state: PaintState;
     private stroke: Stroke | null = null;
+    private lastColorTool: ColorTool = 'draw';
     private lastRecolor: { source: Bitmap; result: Snapshot } | null = null;
 
     constructor(
@@ -60,12 +61,13 @@ export class PaintDocument {
     }
 
     updateSettings(changes: Partial<PaintSettings>): void {
+        if (changes.tool && isColorTool(changes.tool)) this.lastColorTool = changes.tool;
         this.updateState({ settings: { ...this.state.settings, ...changes } });
     }
 
-    /** Also switches to Draw unless the tool is Fill, the only other one that uses the colour. */
+    /** Also returns to the last tool that uses the colour. */
     selectColor(color: Color): void {
-        this.updateSettings({ color, tool: this.state.settings.tool === 'fill' ? 'fill' : 'draw' });
+        this.updateSettings({ color, tool: this.lastColorTool });
     }
 
     /** Applies the tool at `texel`, starting a stroke if none is in progress. A texel on no face is ignored. */
@@ -85,7 +87,7 @@ export class PaintDocument {
         if (!this.stroke) return;
         const { settings, lastTexel } = this.stroke;
         if (settings.tool === 'pick' && lastTexel) this.pickColor(lastTexel);
-        if (settings.tool === 'draw' || settings.tool === 'fill') this.addRecentColor(settings.color);
+        if (isColorTool(settings.tool)) this.addRecentColor(settings.color);
         this.commitLiveBitmap();
         this.clearStroke();
     }

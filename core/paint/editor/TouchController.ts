@@ -19,11 +19,14 @@ type TouchMode = 'idle' | 'stroke' | 'backgroundDrag' | 'pinch';
 const SAMPLES_PER_TEXEL = 4;
 const MIN_SAMPLE_SPACING = 0.25;
 const MAX_SAMPLE_SPACING = 2;
+/** The first finger of a pinch moves at most this far before the second one lands. */
+const PINCH_SLOP_POINTS = 60;
 
 /** Turns touches into strokes and camera moves. `touches` always lists every finger on the canvas. */
 export class TouchController {
     private mode: TouchMode = 'idle';
     private previousTouches: Point[] = [];
+    private strokeLength = 0;
 
     constructor(
         private readonly paintDocument: PaintDocument,
@@ -33,11 +36,13 @@ export class TouchController {
     handleTouchDown(touches: Point[]): void {
         this.previousTouches = touches;
         if (touches.length > 1) {
-            this.paintDocument.cancelStroke();
+            if (this.strokeLength > PINCH_SLOP_POINTS) this.paintDocument.finishStroke();
+            else this.paintDocument.cancelStroke();
             this.mode = 'pinch';
             return;
         }
         const texel = this.projection.findTexel(touches[0]);
+        this.strokeLength = 0;
         this.mode = texel ? 'stroke' : 'backgroundDrag';
         if (texel) this.paintDocument.extendStroke(texel);
     }
@@ -63,7 +68,9 @@ export class TouchController {
     private paintLine(start: Point, end: Point): void {
         const idealSpacing = this.projection.getPointsPerTexel() / SAMPLES_PER_TEXEL;
         const spacing = clamp(idealSpacing, MIN_SAMPLE_SPACING, MAX_SAMPLE_SPACING);
-        const sampleCount = Math.ceil(measureDistance(start, end) / spacing);
+        const length = measureDistance(start, end);
+        const sampleCount = Math.ceil(length / spacing);
+        this.strokeLength += length;
         for (let index = 1; index <= sampleCount; index++) {
             const texel = this.projection.findTexel(interpolatePoints(start, end, index / sampleCount));
             if (texel) this.paintDocument.extendStroke(texel);

@@ -6,6 +6,8 @@ export const BRUSH_SIZES_PX = [1, 2, 3];
 export const SHADE_DIRECTIONS = ['lighter', 'darker'] as const;
 
 export type PaintTool = (typeof PAINT_TOOLS)[number];
+/** The tools that paint with `color`. */
+export type ColorTool = Extract<PaintTool, 'draw' | 'fill'>;
 export type ShadeDirection = (typeof SHADE_DIRECTIONS)[number];
 
 export type PaintSettings = {
@@ -32,3 +34,7 @@ export const DEFAULT_PAINT_SETTINGS: PaintSettings = {
     shadeDirection: 'darker',
     stampId: 'friendlyEyes',
 };
+
+export function isColorTool(tool: PaintTool): tool is ColorTool {
+    return tool === 'draw' || tool === 'fill';
+}

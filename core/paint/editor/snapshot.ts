@@ -2,15 +2,15 @@ import { range, sumBy, uniq } from 'es-toolkit';
 
 import { recordStep, type UndoHistory } from '@/core/history/undoHistory';
 import type { Bitmap } from '@/core/paint/bitmap';
+import { indexPixels } from '@/core/paint/indexPixels';
 
-/** Consecutive pixels, as `indices` into `colors`. Above 256 colours `indices` is null and `colors` has every pixel. */
-type Segment = { colors: Uint32Array; indices: Uint8Array | null };
+/** Consecutive pixels, as `indices` into `palette`. Above 256 colours `indices` is null and `palette` has every pixel. */
+type Segment = { palette: Uint32Array; indices: Uint8Array | null };
 
 /** The pixels of one undo step. A segment that a step leaves unchanged is shared with the step before it. */
 export type Snapshot = Segment[];
 
 const SEGMENT_PIXEL_COUNT = 16_384;
-const MAX_PALETTE_SIZE = 256;
 const MAX_HISTORY_BYTE_COUNT = 29_000_000;
 
 export function createSnapshot({ pixels }: Bitmap): Snapshot {
@@ -28,10 +28,10 @@ export function updateSnapshot(snapshot: Snapshot, previousBitmap: Bitmap, bitma
 }
 
 export function restoreSnapshot(snapshot: Snapshot, target: Bitmap): void {
-    snapshot.forEach(({ colors, indices }, segmentIndex) => {
+    snapshot.forEach(({ palette, indices }, segmentIndex) => {
         const pixels = getSegmentPixels(target.pixels, segmentIndex);
-        if (!indices) return pixels.set(colors);
-        for (let index = 0; index < indices.length; index++) pixels[index] = colors[indices[index]];
+        if (!indices) return pixels.set(palette);
+        for (let index = 0; index < indices.length; index++) pixels[index] = palette[indices[index]];
     });
 }
 
@@ -45,7 +45,7 @@ export function recordSnapshot(history: UndoHistory<Snapshot>, snapshot: Snapsho
 }
 
 function countBytes(snapshots: Snapshot[]): number {
-    return sumBy(uniq(snapshots.flat()), ({ colors, indices }) => colors.byteLength + (indices?.byteLength ?? 0));
+    return sumBy(uniq(snapshots.flat()), ({ palette, indices }) => palette.byteLength + (indices?.byteLength ?? 0));
 }
 
 function getSegmentPixels(pixels: Uint32Array, segmentIndex: number): Uint32Array {
@@ -60,16 +60,5 @@ function arePixelsEqual(first: Uint32Array, second: Uint32Array): boolean {
 }
 
 function encodeSegment(pixels: Uint32Array): Segment {
-    const paletteIndices = new Map<number, number>();
-    const indices = new Uint8Array(pixels.length);
-    for (let index = 0; index < pixels.length; index++) {
-        let paletteIndex = paletteIndices.get(pixels[index]);
-        if (paletteIndex === undefined) {
-            paletteIndex = paletteIndices.size;
-            if (paletteIndex === MAX_PALETTE_SIZE) return { colors: pixels.slice(), indices: null };
-            paletteIndices.set(pixels[index], paletteIndex);
-        }
-        indices[index] = paletteIndex;
-    }
-    return { colors: Uint32Array.from(paletteIndices.keys()), indices };
+    return indexPixels(pixels) ?? { palette: pixels.slice(), indices: null };
 }

@@ -39,3 +39,30 @@ it('fills the viewport with a frame that is offset within the texture', () => {
     expect(camera.getTexel({ x: 9, y: 9 })).toEqual({ x: 16, y: 20 });
     expect(camera.getTexel({ x: 167, y: 167 })).toEqual({ x: 23, y: 27 });
 });
+
+describe('with corner buttons', () => {
+    it('keeps a wide frame above them', () => {
+        const camera = new FlatCamera({ x: 0, y: 0, width: 64, height: 32 }, true);
+
+        camera.setViewportSize(336, 228);
+
+        expect(camera.getTexel({ x: 327, y: 167 })).toEqual({ x: 63, y: 31 });
+    });
+
+    it('keeps a square frame between them', () => {
+        const camera = new FlatCamera({ x: 0, y: 0, width: 64, height: 64 }, true);
+
+        camera.setViewportSize(312, 228);
+
+        expect(camera.getTexel({ x: 251, y: 209 })).toEqual({ x: 63, y: 63 });
+    });
+});
+
+it('needs no pan hint once the user has moved the zoomed view', () => {
+    const camera = createCamera();
+    camera.zoomAt(2);
+
+    camera.panBy(5, 0);
+
+    expect(camera.needsPanHint()).toBe(false);
+});

@@ -1,4 +1,4 @@
-import { act, renderRouter, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
@@ -12,6 +12,7 @@ import { getTexturePath } from '@/storage/paths';
 import { createSolidBitmap } from '../../core/paint/testBitmaps';
 import { createTestServices } from '../../support/createTestServices';
 import { findPngPixels } from '../../support/findPngPixels';
+import { DEFAULT_PAINT_COLOR } from '../../support/findSkinPixels';
 import { layOutFlatCanvas, tapTexel, touchTexel } from '../../support/paintCanvas';
 import {
     advanceTime,
@@ -22,7 +23,6 @@ import {
     renderElementEditor,
 } from '../../support/renderApp';
 
-const PALETTE_RED = '#e84141';
 const SAMPLE = createZombieSample();
 
 async function openPackIcon(onRender = jest.fn()) {
@@ -66,7 +66,7 @@ it('stores a stroke within a second', async () => {
     await tapTexel(5, 6);
     await advanceTime(1000);
 
-    expect(findPngPixels(await readStoredIcon(services), PALETTE_RED)).toEqual([[5, 6]]);
+    expect(findPngPixels(await readStoredIcon(services), DEFAULT_PAINT_COLOR)).toEqual([[5, 6]]);
 });
 
 it('renders nothing until a stroke ends', async () => {
@@ -94,7 +94,7 @@ it.each([
     await leaveScreen();
     await advanceTime(1000);
 
-    expect(findPngPixels(await readStoredIcon(services), PALETTE_RED)).toEqual([[5, 6]]);
+    expect(findPngPixels(await readStoredIcon(services), DEFAULT_PAINT_COLOR)).toEqual([[5, 6]]);
 });
 
 it('leaves no mark when the system takes over a touch at the edge of the screen', async () => {
@@ -105,7 +105,7 @@ it('leaves no mark when the system takes over a touch at the edge of the screen'
     await touchTexel('Cancelled', 0, 9);
     await pressButton('Back');
 
-    expect(findPngPixels(await readStoredIcon(services), PALETTE_RED)).toEqual([[5, 6]]);
+    expect(findPngPixels(await readStoredIcon(services), DEFAULT_PAINT_COLOR)).toEqual([[5, 6]]);
 });
 
 it('saves an untouched starter look on Done', async () => {
@@ -140,6 +140,68 @@ it('keeps the recent colours after Paint closes', async () => {
     await pressButton('More colours');
 
     expect(within(screen.getByLabelText('Just used')).getByRole('radio', { name: 'Red' })).toBeOnTheScreen();
+});
+
+it('lets a screen reader lower the saturation of a mixed colour', async () => {
+    const services = await openPackIcon();
+    await pressButton('More colours');
+    await pressButton('Mix your own');
+
+    fireEvent(screen.getByLabelText('Pale and strong'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'decrement' },
+    });
+    await flushUpdates();
+    await pressButton('Use this colour');
+    await tapTexel(5, 6);
+    await advanceTime(1000);
+
+    expect(findPngPixels(await readStoredIcon(services), '#e84d4d')).toEqual([[5, 6]]);
+});
+
+it('returns to the whole picture in one tap after zooming', async () => {
+    await openPackIcon();
+    await pressButton('Zoom: 1×');
+    await pressButton('Zoom: 2×');
+
+    await pressButton('Reset view');
+
+    expect(screen.getByRole('button', { name: 'Zoom: 1×' })).toBeOnTheScreen();
+});
+
+it('explains how to move a picture that the button has zoomed', async () => {
+    await openPackIcon();
+
+    await pressButton('Zoom: 1×');
+
+    expect(screen.getByText('Move with two fingers')).toBeOnTheScreen();
+});
+
+it('does not let the last shown part be hidden', async () => {
+    await renderElementEditor(SAMPLE);
+    await pressButton('Paint');
+    await pressButton('Show or hide parts');
+    await pressButton(/^Show only Head/);
+
+    await pressButton('Show or hide parts');
+
+    expect(screen.getByRole('switch', { name: 'Show Head' })).toBeDisabled();
+});
+
+it('leads to the element’s editor on Done when a link opened it', async () => {
+    const { id, elements } = SAMPLE.mod;
+    await renderApp({ initialUrl: `/mod/${id}/paint?elementId=${elements[0].id}&field=skin`, samples: [SAMPLE] });
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('tab', { name: 'Stats' })).toBeOnTheScreen();
+});
+
+it('groups the digits of a size in the cause of a refused import', async () => {
+    const services = await openPackIcon();
+
+    await importFile(services, encodePng(createSolidBitmap(4032, 1)));
+
+    expect(screen.getByText(/That picture is 4,032×1 pixels/)).toBeOnTheScreen();
 });
 
 it('stores an imported picture', async () => {

@@ -126,6 +126,18 @@ describe('togglePair', () => {
         expect(getBodyPart(body, 'horn_copy1')).toMatchObject({ parentId: 'head_copy1', mirrorPartId: 'horn' });
     });
 
+    it('links the unlinked halves again without adding a part', () => {
+        const body = applyBodyEdits(FIGURE, 'arm_right', [{ type: 'togglePair' }, { type: 'togglePair' }]);
+
+        expect(body.model).toEqual(FIGURE.model);
+    });
+
+    it('links the children of the unlinked halves again', () => {
+        const body = applyBodyEdits(FIGURE, 'head', Array(3).fill({ type: 'togglePair' }));
+
+        expect(getBodyPart(body, 'horn').mirrorPartId).toBe('horn_copy1');
+    });
+
     it('lets the halves of a pair move separately', () => {
         const body = applyBodyEdits(FIGURE, 'arm_right', [{ type: 'togglePair' }, { type: 'move', offset: [0, 5, 0] }]);
 

@@ -29,7 +29,7 @@ it('leaves no gap in a stroke that crosses the canvas in one move', () => {
     expect(findPixels(paintDocument.liveBitmap, RED)).toHaveLength(16);
 });
 
-it('restores the pixels of a stroke when a second finger lands', () => {
+it('restores the pixels of a short stroke when a second finger lands', () => {
     const { controller, paintDocument } = createController();
     controller.handleTouchDown(createTouches(5));
     controller.handleTouchMove(createTouches(55));
@@ -38,6 +38,16 @@ it('restores the pixels of a stroke when a second finger lands', () => {
     controller.handleTouchUp();
 
     expect(findPixels(paintDocument.liveBitmap, RED)).toEqual([]);
+});
+
+it('keeps a long stroke when a second finger lands', () => {
+    const { controller, paintDocument } = createController();
+    controller.handleTouchDown(createTouches(5));
+    controller.handleTouchMove(createTouches(95));
+
+    controller.handleTouchDown(createTouches(95, 150));
+
+    expect(findPixels(paintDocument.getState().bitmap, RED)).toHaveLength(10);
 });
 
 it('does not paint with the finger that remains after a pinch', () => {

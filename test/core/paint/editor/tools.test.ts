@@ -91,6 +91,15 @@ describe('pick', () => {
         expect(paintDocument.getState().settings).toMatchObject({ color: BLUE, tool: 'draw' });
     });
 
+    it('returns to Fill if that came before it', () => {
+        const paintDocument = createPictureDocument({ tool: 'fill' });
+        paintDocument.updateSettings({ tool: 'pick' });
+
+        paintStroke(paintDocument, [1, 0]);
+
+        expect(paintDocument.getState().settings.tool).toBe('fill');
+    });
+
     it('ignores a transparent pixel', () => {
         const paintDocument = createPictureDocument({ tool: 'pick' }, createBitmap(4, 4));
 
