@@ -1,5 +1,5 @@
 import SprayCan from 'lucide-react-native/icons/spray-can';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DockButton, dockStyles } from '@/components/ui/DockButton';
 import { playSelectionHaptic } from '@/components/ui/haptics';
@@ -9,16 +9,16 @@ import { colors, radii } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { BRUSH_SIZES_PX, type PaintSettings } from '@/core/paint/editor/paintSettings';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 
 const TIP_POINTS_PER_PIXEL = 6;
-const MIN_LABELED_WINDOW_WIDTH = 600;
 
 export function BrushOptions({ paintDocument }: PaintDocumentProps) {
     const translate = useTranslate();
     const { brushSizePx, isTextured } = usePaintState(paintDocument, (state) => state.settings);
-    const isLabeled = useWindowDimensions().width >= MIN_LABELED_WINDOW_WIDTH;
+    const { isWide } = useWindowSizeClass();
     const texturedLabel = translate('paint.brush.textured');
 
     function updateBrush(changes: Partial<PaintSettings>): void {
@@ -44,7 +44,7 @@ export function BrushOptions({ paintDocument }: PaintDocumentProps) {
                     </Touchable>
                 ))}
             </Row>
-            {isLabeled ? (
+            {isWide ? (
                 <DockButton label={texturedLabel} icon={SprayCan} isActive={isTextured} onPress={toggleTextured} />
             ) : (
                 <Touchable

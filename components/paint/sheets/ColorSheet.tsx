@@ -19,6 +19,8 @@ import { usePaintState, type PaintDocumentProps } from '../usePaintState';
 type ColorSheetProps = PaintDocumentProps & { allowsPartialAlpha: boolean; onClose: () => void };
 
 const TEXTURE_COLOR_ROW_COUNT = 2;
+const MIN_EIGHT_COLUMN_WINDOW_WIDTH = 384;
+const MIN_TWELVE_COLUMN_WINDOW_WIDTH = 700;
 const PALETTE_COLORS = PALETTE.map(({ color }) => color);
 
 export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: ColorSheetProps) {
@@ -88,8 +90,8 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
 
 /** Each count divides the palette into full rows. */
 function getColumnCount(windowWidth: number): number {
-    if (windowWidth >= 700) return 12;
-    return windowWidth >= 384 ? 8 : 6;
+    if (windowWidth >= MIN_TWELVE_COLUMN_WINDOW_WIDTH) return 12;
+    return windowWidth >= MIN_EIGHT_COLUMN_WINDOW_WIDTH ? 8 : 6;
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ type PartsSheetProps = {
     onClose: () => void;
 };
 
-const PREVIEW_SIZE = 36;
+const PREVIEW_SIZE_POINTS = 36;
 
 export function PartsSheet({ model, bitmap, hiddenPartIds, onChange, onClose }: PartsSheetProps) {
     const translate = useTranslate();
@@ -60,7 +60,11 @@ export function PartsSheet({ model, bitmap, hiddenPartIds, onChange, onClose }: 
                         <Row key={id} style={styles.row}>
                             <View style={styles.preview}>
                                 {arePreviewsShown && (
-                                    <TexturePreview bitmap={bitmap} model={partModels[index]} size={PREVIEW_SIZE} />
+                                    <TexturePreview
+                                        bitmap={bitmap}
+                                        model={partModels[index]}
+                                        size={PREVIEW_SIZE_POINTS}
+                                    />
                                 )}
                             </View>
                             <AppText
@@ -98,7 +102,7 @@ export function PartsSheet({ model, bitmap, hiddenPartIds, onChange, onClose }: 
 
 const styles = StyleSheet.create({
     row: { paddingHorizontal: 8, paddingVertical: 6, backgroundColor: colors.surface },
-    preview: { width: PREVIEW_SIZE },
+    preview: { width: PREVIEW_SIZE_POINTS },
     name: { flex: 1 },
     isolateButton: {
         minWidth: layout.minTouchSize,

@@ -23,7 +23,7 @@ type PresetSheetProps = PaintDocumentProps & { defaultBitmap: Bitmap; onClose: (
 type PresetOption = { id: RecolorPreset | 'default' | 'blank'; createBitmap: () => Bitmap; onSelect: () => void };
 type PresetPreviewProps = { createBitmap: () => Bitmap; model: Model | null };
 
-const PREVIEW_SIZE = 64;
+const PREVIEW_SIZE_POINTS = 64;
 
 export function PresetSheet({ paintDocument, defaultBitmap, onClose }: PresetSheetProps) {
     const translate = useTranslate();
@@ -58,7 +58,7 @@ function PresetPreview({ createBitmap, model }: PresetPreviewProps) {
     if (bitmap.pixels.every((color) => color === TRANSPARENT)) {
         return <Icon source={SquareDashed} size={40} color={colors.textMuted} />;
     }
-    return <TexturePreview bitmap={bitmap} model={model} size={PREVIEW_SIZE} />;
+    return <TexturePreview bitmap={bitmap} model={model} size={PREVIEW_SIZE_POINTS} />;
 }
 
 function listOptions(paintDocument: PaintDocument, defaultBitmap: Bitmap): PresetOption[] {
@@ -80,5 +80,5 @@ function listOptions(paintDocument: PaintDocument, defaultBitmap: Bitmap): Prese
 }
 
 const styles = StyleSheet.create({
-    preview: { height: PREVIEW_SIZE, justifyContent: 'center' },
+    preview: { height: PREVIEW_SIZE_POINTS, justifyContent: 'center' },
 });

@@ -17,8 +17,8 @@ type TouchMode = 'idle' | 'stroke' | 'backgroundDrag' | 'pinch';
 
 // Several samples per texel, because a face that is seen at an angle has narrower texels.
 const SAMPLES_PER_TEXEL = 4;
-const MIN_SAMPLE_SPACING = 0.25;
-const MAX_SAMPLE_SPACING = 2;
+const MIN_SAMPLE_SPACING_POINTS = 0.25;
+const MAX_SAMPLE_SPACING_POINTS = 2;
 /** The first finger of a pinch moves at most this far before the second one lands. */
 const PINCH_SLOP_POINTS = 60;
 
@@ -67,7 +67,7 @@ export class TouchController {
 
     private paintLine(start: Point, end: Point): void {
         const idealSpacing = this.projection.getPointsPerTexel() / SAMPLES_PER_TEXEL;
-        const spacing = clamp(idealSpacing, MIN_SAMPLE_SPACING, MAX_SAMPLE_SPACING);
+        const spacing = clamp(idealSpacing, MIN_SAMPLE_SPACING_POINTS, MAX_SAMPLE_SPACING_POINTS);
         const length = measureDistance(start, end);
         const sampleCount = Math.ceil(length / spacing);
         this.strokeLength += length;
