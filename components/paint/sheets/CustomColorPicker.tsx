@@ -41,9 +41,10 @@ export function CustomColorPicker({ initialColor, onSelect }: CustomColorPickerP
     const previewStyle = useAnimatedStyle(() => ({ backgroundColor: mixedColor.get() }));
 
     function selectColor(): void {
+        const cssColor = formatHsvColor(hue.get(), saturation.get(), brightness.get());
         // colord rounds HSV components, so converting them back would alter an untouched colour.
-        const isUntouched = mixedColor.get() === formatHsvColor(h / 360, s / 100, v / 100);
-        onSelect(isUntouched ? initialColor : parseHexColor(colord(mixedColor.get()).toHex()));
+        const isUntouched = cssColor === formatHsvColor(h / 360, s / 100, v / 100);
+        onSelect(isUntouched ? initialColor : parseHexColor(colord(cssColor).toHex()));
     }
 
     return (
