@@ -7,6 +7,7 @@ import { AppHeader } from '@/components/shell/AppHeader';
 import { FailureMessage } from '@/components/shell/FailureMessage';
 import { getElementRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useOpenMod } from '@/context/OpenModContext';
@@ -45,6 +46,7 @@ export function CreatureBuilder({ mob }: MobProps) {
             band={skin ? null : undefined}
         >
             {renderContent()}
+            <DoubleTapGuard />
         </Screen>
     );
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { announceText } from '@/components/ui/announcements';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, layout } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toasts';
@@ -23,7 +24,8 @@ export function ImportButton({ paintDocument, allowsPartialAlpha }: ImportButton
 
     function applyBitmap(bitmap: Bitmap): void {
         paintDocument.replaceBitmap(bitmap);
-        showToast(translate('paint.import.done'));
+        // The canvas shows the result, and a toast would cover the tools.
+        announceText(translate('paint.import.done'));
     }
 
     const {

@@ -7,6 +7,7 @@ import { useNavigateUp } from '@/components/editor/useNavigateUp';
 import type { ViewMode } from '@/components/scene/ViewModeSwitch';
 import { AppHeader } from '@/components/shell/AppHeader';
 import { Screen } from '@/components/shell/Screen';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import type { PaintTarget } from '@/core/mod/paintTarget';
 import type { Bitmap } from '@/core/paint/bitmap';
@@ -69,6 +70,7 @@ export function PaintScreen({ paintDocument, target, defaultBitmap, parentRoute 
                 ) : (
                     <FlatCanvas paintDocument={paintDocument} flatCamera={flatCamera} />
                 )}
+                <DoubleTapGuard />
             </View>
             <PaintDock
                 paintDocument={paintDocument}

@@ -55,7 +55,7 @@ export const PAINT_SCENARIOS: Scenario[] = [
             await driver.tapButton('paint.preset.blank');
             await captureState('blank');
             await driver.pickFile('paint.import.label', encodePng(getStampBitmap('heart')));
-            await driver.page.getByText(driver.translate('paint.import.done')).first().waitFor();
+            await driver.getControl('button', 'paint.import.label').waitFor();
             await captureState('imported');
         },
     },

@@ -12,6 +12,8 @@ async function openBiped(driver) {
     await driver.tapButton('bodyPlan.biped');
     const viewport = driver.getControl('img', 'creature.viewport', { name: 'Creature' });
     await viewport.locator('canvas').waitFor();
+    // Waits until the double-tap guard has gone.
+    await viewport.tap({ trial: true });
     return viewport;
 }
 

@@ -10,6 +10,8 @@ async function openZombie(driver) {
     await driver.tapButton('common.paint');
     const canvas = driver.getControl('img', 'paint.canvas.model');
     await canvas.locator('canvas').waitFor();
+    // Waits until the double-tap guard has gone.
+    await canvas.tap({ trial: true });
     return canvas;
 }
 

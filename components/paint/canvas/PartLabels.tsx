@@ -13,15 +13,17 @@ import { useTranslate } from '@/hooks/useTranslate';
 import type { FlatCamera } from './FlatCamera';
 
 type ViewTransform = { x: number; y: number; scale: number };
+type Size = { width: number; height: number };
 type PartLabelsProps = { model: Model; flatCamera: FlatCamera };
-type PartLabelProps = LabeledPart & { viewTransform: SharedValue<ViewTransform> };
+type PartLabelProps = LabeledPart & { viewTransform: SharedValue<ViewTransform>; viewportSize: SharedValue<Size> };
 
 const MIN_LABELED_NET_WIDTH_POINTS = 56;
 
-/** Names each part at the top left of its UV net. A label that is wider than its net appears once the user zooms in. */
+/** Names each part at the top left of its UV net. A label shows only while it fits its net and the viewport. */
 export function PartLabels({ model, flatCamera }: PartLabelsProps) {
     const translate = useTranslate();
     const viewTransform = useSharedValue(getViewTransform(flatCamera));
+    const viewportSize = useSharedValue<Size>({ width: 0, height: 0 });
     const labeledParts = labelParts(model.parts, translate).filter(({ part }) => !hasMirroredUv(part, model.parts));
 
     useEffect(() => {
@@ -35,29 +37,42 @@ export function PartLabels({ model, flatCamera }: PartLabelsProps) {
     }, [flatCamera, viewTransform]);
 
     return (
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View
+            aria-hidden
+            onLayout={({ nativeEvent }) => viewportSize.set(nativeEvent.layout)}
+            style={[StyleSheet.absoluteFill, styles.overlay]}
+        >
             {labeledParts.map(({ part, label }) => (
-                <PartLabel key={part.id} part={part} label={label} viewTransform={viewTransform} />
+                <PartLabel
+                    key={part.id}
+                    part={part}
+                    label={label}
+                    viewTransform={viewTransform}
+                    viewportSize={viewportSize}
+                />
             ))}
         </View>
     );
 }
 
-function PartLabel({ part, label, viewTransform }: PartLabelProps) {
+function PartLabel({ part, label, viewTransform, viewportSize }: PartLabelProps) {
     const [u, v] = part.uv;
     const netWidth = 2 * (part.size[0] + part.size[2]);
-    const labelWidth = useSharedValue(0);
+    const labelSize = useSharedValue<Size>({ width: 0, height: 0 });
     const positionStyle = useAnimatedStyle(() => {
         const { x, y, scale } = viewTransform.get();
-        return {
-            opacity: netWidth * scale >= Math.max(labelWidth.get(), MIN_LABELED_NET_WIDTH_POINTS) ? 1 : 0,
-            transform: [{ translateX: x + u * scale }, { translateY: y + v * scale }],
-        };
+        const { width, height } = labelSize.get();
+        const viewport = viewportSize.get();
+        const left = x + u * scale;
+        const top = y + v * scale;
+        const fitsNet = netWidth * scale >= Math.max(width, MIN_LABELED_NET_WIDTH_POINTS);
+        const fitsViewport = left >= 0 && top >= 0 && left + width < viewport.width && top + height < viewport.height;
+        return { transform: [{ translateX: left }, { translateY: top }, { scale: fitsNet && fitsViewport ? 1 : 0 }] };
     });
 
     return (
         <Animated.View
-            onLayout={({ nativeEvent }) => labelWidth.set(nativeEvent.layout.width)}
+            onLayout={({ nativeEvent }) => labelSize.set(nativeEvent.layout)}
             style={[styles.label, positionStyle]}
         >
             <AppText variant="iconLabel">{label}</AppText>

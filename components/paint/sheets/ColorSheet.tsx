@@ -61,7 +61,19 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
     }
 
     return (
-        <Sheet controller={sheet} title={translate(isPickerShown ? 'paint.colors.custom' : 'paint.colors.title')}>
+        <Sheet
+            controller={sheet}
+            title={translate(isPickerShown ? 'paint.colors.custom' : 'paint.colors.title')}
+            footer={
+                !isPickerShown && (
+                    <Button
+                        label={translate('paint.colors.custom')}
+                        icon={Palette}
+                        onPress={() => setIsPickerShown(true)}
+                    />
+                )
+            }
+        >
             {isPickerShown ? (
                 <CustomColorPicker initialColor={settings.color} onSelect={selectColor} />
             ) : (
@@ -77,11 +89,6 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
                             onChange={(isTranslucent) => paintDocument.updateSettings({ isTranslucent })}
                         />
                     )}
-                    <Button
-                        label={translate('paint.colors.custom')}
-                        icon={Palette}
-                        onPress={() => setIsPickerShown(true)}
-                    />
                 </>
             )}
         </Sheet>
