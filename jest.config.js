@@ -23,6 +23,7 @@ const TRANSFORMED_PACKAGES = [
 const NODE_TEST_DIRECTORIES = ['core', 'i18n', 'pack-script', 'plugins', 'scripts', 'storage', 'support'];
 
 const sharedConfig = {
+    setupFiles: ['<rootDir>/test/support/emulateHermesTypedArrays.ts'],
     moduleNameMapper: {
         '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
         '^@/(.*)$': '<rootDir>/$1',

@@ -23,5 +23,6 @@ export function indexPixels(pixels: Uint32Array): IndexedPixels | null {
         }
         indices[pixelIndex] = paletteIndex;
     }
-    return { palette: Uint32Array.from(indicesByColor.keys()), indices };
+    // Hermes makes an empty typed array of an iterator, so the keys are spread first.
+    return { palette: Uint32Array.from([...indicesByColor.keys()]), indices };
 }
