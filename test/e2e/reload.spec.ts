@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { startTemplate } from '@/scripts/preview/planActions';
+import { startEmptyPlan } from '@/scripts/preview/planActions';
 
 import { test } from './fixtures';
 
@@ -30,7 +30,7 @@ async function createCreature(driver) {
 }
 
 async function createStructure(driver) {
-    await startTemplate(driver, 'house');
+    await startEmptyPlan(driver);
     await driver.tapButton('structure.settings');
 }
 
