@@ -1,7 +1,7 @@
 import { DelaGothicOne_400Regular } from '@expo-google-fonts/dela-gothic-one/400Regular';
 import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
 import { useFonts } from 'expo-font';
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -51,12 +51,29 @@ export default function RootLayout() {
 }
 
 function RootStack() {
-    useStorageLifecycle();
-
     return (
         <ThemeProvider value={NAVIGATION_THEME}>
             {/* From iOS 26, a full-screen back swipe would cancel drags on sliders and models. */}
             <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, fullScreenGestureEnabled: false }} />
+            <NavigationEffects />
         </ThemeProvider>
     );
+}
+
+/** A sibling of the stack, so that reading the current route does not render the stack again. */
+function NavigationEffects() {
+    useStorageLifecycle();
+    usePreloadedEditors();
+    return null;
+}
+
+/** Evaluates the editors, with three and the compiler, while the user is still choosing what to open. */
+function usePreloadedEditors(): void {
+    const isEditorNext = /^\/(new|mod)\//.test(usePathname());
+
+    useEffect(() => {
+        if (!isEditorNext) return;
+        const callbackId = requestIdleCallback(() => void require('./mod/[modId]/element/[elementId]'));
+        return () => cancelIdleCallback(callbackId);
+    }, [isEditorNext]);
 }
