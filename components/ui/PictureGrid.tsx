@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { postponeThumbnails } from '@/hooks/queries/thumbnailQueue';
+
+import { layout } from './theme';
 
 type PictureGridProps<Item> = {
     items: Item[];
@@ -31,16 +33,24 @@ export function PictureGrid<Item>({
     listRef,
     bottomInset = 0,
 }: PictureGridProps<Item>) {
-    const [width, setWidth] = useState(0);
+    const countColumns = (width: number) => Math.max(MIN_COLUMN_COUNT, Math.floor(width / minCardWidth));
+    // The estimate is usually right, which spares every card a second render after the layout.
+    const estimatedWidth = Math.min(useWindowDimensions().width, layout.maxContentWidth);
+    const [columnCount, setColumnCount] = useState(countColumns(estimatedWidth));
+
+    function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+        // A hidden screen reports a width of 0.
+        if (nativeEvent.layout.width > 0) setColumnCount(countColumns(nativeEvent.layout.width));
+    }
 
     return (
-        <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View style={styles.container} onLayout={handleLayout}>
             <FlashList
                 ref={listRef}
                 data={items}
                 keyExtractor={getKey}
                 renderItem={({ item }) => renderCard(item)}
-                numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / minCardWidth))}
+                numColumns={columnCount}
                 ListHeaderComponent={header}
                 ListEmptyComponent={emptyState}
                 onScroll={postponeThumbnails}
