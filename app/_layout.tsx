@@ -50,11 +50,12 @@ export default function RootLayout() {
     );
 }
 
+// No navigator sets `freezeOnBlur`: with three frozen screens, React 19 retries their Suspense boundaries for ever.
 function RootStack() {
     return (
         <ThemeProvider value={NAVIGATION_THEME}>
             {/* From iOS 26, a full-screen back swipe would cancel drags on sliders and models. */}
-            <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, fullScreenGestureEnabled: false }} />
+            <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
             <NavigationEffects />
         </ThemeProvider>
     );

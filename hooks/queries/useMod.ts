@@ -9,10 +9,7 @@ import { openMod } from '@/storage/openMod';
 
 import { queryKeys } from './queryKeys';
 
-/**
- * The open draft of a mod. Its data is null if no mod has `modId`. An edit does not render a covered screen, because
- * the stack's `freezeOnBlur` spares the screen directly below the top one.
- */
+/** The open draft of a mod. Its data is null if no mod has `modId`. An edit does not render a covered screen. */
 export function useMod(modId: string) {
     return useQuery({ ...createModQuery(useStorage(), modId), subscribed: useIsFocused() });
 }
