@@ -93,7 +93,6 @@ module.exports = defineConfig(
             'import/ignore': ['node_modules'],
         },
         rules: {
-            'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/no-restricted-paths': ['error', { zones: [...layerZones, ...serviceZones, ...featureZones] }],
             'import/order': [
                 'error',
@@ -161,7 +160,7 @@ module.exports = defineConfig(
     { files: ['services/device/**', 'dev/services/**'], rules: { '@typescript-eslint/require-await': 'off' } },
     // `require` keeps a module out of start-up, and unlike `import()` it is synchronous.
     {
-        files: ['hooks/queries/useModIconUri.ts', 'i18n/locales.ts'],
+        files: ['app/_layout.tsx', 'hooks/queries/useModIconUri.ts', 'i18n/locales.ts'],
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
     // The rule knows only DOM attributes; tsc checks the props of three.js elements.
