@@ -2,19 +2,23 @@
 
 import { screen } from 'expo-router/testing-library';
 
+import { CategoryTiles } from '@/components/common/CategoryTiles';
 import { ModDetails } from '@/components/mods/ModDetails';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { IconButton } from '@/components/ui/IconButton';
 import { PictureCard } from '@/components/ui/PictureCard';
 
 import { createNamedMobsSample } from '../support/createNamedMobsSample';
-import { pressButton, pressControl, renderApp, renderModEditor, typeText } from '../support/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp, renderModEditor, typeText } from '../support/renderApp';
 
 function mockComponent(modulePath, componentName) {
     const actualModule = jest.requireActual(modulePath);
     return { ...actualModule, [componentName]: jest.fn(actualModule[componentName]) };
 }
 
+jest.mock('@/components/common/CategoryTiles', () =>
+    mockComponent('@/components/common/CategoryTiles', 'CategoryTiles'),
+);
 jest.mock('@/components/mods/ModDetails', () => mockComponent('@/components/mods/ModDetails', 'ModDetails'));
 jest.mock('@/components/shell/PageTitle', () => mockComponent('@/components/shell/PageTitle', 'PageTitle'));
 jest.mock('@/components/ui/IconButton', () => mockComponent('@/components/ui/IconButton', 'IconButton'));
@@ -51,6 +55,19 @@ it('does not render My Mods below a mod that is edited', async () => {
     await pressButton('Duplicate');
 
     expect(PageTitle).not.toHaveBeenCalled();
+});
+
+it('does not render the Create tab while an edit is saved', async () => {
+    await renderApp({ samples: [sample] });
+    await pressControl('tab', 'My Mods');
+    await pressButton(/^Pets/);
+    await pressButton('Rex');
+    CategoryTiles.mockClear();
+
+    await typeText('Name', 'Fido');
+    await advanceTime(1000);
+
+    expect(CategoryTiles).not.toHaveBeenCalled();
 });
 
 it('does not render the step buttons of other sliders after a step', async () => {

@@ -10,3 +10,6 @@ jest.mock('react-native-reanimated/mock', () => ({
     ...jest.requireActual('react-native-reanimated/mock'),
     useReducedMotion: () => true,
 }));
+
+// React Native defines these through a native module.
+Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
