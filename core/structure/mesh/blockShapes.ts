@@ -9,7 +9,7 @@ import { DIRECTIONS, type Direction } from '../direction';
 /** In pixels of model space, where x increases to the east and z to the north. */
 type Box = { origin: Vector3; size: Vector3 };
 
-export type BlockQuad = Quad & {
+type BlockQuad = Quad & {
     /** The neighbouring block can hide the quad. */
     isOnBoundary: boolean;
     /** Its box reaches the opposite side too, so a neighbour of the same shape hides the quad. */
