@@ -15,14 +15,11 @@ export function LicenseSheet({ license: { packageName, licenseId, text }, onClos
     const sheet = useSheet(onClose);
 
     return (
-        <Sheet
-            controller={sheet}
-            title={packageName}
-            footer={<Button label={translate('common.close')} onPress={sheet.dismissSheet} />}
-        >
+        <Sheet controller={sheet} title={packageName}>
             <AppText variant="caption" color={colors.textMuted}>
                 {text || translate('licenses.noText', { licenseId })}
             </AppText>
+            <Button label={translate('common.close')} onPress={sheet.dismissSheet} />
         </Sheet>
     );
 }

@@ -1,7 +1,6 @@
 import Earth from 'lucide-react-native/icons/earth';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/shell/ActionBar';
 import { Button } from '@/components/ui/Button';
@@ -18,17 +17,17 @@ export function PlayActionBar({ isLocked = false, onPlay }: PlayActionBarProps) 
     return (
         <ActionBar>
             {!isLocked && <NewWorldButton onPress={() => onPlay('world')} />}
-            <View style={styles.playCell}>
-                <Button
-                    isFlexible
-                    label={translate('play.game')}
-                    icon={isLocked ? Lock : Play}
-                    variant={isLocked ? 'secondary' : 'play'}
-                    size="large"
-                    isDisabled={isLocked}
-                    onPress={() => onPlay('game')}
-                />
-            </View>
+
+            <Button
+                isFlexible
+                flexWeight={3}
+                label={translate('play.game')}
+                icon={isLocked ? Lock : Play}
+                variant={isLocked ? 'secondary' : 'play'}
+                size="large"
+                isDisabled={isLocked}
+                onPress={() => onPlay('game')}
+            />
         </ActionBar>
     );
 }
@@ -38,14 +37,5 @@ function NewWorldButton({ onPress }: { onPress: () => void }) {
     const { isNarrow, isWide } = useWindowSizeClass();
 
     if (isNarrow) return <IconButton isLarge label={label} icon={Earth} variant="secondary" onPress={onPress} />;
-    return (
-        <View style={styles.newWorldCell}>
-            <Button isFlexible label={label} icon={Earth} size={isWide ? 'regular' : 'small'} onPress={onPress} />
-        </View>
-    );
+    return <Button flexWeight={2} label={label} icon={Earth} size={isWide ? 'regular' : 'small'} onPress={onPress} />;
 }
-
-const styles = StyleSheet.create({
-    newWorldCell: { flex: 2, flexDirection: 'row' },
-    playCell: { flex: 3, flexDirection: 'row' },
-});

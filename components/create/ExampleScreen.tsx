@@ -59,12 +59,20 @@ export function ExampleScreen({ exampleId }: ExampleScreenProps) {
             <ActionBar>
                 <Button
                     isFlexible
+                    flexWeight={1}
                     label={translate('example.remix')}
                     icon={Shuffle}
                     variant="primary"
                     onPress={openCopy}
                 />
-                <Button isFlexible label={translate('play.world')} icon={Earth} variant="play" onPress={playCopy} />
+                <Button
+                    isFlexible
+                    flexWeight={1}
+                    label={translate('play.world')}
+                    icon={Earth}
+                    variant="play"
+                    onPress={playCopy}
+                />
             </ActionBar>
             {/* The sheet shows the saved copy, whose name and version differ from the example's. */}
             {playFlow.state && (

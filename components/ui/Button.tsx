@@ -18,6 +18,8 @@ type ButtonProps = {
     size?: ButtonSize;
     /** Shares the width of a row with the other buttons in it. */
     isFlexible?: boolean;
+    /** Fixes the button's part of a row, as the `flex` style does, so that a long label beside it cannot squeeze it. */
+    flexWeight?: number;
     isDisabled?: boolean;
 };
 
@@ -34,6 +36,7 @@ export function Button({
     variant = 'secondary',
     size = 'regular',
     isFlexible,
+    flexWeight,
     isDisabled,
 }: ButtonProps) {
     const { backgroundColor, color } = BUTTON_COLORS[variant];
@@ -48,6 +51,7 @@ export function Button({
                 styles.button,
                 size === 'small' && styles.small,
                 isFlexible && styles.flexible,
+                flexWeight !== undefined && [styles.weighted, { flexGrow: flexWeight }],
                 { backgroundColor },
             ]}
         >
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
         gap: 8,
     },
     small: { minHeight: layout.minTouchSize, paddingHorizontal: 14, borderRadius: radii.small },
-    flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6, gap: 6, borderRadius: radii.medium },
+    flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6, gap: 6 },
+    weighted: { flexBasis: 0, gap: 6, borderRadius: radii.medium },
 });

@@ -21,7 +21,7 @@ export function FailureIllustration({ image, icon, tone }: FailureIllustrationPr
             <View>
                 <SquareImage source={image} size={isShort ? 72 : 104} />
                 <View style={styles.badge}>
-                    <IconBadge icon={icon} tone={tone} size={40} />
+                    <IconBadge icon={icon} tone={tone} size={isShort ? 32 : 40} />
                 </View>
             </View>
         </Illustration>

@@ -27,6 +27,7 @@ export function Sheet({ controller, title, isTitleHidden, footer, children }: Sh
             title={title}
             detents={['auto']}
             scrollableRef={scrollViewRef}
+            style={styles.body}
             footer={footer ? <SheetFooter>{footer}</SheetFooter> : undefined}
         >
             <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
@@ -55,6 +56,8 @@ function SheetFooter({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
+    // Without this, TrueSheet's native layout lets tall content push the footer out of the sheet.
+    body: { flexShrink: 1 },
     content: { flexGrow: 1, paddingHorizontal: 16, paddingTop: 36, gap: 12 },
     footer: { paddingHorizontal: 16, paddingTop: 12, gap: 12 },
     bottomEdge: { paddingBottom: 16 },

@@ -98,6 +98,8 @@ export const MOD_SCENARIOS: Scenario[] = [
             await captureState('statuses');
             await driver.tapTab('tab.create');
             await driver.tapButton('category.mob');
+            await driver.tapButton('common.showMore');
+            await driver.getByName('button', LONG_NAME).scrollIntoViewIfNeeded();
             await captureState('destination');
         },
     },

@@ -14,7 +14,7 @@ it('says where a new mod is when the user comes back from its editor', async () 
 
     await pressButton('Back');
 
-    expect(screen.getByText('Your mod is saved in My Mods')).toBeOnTheScreen();
+    expect(screen.getByText('Your mod is in My Mods')).toBeOnTheScreen();
 });
 
 it('mentions no saved mod when the user comes back without picking a base', async () => {
@@ -22,5 +22,5 @@ it('mentions no saved mod when the user comes back without picking a base', asyn
 
     await pressButton('Back');
 
-    expect(screen.queryByText('Your mod is saved in My Mods')).toBeNull();
+    expect(screen.queryByText('Your mod is in My Mods')).toBeNull();
 });
