@@ -71,6 +71,17 @@ export const PAINT_SCENARIOS: Scenario[] = [
         },
     },
     {
+        name: 'paint-block',
+        path: '/',
+        async run(driver, captureState) {
+            await driver.startNewMod('block');
+            await driver.tapButton('blockSprite.ore');
+            await driver.tapButton('common.paint');
+            await driver.getControl('radio', 'paint.tool.fill').tap();
+            await captureState('fill');
+        },
+    },
+    {
         name: 'paint-import',
         path: '/',
         async run(driver, captureState) {

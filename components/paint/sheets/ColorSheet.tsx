@@ -60,19 +60,25 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
         );
     }
 
+    const footer = (
+        <>
+            {allowsPartialAlpha && (
+                <SwitchRow
+                    label={translate('paint.colors.translucent')}
+                    description={translate('paint.colors.translucent.description')}
+                    value={settings.isTranslucent}
+                    onChange={(isTranslucent) => paintDocument.updateSettings({ isTranslucent })}
+                />
+            )}
+            <Button label={translate('paint.colors.custom')} icon={Palette} onPress={() => setIsPickerShown(true)} />
+        </>
+    );
+
     return (
         <Sheet
             controller={sheet}
             title={translate(isPickerShown ? 'paint.colors.custom' : 'paint.colors.title')}
-            footer={
-                !isPickerShown && (
-                    <Button
-                        label={translate('paint.colors.custom')}
-                        icon={Palette}
-                        onPress={() => setIsPickerShown(true)}
-                    />
-                )
-            }
+            footer={!isPickerShown && footer}
         >
             {isPickerShown ? (
                 <CustomColorPicker initialColor={settings.color} onSelect={selectColor} />
@@ -81,14 +87,6 @@ export function ColorSheet({ paintDocument, allowsPartialAlpha, onClose }: Color
                     {renderSection(translate('paint.colors.recent'), recentColors)}
                     {renderSection(translate('paint.colors.texture'), textureColors)}
                     {renderSection(translate('paint.colors.palette'), PALETTE_COLORS)}
-                    {allowsPartialAlpha && (
-                        <SwitchRow
-                            label={translate('paint.colors.translucent')}
-                            description={translate('paint.colors.translucent.description')}
-                            value={settings.isTranslucent}
-                            onChange={(isTranslucent) => paintDocument.updateSettings({ isTranslucent })}
-                        />
-                    )}
                 </>
             )}
         </Sheet>
