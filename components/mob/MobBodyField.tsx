@@ -10,18 +10,12 @@ import { SquareImage } from '@/components/ui/SquareImage';
 import { useOpenMod } from '@/context/OpenModContext';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { useEditMob, type MobProps } from './useEditMob';
+import type { MobProps } from './useEditMob';
 
-/** Opens the Creature Builder. A mob becomes a creature, and keeps its skin and its settings. */
+/** Opens the Creature Builder. The first edit there makes a mob a creature. */
 export function MobBodyField({ mob }: MobProps) {
     const translate = useTranslate();
-    const { setFields } = useEditMob(mob);
     const bodyRoute = getBodyRoute(useOpenMod().id, mob.id);
-
-    function openBuilder(): void {
-        setFields({ kind: 'creature' });
-        router.navigate(bodyRoute);
-    }
 
     return (
         <FormField name="model">
@@ -34,7 +28,7 @@ export function MobBodyField({ mob }: MobProps) {
                             <SquareImage source={PART_IMAGES.wing} size={TILE_PICTURE_SIZE} />
                         </PictureTile>
                     }
-                    onPress={openBuilder}
+                    onPress={() => router.navigate(bodyRoute)}
                 />
             </RowGroup>
         </FormField>

@@ -97,3 +97,13 @@ describe('a drop with min 5 and max 2', () => {
         expect(field.getByText('Zombie drops at least 5 × Diamond but at most 2.')).toBeOnTheScreen();
     });
 });
+
+it('keeps a mob a mob after the Creature Builder is opened and left', async () => {
+    await openNewZombie();
+    await pressButton('Change the body');
+
+    await pressButton('Back');
+    await pressButton('Done');
+
+    expect(screen.getByText('Mob · 10 hearts · Hostile')).toBeOnTheScreen();
+});
