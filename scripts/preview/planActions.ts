@@ -4,6 +4,8 @@ import type { Tool } from '@/core/structure/tools';
 
 import type { PreviewDriver } from './PreviewDriver';
 
+export type PagePoint = { x: number; y: number };
+
 /** `viewCellCount` is how many cells fit along the shorter side of the viewport. */
 const EMPTY_PLAN_VIEW = { floorNumber: 1, viewCellCount: 12 };
 
@@ -33,7 +35,7 @@ export async function getPlanPoint(
     driver: PreviewDriver,
     offset: Position,
     view = EMPTY_PLAN_VIEW,
-): Promise<{ x: number; y: number }> {
+): Promise<PagePoint> {
     const plan = driver.getControl('img', 'structure.plan.label', { floorNumber: view.floorNumber });
     const corner = await driver.getPoint(plan, 0, 0);
     const center = await driver.getPoint(plan, 0.5, 0.5);

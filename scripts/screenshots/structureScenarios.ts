@@ -1,8 +1,17 @@
 import { MAX_LOOT_ENTRY_COUNT } from '@/core/mod/structure/structureSchema';
+import type { Tool } from '@/core/structure/tools';
 
 import type { Scenario } from './scenario';
 import { addItems, scrollToText } from '../preview/listActions';
-import { dragOnPlan, selectTool, startEmptyPlan, startTemplate, tapPlan } from '../preview/planActions';
+import {
+    dragOnPlan,
+    getPlanPoint,
+    selectTool,
+    startEmptyPlan,
+    startTemplate,
+    tapPlan,
+    type PagePoint,
+} from '../preview/planActions';
 import type { PreviewDriver } from '../preview/PreviewDriver';
 import { waitForStablePage } from '../preview/waitForStablePage';
 
@@ -65,8 +74,9 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
             await driver.getControl('button', 'structure.theme.wood').waitFor();
             await captureState('themes');
             await driver.tapButton('structure.theme.wood');
-            await selectTool(driver, 'room');
+            await driver.getControl('radio', 'structure.tool.room').waitFor();
             await captureState('empty');
+            await selectTool(driver, 'room');
             await dragOnPlan(driver, { x: -3.5, z: -3.5 }, { x: 3.5, z: 2.5 });
             await captureState('no-entrance');
             await driver.tapButton('structure.floor.add');
@@ -82,32 +92,37 @@ export const STRUCTURE_SCENARIOS: Scenario[] = [
         path: '/',
         async run(driver, captureState) {
             /** The first tap draws the tile, and the second opens its settings. */
-            async function openNewFeature(tool: 'keyDoor' | 'trap' | 'chest', x: number, z: number): Promise<void> {
+            async function openNewFeature(tool: Tool, { x, y }: PagePoint): Promise<void> {
                 await selectTool(driver, tool);
-                await tapPlan(driver, { x, z });
+                await driver.page.touchscreen.tap(x, y);
                 await waitForStablePage(driver.page);
-                await tapPlan(driver, { x, z });
+                await driver.page.touchscreen.tap(x, y);
                 await waitForStablePage(driver.page);
             }
 
             await startEmptyPlan(driver);
+            // The cells keep their page positions when the status row resizes the plan's viewport.
+            const doorPoint = await getPlanPoint(driver, { x: 0.5, z: 2.5 });
+            const trapPoint = await getPlanPoint(driver, { x: -1.5, z: -1.5 });
+            const roomPoint = await getPlanPoint(driver, { x: 0.5, z: 0.5 });
+            const chestPoint = await getPlanPoint(driver, { x: 2.5, z: -2.5 });
             await dragOnPlan(driver, { x: -3.5, z: -3.5 }, { x: 3.5, z: 2.5 });
-            await openNewFeature('keyDoor', 0.5, 2.5);
+            await openNewFeature('keyDoor', doorPoint);
             await captureState('no-key-holder');
             await closeSheet(driver);
             await captureState('missing-key');
-            await openNewFeature('trap', -1.5, -1.5);
+            await openNewFeature('trap', trapPoint);
             await driver.getControl('radio', 'structure.trap.tnt').tap();
             await scrollToText(driver, driver.translate('structure.trap.tnt.warning'));
             await captureState('tnt');
             await closeSheet(driver);
             await selectTool(driver, 'select');
-            await tapPlan(driver, { x: 0.5, z: 0.5 });
+            await driver.page.touchscreen.tap(roomPoint.x, roomPoint.y);
             await captureState('empty-room');
             await driver.tapButton('structure.resident.addBoss');
             await captureState('boss');
             await closeSheet(driver);
-            await openNewFeature('chest', 2.5, -2.5);
+            await openNewFeature('chest', chestPoint);
             await captureState('empty-chest');
             await addItems(driver, 'structure.loot.add', MAX_LOOT_ENTRY_COUNT);
             await scrollToText(driver, driver.translate('structure.limit.loot', { max: MAX_LOOT_ENTRY_COUNT }));
