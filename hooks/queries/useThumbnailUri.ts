@@ -26,7 +26,8 @@ export function useThumbnailUri(
     const { data: uri } = useQuery({
         queryKey: queryKeys.getThumbnailKey(cacheKey),
         queryFn: cacheKey === null ? skipToken : ({ signal }) => loadUri(cacheKey, signal),
-        enabled: isFocused,
+        // Unlike `enabled`, this also aborts a thumbnail that is already queued.
+        subscribed: isFocused,
         placeholderData: keepPreviousData,
     });
     return cacheKey === null ? undefined : uri;

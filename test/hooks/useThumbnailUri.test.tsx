@@ -1,4 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 
 import { ServicesContext } from '@/context/ServicesContext';
 import { StorageProvider } from '@/context/StorageContext';
@@ -9,7 +10,9 @@ import { useThumbnailUri } from '@/hooks/queries/useThumbnailUri';
 import { createTestServices } from '../support/createTestServices';
 import { advanceTime, flushUpdates } from '../support/renderApp';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+
+beforeEach(() => useIsFocused.mockReturnValue(true));
 
 function renderThumbnailHook(initialCacheKey) {
     jest.useFakeTimers();
@@ -44,6 +47,28 @@ it('renders a skipped thumbnail when its row returns', async () => {
     await flushUpdates();
 
     expect(renderThumbnail.mock.calls).toEqual([['second'], ['first']]);
+});
+
+it('skips a queued thumbnail when its screen is covered', async () => {
+    const { rerender, renderThumbnail } = renderThumbnailHook('first');
+
+    useIsFocused.mockReturnValue(false);
+    rerender('first');
+    await flushUpdates();
+
+    expect(renderThumbnail).not.toHaveBeenCalled();
+});
+
+it('shows a skipped thumbnail when its screen is uncovered at once', async () => {
+    const { rerender, result } = renderThumbnailHook('first');
+    useIsFocused.mockReturnValue(false);
+    rerender('first');
+
+    useIsFocused.mockReturnValue(true);
+    rerender('first');
+    await flushUpdates();
+
+    expect(result.current).toEqual(expect.any(String));
 });
 
 it('renders no thumbnail while a list keeps scrolling', async () => {
