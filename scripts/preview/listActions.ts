@@ -1,6 +1,7 @@
 import type { MessageId } from '@/core/text/message';
 
 import type { PreviewDriver } from './PreviewDriver';
+import { waitForStablePage } from './waitForStablePage';
 
 /** Adds `count` entries with the button `buttonId`, which opens the item picker. */
 export async function addItems(driver: PreviewDriver, buttonId: MessageId, count: number): Promise<void> {
@@ -10,6 +11,8 @@ export async function addItems(driver: PreviewDriver, buttonId: MessageId, count
         await picker.waitFor();
         await driver.tapButton('item.diamond');
         await picker.waitFor({ state: 'hidden' });
+        // Scrolling to a control in a sheet that is still growing would shift the whole sheet.
+        await waitForStablePage(driver.page);
     }
 }
 
