@@ -18,6 +18,7 @@ import { OpenModContext } from '@/context/OpenModContext';
 import type { ExampleId } from '@/core/catalog/examples/exampleIds';
 import { usePlayFlow } from '@/hooks/usePlayFlow';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { PlaySheet } from '@/sheets/play/PlaySheet';
 
 import { ExampleCover } from './ExampleCover';
@@ -27,6 +28,7 @@ type ExampleScreenProps = { exampleId: ExampleId };
 
 export function ExampleScreen({ exampleId }: ExampleScreenProps) {
     const translate = useTranslate();
+    const { isWide } = useWindowSizeClass();
     const { mod, saveCopy } = useExampleMod(exampleId);
     const playFlow = usePlayFlow(mod.id);
 
@@ -58,21 +60,13 @@ export function ExampleScreen({ exampleId }: ExampleScreenProps) {
             </ScrollingBody>
             <ActionBar>
                 <Button
-                    isFlexible
-                    flexWeight={1}
+                    isFlexible={isWide}
                     label={translate('example.remix')}
                     icon={Shuffle}
                     variant="primary"
                     onPress={openCopy}
                 />
-                <Button
-                    isFlexible
-                    flexWeight={1}
-                    label={translate('play.world')}
-                    icon={Earth}
-                    variant="play"
-                    onPress={playCopy}
-                />
+                <Button isFlexible label={translate('play.world')} icon={Earth} variant="play" onPress={playCopy} />
             </ActionBar>
             {/* The sheet shows the saved copy, whose name and version differ from the example's. */}
             {playFlow.state && (

@@ -99,7 +99,7 @@ export const MOD_SCENARIOS: Scenario[] = [
             await driver.tapTab('tab.create');
             await driver.tapButton('category.mob');
             await driver.tapButton('common.showMore');
-            await driver.getByName('button', LONG_NAME).scrollIntoViewIfNeeded();
+            await driver.getByName('button', LONG_NAME).waitFor();
             await captureState('destination');
         },
     },
