@@ -1,6 +1,8 @@
 export type BackupErrorCode =
     | 'notZip'
     | 'truncated'
+    | 'encrypted'
+    | 'unsupportedCompression'
     | 'notBackup'
     | 'addon'
     | 'multipleBackups'

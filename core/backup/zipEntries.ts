@@ -6,15 +6,20 @@ import { BackupError } from './BackupError';
 import { assertContentSize, assertEntryCount, assertFileSize } from './backupLimits';
 
 const ZIP_SIGNATURE = 'PK';
-const CENTRAL_HEADER = { signature: 0x02014b50, checksumOffset: 16, minByteCount: 46 };
+const CENTRAL_HEADER = { signature: 0x02014b50, flagsOffset: 8, checksumOffset: 16, minByteCount: 46 };
+const ENCRYPTED_FLAG = 1;
+// Stored and deflated.
+const SUPPORTED_COMPRESSION_METHODS = [0, 8];
 const ABSOLUTE_PATH_PATTERN = /^(\/|[a-z]:)/i;
 
-export type ZipEntry = {
+type HeaderFields = { checksum: number; isEncrypted: boolean };
+
+export type ZipEntry = HeaderFields & {
     /** The name as the archive stores it. */
     name: string;
     /** The `/`-separated path under which `extractZipEntries` returns the content. */
     path: string;
-    checksum: number;
+    compressionMethod: number;
 };
 
 export type ExtractedFiles = Map<string, Uint8Array>;
@@ -29,13 +34,22 @@ export function listZipEntries(zipBytes: Uint8Array): ZipEntry[] {
     const headers = readCentralDirectory(zipBytes);
     assertContentSize(sumBy(headers, ({ size, originalSize }) => Math.max(size, originalSize)));
 
-    const checksums = readChecksums(zipBytes, headers.length);
-    return headers.map(({ name }, index) => ({ name, path: normalizeEntryName(name), checksum: checksums[index] }));
+    const headerFields = readHeaderFields(zipBytes, headers.length);
+    return headers.map(({ name, compression }, index) => ({
+        ...headerFields[index],
+        name,
+        path: normalizeEntryName(name),
+        compressionMethod: compression,
+    }));
 }
 
-/** Omits each file whose checksum is wrong. Returns null if any of `entries` cannot be inflated. */
+/**
+ * Omits each file whose checksum is wrong. Returns null if any of `entries` is corrupt, and throws `BackupError` if
+ * one is encrypted or has an unsupported compression method.
+ */
 export function extractZipEntries(zipBytes: Uint8Array, entries: ZipEntry[]): ExtractedFiles | null {
     if (entries.length === 0) return new Map();
+    entries.forEach(assertExtractable);
 
     const names = new Set(entries.map(({ name }) => name));
     const [, files] = attempt(() => unzipSync(zipBytes, { filter: ({ name }) => names.has(name) }));
@@ -43,6 +57,16 @@ export function extractZipEntries(zipBytes: Uint8Array, entries: ZipEntry[]): Ex
 
     const intactEntries = entries.filter(({ name, checksum }) => calculateCrc32(files[name]) === checksum);
     return new Map(intactEntries.map(({ name, path }) => [path, files[name]]));
+}
+
+function assertExtractable({ name, isEncrypted, compressionMethod }: ZipEntry): void {
+    if (isEncrypted) throw new BackupError('encrypted', `entry ${name} must not be encrypted`);
+    if (!SUPPORTED_COMPRESSION_METHODS.includes(compressionMethod)) {
+        throw new BackupError(
+            'unsupportedCompression',
+            `entry ${name} must be stored or deflated, got method ${compressionMethod}`,
+        );
+    }
 }
 
 function readCentralDirectory(zipBytes: Uint8Array): UnzipFileInfo[] {
@@ -62,17 +86,20 @@ function readCentralDirectory(zipBytes: Uint8Array): UnzipFileInfo[] {
     return headers;
 }
 
-/** fflate neither verifies nor exposes an entry's CRC-32, so it is read from the central headers that end the file. */
-function readChecksums(zipBytes: Uint8Array, entryCount: number): number[] {
+/** fflate ignores an entry's CRC-32 and encryption, so they are read from the central headers that end the file. */
+function readHeaderFields(zipBytes: Uint8Array, entryCount: number): HeaderFields[] {
     const view = new DataView(zipBytes.buffer, zipBytes.byteOffset, zipBytes.byteLength);
-    const checksums: number[] = [];
+    const headerFields: HeaderFields[] = [];
     const lastOffset = zipBytes.length - CENTRAL_HEADER.minByteCount;
-    for (let offset = lastOffset; offset >= 0 && checksums.length < entryCount; offset--) {
+    for (let offset = lastOffset; offset >= 0 && headerFields.length < entryCount; offset--) {
         if (view.getUint32(offset, true) === CENTRAL_HEADER.signature) {
-            checksums.push(view.getInt32(offset + CENTRAL_HEADER.checksumOffset, true));
+            headerFields.push({
+                checksum: view.getInt32(offset + CENTRAL_HEADER.checksumOffset, true),
+                isEncrypted: (view.getUint16(offset + CENTRAL_HEADER.flagsOffset, true) & ENCRYPTED_FLAG) !== 0,
+            });
         }
     }
-    return checksums.reverse();
+    return headerFields.reverse();
 }
 
 function normalizeEntryName(name: string): string {

@@ -43,6 +43,16 @@ function zipWithDeclaredSize(inflatedByteCount) {
     return bytes;
 }
 
+/** Sets a 16-bit field in the central header of the first entry. */
+function zipWithHeaderField(files, fieldOffset, value) {
+    const bytes = Buffer.from(zipSync(files));
+    bytes.writeUInt16LE(value, bytes.indexOf('PK\x01\x02') + fieldOffset);
+    return bytes;
+}
+
+const zipWithEncryptedFlag = (files) => zipWithHeaderField(files, 8, 1);
+const zipWithCompressionMethod = (files, method) => zipWithHeaderField(files, 10, method);
+
 it.each([
     ['unchanged', ZIP_BYTES],
     ['inside wrapper directories', zipSync({ Téléchargements: { 'backup (1)': { ...FILES } } })],
@@ -55,6 +65,7 @@ it.each([
         zipSync({ 'mobsmith-backup-2027-01-08 (1).zip': ZIP_BYTES, '__MACOSX/._mobsmith-backup.zip': strToU8('x') }),
     ],
     ['beside an older backup file', zipWithFile('mobsmith-backup-2026-12-24.zip', zipSync({}))],
+    ['beside an encrypted file', zipWithEncryptedFlag({ 'diary.txt': strToU8('x'), ...FILES })],
     ['with backslashes', zipSync(mapKeys(FILES, (_, path) => path.replaceAll('/', '\\')))],
     ['with ./ prefixes', zipSync(mapKeys(FILES, (_, path) => `./${path}`))],
     ['with CRLF', zipWithConvertedJson((text) => text.replaceAll('\n', '\r\n'))],
@@ -94,6 +105,9 @@ it.each([
         'notBackup',
         () => zipSync({ 'mobsmith-backup.zip': zipSync({ 'mobsmith-backup.zip': ZIP_BYTES }) }),
     ],
+    ['a backup with a password', 'encrypted', () => zipWithEncryptedFlag(FILES)],
+    ['a backup compressed with bzip2', 'unsupportedCompression', () => zipWithCompressionMethod(FILES, 12)],
+    ['a backup compressed with LZMA', 'unsupportedCompression', () => zipWithCompressionMethod(FILES, 14)],
     ['a truncated index', 'damagedIndex', () => zipWithFile(INDEX_PATH, strToU8('{'))],
     ['a path as a mod id', 'damagedIndex', () => zipWithFields(INDEX_PATH, { mods: [{ id: '../a', name: 'A' }] })],
     ['format version 2', 'newerFormat', () => zipWithFields(INDEX_PATH, { formatVersion: 2, mods: null })],
