@@ -9,6 +9,7 @@ import { snapToRange } from '@/core/mod/numberRange';
 import { formatCellField } from '@/core/mod/structure/cellField';
 import type { Structure } from '@/core/mod/structure/structureSchema';
 import { FLOOR_HEIGHT } from '@/core/structure/blocks/blockVolume';
+import { detectRooms, isCovered } from '@/core/structure/rooms';
 
 import { createWarning } from './createProblem';
 import type { ElementProblem } from './problem';
@@ -20,13 +21,13 @@ const TALL_VANILLA_MOB_IDS = ['minecraft:ender_dragon', 'minecraft:ghast', 'mine
 
 /** Warns of each resident that would be stuck in the ceiling of its room. */
 export function checkResidentHeights({ floors }: Structure, mod: Mod): ElementProblem[] {
-    return floors.flatMap(({ residents }, floorIndex) =>
+    return floors.flatMap(({ tiles, residents }, floorIndex) =>
         residents.flatMap(({ cellIndex, mob: reference }) => {
             const mob = findModMob(reference, mod);
             const isTooTall = mob
                 ? calculateHeightBlocks(mob) > ROOM_HEIGHT_BLOCKS
                 : TALL_VANILLA_MOB_IDS.includes(reference.id);
-            if (!isTooTall) return [];
+            if (!isTooTall || !isCovered(detectRooms(tiles), cellIndex)) return [];
 
             return {
                 ...createWarning('structure.tallResident', formatCellField({ floorIndex, cellIndex })),

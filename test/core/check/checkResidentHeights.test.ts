@@ -5,6 +5,8 @@ import { createSampleContext } from '@/dev/samples/sampleMod';
 
 import { createTestStructure } from '../../support/createTestStructure';
 
+const GHAST_LEGEND = { h: { type: 'resident', mobName: 'ghast', count: 1 } };
+
 function createModWithZombie(scale) {
     const mob = { ...createMob('zombie', createSampleContext('mob')), scale };
     const structure = createTestStructure(['### #z# #D#']);
@@ -13,12 +15,17 @@ function createModWithZombie(scale) {
 }
 
 it('warns of a ghast in a room', () => {
-    const legend = { h: { type: 'resident', mobName: 'ghast', count: 1 } };
-    const structure = createTestStructure(['### #h# #D#'], { legend });
+    const structure = createTestStructure(['### #h# #D#'], { legend: GHAST_LEGEND });
 
     expect(checkResidentHeights(structure, { elements: [structure] })).toMatchObject([
         { severity: 'warning', titleId: 'problem.structure.tallResident.title', field: 'floors.0.495' },
     ]);
+});
+
+it('does not warn of a ghast outdoors', () => {
+    const structure = createTestStructure(['###. #.#h #D#.'], { legend: GHAST_LEGEND });
+
+    expect(checkResidentHeights(structure, { elements: [structure] })).toEqual([]);
 });
 
 it.each([
