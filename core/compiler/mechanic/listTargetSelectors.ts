@@ -1,10 +1,9 @@
 import { resolveActionTarget } from '@/core/mod/mechanic/actionTargets';
 import type { ActionTarget, Rule } from '@/core/mod/mechanic/ruleSchema';
-import { getVictimTag } from '@/pack-script/protocol';
+import { getVictimTag, TYPE_IDS_OUTSIDE_MOB_FAMILY } from '@/pack-script/protocol';
 
-const NAMES_OUTSIDE_MOB_FAMILY = ['cod', 'goat', 'panda', 'piglin_brute', 'pufferfish', 'salmon', 'tropicalfish'];
-// An aggressive panda does have the family, and must not be selected twice.
-const MOB_FILTERS = ['family=mob', ...NAMES_OUTSIDE_MOB_FAMILY.map((name) => `type=minecraft:${name},family=!mob`)];
+// `family=!mob` keeps an aggressive panda from being selected twice.
+const MOB_FILTERS = ['family=mob', ...TYPE_IDS_OUTSIDE_MOB_FAMILY.map((typeId) => `type=${typeId},family=!mob`)];
 
 /** Returns disjoint selectors that together match `target` when they run at the player. */
 export function listTargetSelectors(

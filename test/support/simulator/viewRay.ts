@@ -1,5 +1,5 @@
 import { calculateViewDirection } from './coordinates';
-import { hasFamily, isAlive } from './entities';
+import { isAlive } from './entities';
 import { assertSupportedKeys } from './worldState';
 
 export const EYE_HEIGHT_BLOCKS = 1.62;
@@ -10,12 +10,11 @@ const HIT_RADIUS_BLOCKS = 0.5;
  * a sphere around its eyes, and blocks do not stop the ray.
  */
 export function castViewRay(state, viewer, options) {
-    assertSupportedKeys('the ray cast options', options, ['maxDistance', 'families']);
-    const { maxDistance = Infinity, families = [] } = options;
+    assertSupportedKeys('the ray cast options', options, ['maxDistance']);
+    const { maxDistance = Infinity } = options;
     const direction = calculateViewDirection(viewer);
     return state.entities
         .filter((entity) => entity !== viewer && entity.dimension === viewer.dimension && isAlive(entity))
-        .filter((entity) => families.every((family) => hasFamily(entity, family)))
         .flatMap((entity) => {
             const offset = entity.position.map((value, axis) => value - viewer.position[axis]);
             const distance = offset.reduce((sum, value, axis) => sum + value * direction[axis], 0);

@@ -43,6 +43,24 @@ describe('a staff that points at a mob', () => {
         expect(world.getEffects(player).map(({ name }) => name)).toEqual(expectedEffectNames);
     });
 
+    it('strikes a goat, which lacks the family mob', async () => {
+        const { world, player } = await joinMechanicWorld('rule');
+        world.spawn('minecraft:goat', [0.5, 64, 20]);
+
+        activateItem(world, player, STAFF_ID);
+
+        expect(world.getEntities('minecraft:lightning_bolt')).toMatchObject([{ position: [0.5, 64, 20] }]);
+    });
+
+    it('spares another player', async () => {
+        const { world, player } = await joinMechanicWorld('rule');
+        world.join('Sam', { position: [0.5, 64, 20] });
+
+        activateItem(world, player, STAFF_ID);
+
+        expect(world.getEntities('minecraft:lightning_bolt')).toMatchObject([{ position: [0.5, 64, 8.5] }]);
+    });
+
     it('spares a mount', async () => {
         const addon = await buildElementsAddon((context) => [
             { ...createPaintedMob('ghost', context), isRideable: true },

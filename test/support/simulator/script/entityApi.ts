@@ -2,10 +2,10 @@ import { ENUMS } from '../../validation/commands/grammar';
 import { qualifyId } from '../../validation/vanillaData';
 import { runCommandLine } from '../commands/runCommand';
 import { calculateViewDirection } from '../coordinates';
-import { addEffect, getDefinition, igniteEntity, spawnEntity } from '../entities';
+import { addEffect, getDefinition, hasFamily, igniteEntity, spawnEntity } from '../entities';
 import { getEquipment, setEquipment } from '../inventory';
 import { castViewRay, EYE_HEIGHT_BLOCKS } from '../viewRay';
-import { isPlayer, TICKS_PER_SECOND } from '../worldState';
+import { assertSupportedKeys, isPlayer, TICKS_PER_SECOND } from '../worldState';
 import { assertWritable, createApiObject, guardMethods, throwFatal, toPosition, toVector } from './apiObject';
 import { unwrapItemStack, wrapItemStack } from './itemStackApi';
 
@@ -61,6 +61,10 @@ function createReadMethods(runtime, entity) {
         getHeadLocation: () => ({ ...toVector(entity.position), y: entity.position[1] + EYE_HEIGHT_BLOCKS }),
         getViewDirection: () => toVector(calculateViewDirection(entity)),
         hasComponent: (id) => qualifyId(id) in entity.components,
+        matches(options) {
+            assertSupportedKeys('the query options', options, ['families']);
+            return options.families.every((family) => hasFamily(entity, family));
+        },
         ...(isPlayer(entity) && { getGameMode: () => entity.gameMode }),
     };
 }
