@@ -88,18 +88,16 @@ export const MOD_SCENARIOS: Scenario[] = [
             await driver.captureDownload(() => driver.tapButton('play.share'));
             await driver.tapButton('common.back');
             await driver.openMod(LONG_NAME);
-            await driver.tapButton('play.game');
-            await captureState('blocked');
-            await driver.page.keyboard.press('Escape');
             await driver.tapButton('common.moreActions', { name: 'Slime 1' });
             await captureState('element-menu');
+            await driver.tapButton('element.moveDown');
+            await driver.tapButton('play.game');
+            await captureState('blocked');
             await driver.page.keyboard.press('Escape');
             await driver.tapButton('common.back');
             await captureState('statuses');
             await driver.tapTab('tab.create');
             await driver.tapButton('category.mob');
-            await driver.tapButton('common.showMore');
-            await driver.getByName('button', LONG_NAME).waitFor();
             await captureState('destination');
         },
     },

@@ -35,6 +35,16 @@ it('keeps the time of the last edit current', async () => {
     expect(screen.getByText('2 things · 2 minutes ago')).toBeOnTheScreen();
 });
 
+it('updates the time of the last edit when the user returns from a mod', async () => {
+    await renderMyMods();
+    await pressButton('Pets');
+    await advanceTime(150_000);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('2 things · 2 minutes ago')).toBeOnTheScreen();
+});
+
 it('lists a damaged mod beside the readable ones', async () => {
     const services = createTestServices();
     await services.fileStore.writeFile(getRevisionPath(services.generateId(), 1), strToU8('{"name":'));
