@@ -95,6 +95,7 @@ export const MOD_SCENARIOS: Scenario[] = [
             await captureState('blocked');
             await driver.page.keyboard.press('Escape');
             await driver.tapButton('common.back');
+            await driver.getByName('button', LONG_NAME).scrollIntoViewIfNeeded();
             await captureState('statuses');
             await driver.tapTab('tab.create');
             await driver.tapButton('category.mob');
