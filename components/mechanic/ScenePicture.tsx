@@ -13,6 +13,7 @@ import { findModMob } from '@/core/mod/mob/mobReference';
 import type { Mod } from '@/core/mod/modSchema';
 import type { Reference } from '@/core/mod/reference';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 
 type Subject =
     { mob: Reference } | { item: Reference } | { effectId: EffectId } | { image: ImageSourcePropType } | ColoredIcon;
@@ -25,6 +26,7 @@ type ScenePictureProps = { picture: Picture; size: number };
 export function ScenePicture({ picture, size }: ScenePictureProps) {
     const translate = useTranslate();
     const mod = useOpenMod();
+    const { isWide } = useWindowSizeClass();
     const { count = 1 } = picture;
 
     return (
@@ -32,7 +34,9 @@ export function ScenePicture({ picture, size }: ScenePictureProps) {
             <SubjectImage picture={picture} size={Math.round(size * getSizeRatio(picture, mod))} />
             {count > 1 && (
                 <View style={styles.badge}>
-                    <AppText variant="smallLabel">{translate('mechanic.times', { count })}</AppText>
+                    <AppText variant={isWide ? 'title' : 'smallLabel'}>
+                        {translate('mechanic.times', { count })}
+                    </AppText>
                 </View>
             )}
         </View>

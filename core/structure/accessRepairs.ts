@@ -6,7 +6,7 @@ import { DIRECTIONS } from './direction';
 import { calculateCellBounds, findNearestCell, findNeighborIndex, getCellPosition, NEIGHBOR_INDICES } from './grid';
 import { findLadderSupport } from './orientation';
 import { NO_ROOM, type FloorLayout } from './rooms';
-import { isDoorway, listTileCells, TILES } from './tiles';
+import { isBesideDoorway, listTileCells, TILES } from './tiles';
 
 /**
  * Returns the wall or window where a door connects `closedCells` with a cell flagged in `isReached`. It prefers
@@ -74,8 +74,7 @@ export function findKeyChestCell(
     );
     const isSurroundedBySpace = (cellIndex: number) =>
         NEIGHBOR_INDICES[cellIndex].every((neighborIndex) => tiles[neighborIndex] === TILES.empty);
-    const isClearOfDoorways = (cellIndex: number) =>
-        !NEIGHBOR_INDICES[cellIndex].some((neighborIndex) => isDoorway(tiles[neighborIndex]));
+    const isClearOfDoorways = (cellIndex: number) => !isBesideDoorway(tiles, cellIndex);
     const target = getCellPosition(keyDoorIndex);
     return (
         findNearestCell(roomCells.filter(isSurroundedBySpace), target) ??

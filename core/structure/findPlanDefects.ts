@@ -49,8 +49,10 @@ function findAccessDefects(floors: Floor[], layouts: FloorLayout[]): PlanDefect[
     for (const [floorIndex, layout] of layouts.entries()) {
         const { tiles, rooms } = layout;
         const findDoor = (cells: number[]) => findDoorCell(layout, cells, isReached[floorIndex], floorIndex === 0);
-        const closedRooms = rooms.filter((room) => !isRoomReached(room, tiles, isReached[floorIndex]));
-        if (rooms.length === 0 || closedRooms.length < rooms.length) {
+        // A player can break a chest that blocks the way in, so that closes its room and not the whole floor.
+        const isFloorEntered = rooms.some((room) => room.some((cellIndex) => isReached[floorIndex][cellIndex]));
+        if (rooms.length === 0 || isFloorEntered) {
+            const closedRooms = rooms.filter((room) => !isRoomReached(room, tiles, isReached[floorIndex]));
             for (const room of closedRooms) {
                 const cellIndex = getCentralCell(room);
                 defects.push({ kind: 'unreachableRoom', floorIndex, cellIndex, doorIndex: findDoor(room) });

@@ -1,5 +1,5 @@
 import type { Direction } from './direction';
-import { CELL_COUNT, CELL_INDICES, findNeighborIndex } from './grid';
+import { CELL_COUNT, CELL_INDICES, findNeighborIndex, NEIGHBOR_INDICES } from './grid';
 
 /** The character that stores each kind of tile. A floor's `tiles` string has one character per cell. */
 export const TILES = {
@@ -22,8 +22,8 @@ export function isBarrier(tile: string): boolean {
     return tile === TILES.wall || tile === TILES.window || tile === TILES.door || tile === TILES.keyDoor;
 }
 
-export function isDoorway(tile: string): boolean {
-    return tile === TILES.door || tile === TILES.keyDoor;
+export function isBesideDoorway(tiles: string, cellIndex: number): boolean {
+    return NEIGHBOR_INDICES[cellIndex].some((index) => tiles[index] === TILES.door || tiles[index] === TILES.keyDoor);
 }
 
 /** Whether a ladder on the floor below can come up through a cell that holds `tile`. */

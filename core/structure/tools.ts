@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { findNearestCell, getCellIndex, getCellPosition, GRID_SIZE, listLineCells, listOutlineCells } from './grid';
 import { detectRooms, NO_ROOM } from './rooms';
-import { isBarrier, listTileCells, type TileKind } from './tiles';
+import { isBarrier, isBesideDoorway, listTileCells, type TileKind } from './tiles';
 
 export const TOOLS = [
     'select',
@@ -87,13 +87,13 @@ function listTappedRoomCells(cellIndex: number): number[] {
     return listOutlineCells(getCorner(-TAPPED_ROOM_RADIUS), getCorner(TAPPED_ROOM_RADIUS));
 }
 
-/** Searches the eight cells around `cellIndex`, and prefers one in a room. */
+/** Searches the eight cells around `cellIndex` for one that blocks no doorway, and prefers one in a room. */
 function findAdjacentEmptyCell(tiles: string, cellIndex: number): number | undefined {
     const center = getCellPosition(cellIndex);
     const { roomIndices } = detectRooms(tiles);
     const adjacentCells = listTileCells(tiles, 'empty').filter((emptyIndex) => {
         const { x, z } = getCellPosition(emptyIndex);
-        return Math.abs(x - center.x) <= 1 && Math.abs(z - center.z) <= 1;
+        return Math.abs(x - center.x) <= 1 && Math.abs(z - center.z) <= 1 && !isBesideDoorway(tiles, emptyIndex);
     });
     const roomCells = adjacentCells.filter((emptyIndex) => roomIndices[emptyIndex] !== NO_ROOM);
     return findNearestCell(roomCells, center) ?? findNearestCell(adjacentCells, center);

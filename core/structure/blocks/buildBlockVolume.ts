@@ -5,9 +5,9 @@ import type { Floor, RoofStyle, StructurePlan } from '@/core/mod/structure/struc
 import { FLOOR_HEIGHT, type BlockVolume } from './blockVolume';
 import { placeDoorsteps, placeFloor, placeLadders } from './placeFloor';
 import { isSlopedRoof, MAX_ROOF_HEIGHT, placeFlag, placeParapet, placeSlopedRoof, type RoofArea } from './placeRoof';
-import { calculateCellBounds, CELL_INDICES, listConnectedRegions, NEIGHBOR_INDICES, type CellBounds } from '../grid';
+import { calculateCellBounds, CELL_INDICES, listConnectedRegions, type CellBounds } from '../grid';
 import { detectRooms, isCovered, NO_ROOM, type FloorLayout } from '../rooms';
-import { EMPTY_TILES, isDoorway, isLadderExit, listOccupiedCells, TILES } from '../tiles';
+import { EMPTY_TILES, isBesideDoorway, isLadderExit, listOccupiedCells, TILES } from '../tiles';
 
 /** Space for eaves and doorsteps on each side. */
 const MARGIN = 1;
@@ -76,6 +76,6 @@ function isTerrace({ layout, cellIndices }: RoofArea, { tiles, residents }: Floo
             layout.tiles[cellIndex] === TILES.ladder ||
             tiles[cellIndex] !== TILES.empty ||
             residents.some((resident) => resident.cellIndex === cellIndex) ||
-            NEIGHBOR_INDICES[cellIndex].some((neighborIndex) => isDoorway(tiles[neighborIndex])),
+            isBesideDoorway(tiles, cellIndex),
     );
 }

@@ -54,6 +54,12 @@ it('reports loot with min 5 and max 2 at its entry', () => {
     expect(listProblems(structure)).toMatchObject([{ severity: 'error', field: 'floors.0.496.0' }]);
 });
 
+it('only warns about a chest that blocks the entrance', () => {
+    expect(listProblems(createTestStructure(['#### #..# #c.# #D##']))).toMatchObject([
+        { severity: 'warning', titleId: 'problem.structure.unreachableRoom.title' },
+    ]);
+});
+
 it('reports both of two keys that are locked behind each other', () => {
     expect(listProblems(createTestStructure(['####### #r1.2g# ###D###']))).toHaveLength(2);
 });

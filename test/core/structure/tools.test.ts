@@ -40,6 +40,10 @@ describe('beside the walls of a room from cell 33 to cell 132', () => {
         expect(resolveStroke('ladder', [33], tiles).cellIndices).toEqual([66]);
     });
 
+    it('keeps a chest that is tapped on a door out of the doorway', () => {
+        expect(resolveStroke('chest', [34], replaceTiles(tiles, [34], 'door')).cellIndices).toEqual([67]);
+    });
+
     it('skips the walls that a line of traps crosses', () => {
         expect(resolveStroke('trap', [64, 67], tiles).cellIndices).toEqual([64, 66, 67]);
     });
