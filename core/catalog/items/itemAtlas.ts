@@ -1,5 +1,8 @@
-/** The icons of the items that only search finds share a few square images, because each image costs bytecode. */
-export const ATLAS_COLUMN_COUNT = 13;
+/**
+ * The icons of the items that only search finds share square pages, because each image costs bytecode. The pages are
+ * small, because a phone decodes a whole page to show one icon, and one search's results are spread over many.
+ */
+export const ATLAS_COLUMN_COUNT = 6;
 export const ATLAS_PAGE_CELL_COUNT = ATLAS_COLUMN_COUNT ** 2;
 
 /** Locates the icon of the item at `itemIndex` of the atlas, whose pages fill row by row. */
