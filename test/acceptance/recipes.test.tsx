@@ -133,6 +133,17 @@ describe('the Recipe screen', () => {
         expect(screen.getByRole('button', { name: 'Change the recipe' })).toBeOnTheScreen();
     });
 
+    it('shows the recipe that Undo restores after the screen was opened again', async () => {
+        await openBoneRecipe();
+        await pressButton('More for Recipe');
+        await pressButton('Remove recipe');
+        await pressButton('Make a recipe');
+
+        await pressButton('Undo');
+
+        expect(screen.getByRole('button', { name: 'Row 1, column 1: Bone' })).toBeOnTheScreen();
+    });
+
     it('smelts an item that only search finds into several results', async () => {
         const services = await renderElementEditor(createBlockSample('glass'));
         await startRecipe();
