@@ -7,6 +7,7 @@ import { ModIcon } from '@/components/common/ModIcon';
 import { getPaintRoute } from '@/components/shell/navigation';
 import { joinSpokenTexts } from '@/components/ui/announcements';
 import { AppText } from '@/components/ui/AppText';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { colors, layout, radii } from '@/components/ui/theme';
@@ -58,6 +59,7 @@ export function ModDetails({ onEdit }: { onEdit: () => void }) {
                     </AppText>
                 </Row>
             </View>
+            <DoubleTapGuard />
         </Row>
     );
 }

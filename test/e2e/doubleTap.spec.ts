@@ -6,11 +6,16 @@ import { test } from './fixtures';
 
 test.beforeEach(({ page }) => page.clock.install());
 
-/** Taps the position of `control` twice within 150 ms. The second tap waits until `firstTapResult` is visible. */
-async function doubleTap(driver: PreviewDriver, control: Locator, firstTapResult: Locator): Promise<void> {
+/** Taps one point of `control` twice within 150 ms. The second tap waits until `firstTapResult` is visible. */
+async function doubleTap(
+    driver: PreviewDriver,
+    control: Locator,
+    firstTapResult: Locator,
+    { xRatio = 0.5, yRatio = 0.5 } = {},
+): Promise<void> {
     const { clock, touchscreen } = driver.page;
     await control.tap({ trial: true });
-    const { x, y } = await driver.getPoint(control, 0.5, 0.5);
+    const { x, y } = await driver.getPoint(control, xRatio, yRatio);
     await clock.pauseAt(Date.now() + 60_000);
     await touchscreen.tap(x, y);
     await clock.runFor(150);
@@ -47,6 +52,24 @@ test('a double tap on Back leaves one screen', async ({ page, driver }) => {
     await doubleTap(driver, driver.getControl('button', 'common.back'), driver.getControl('heading', 'mod.title'));
 
     await expect(driver.getControl('heading', 'mod.title')).toBeVisible();
+});
+
+test('a double tap on a mod does not open the element that appears under the finger', async ({ page, driver }) => {
+    await page.goto('/mods?samples=1');
+    const modTitle = driver.getControl('heading', 'mod.title');
+
+    await doubleTap(driver, driver.getByName('button', 'All Mechanics'), modTitle);
+
+    await expect(modTitle).toBeVisible();
+});
+
+test('a double tap on the picture of the first mod does not open its icon in Paint', async ({ page, driver }) => {
+    await page.goto('/mods?samples=1');
+    const modTitle = driver.getControl('heading', 'mod.title');
+
+    await doubleTap(driver, driver.getByName('button', 'Structures'), modTitle, { xRatio: 0.2, yRatio: 0.2 });
+
+    await expect(modTitle).toBeVisible();
 });
 
 test('a double tap on "Use starter look" does not press the switch that moves up', async ({ page, driver }) => {

@@ -36,12 +36,14 @@ const CellBadge = memo(function CellBadge({ cellIndex, mob, keyColors }: CellBad
     if (!mob && keyColors.length === 0) return null;
 
     const { x, z } = getCellPosition(cellIndex);
+    // Any number of keys forms a square no larger than the cell.
+    const keySize = LAYOUT_SIZE / Math.max(2, Math.ceil(Math.sqrt(keyColors.length)));
     return (
         <View style={[styles.cell, { left: x * CELL_SIZE, top: z * CELL_SIZE }]}>
             {mob && <MobImage mob={mob} size={LAYOUT_SIZE * 1.3} />}
             <View style={styles.keys}>
                 {keyColors.map((color) => (
-                    <KeyBadge key={color} color={color} size={LAYOUT_SIZE / 2} />
+                    <KeyBadge key={color} color={color} size={keySize} />
                 ))}
             </View>
         </View>
@@ -58,5 +60,12 @@ const styles = StyleSheet.create({
         transformOrigin: 'top left',
         transform: [{ scale: 1 / OVERSAMPLING_FACTOR }],
     },
-    keys: { position: 'absolute', top: '-15%', right: '-20%', flexDirection: 'row' },
+    keys: {
+        position: 'absolute',
+        top: '-15%',
+        right: '-20%',
+        width: '105%',
+        flexDirection: 'row-reverse',
+        flexWrap: 'wrap',
+    },
 });

@@ -64,9 +64,9 @@ export function PlanPanel({
 
     function drawStroke(drawingTool: DrawingTool, path: number[]): void {
         const stroke = { floorIndex, ...resolveStroke(drawingTool, path, floor.tiles) };
-        const cellIndex = stroke.cellIndices.at(-1);
-        setSelection(isFeatureTool(drawingTool) && cellIndex !== undefined ? { floorIndex, cellIndex } : undefined);
         if (countRemainingTiles(floors, floorIndex, stroke.kind) > 0) {
+            const cellIndex = stroke.cellIndices.at(-1);
+            setSelection(isFeatureTool(drawingTool) && cellIndex !== undefined ? { floorIndex, cellIndex } : undefined);
             playSelectionHaptic();
             editPlan((plan, { generateId }) => drawTiles(plan.floors, stroke, generateId));
         } else if (stroke.kind === 'chest') {

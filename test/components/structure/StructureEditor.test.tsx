@@ -98,6 +98,25 @@ it('explains why an eleventh floor is refused', async () => {
     expect(screen.getByText('A building can have up to 10 floors.')).toBeOnTheScreen();
 });
 
+describe('on a floor with 20 chests', () => {
+    beforeEach(async () => {
+        await renderStructure(['######### #cccccc.# #cccc...# #c......# #cccc...# #ccccc..# #######D#']);
+        await pressControl('radio', 'Chest');
+    });
+
+    it('explains why another chest is refused', async () => {
+        await tapPlanCenter();
+
+        expect(screen.getByText('A floor can have up to 20 chests.')).toBeOnTheScreen();
+    });
+
+    it('does not select the room under a refused chest', async () => {
+        await tapPlanCenter();
+
+        expect(screen.queryByText('Room 1')).toBeNull();
+    });
+});
+
 it('lays out no SVG larger than the viewport of the plan', async () => {
     await renderStructure(['#']);
 
