@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
         gap: 6,
         backgroundColor: colors.surfaceRaised,
     },
-    flexible: { flexGrow: 1, paddingHorizontal: 10 },
+    flexible: { flexGrow: 1, paddingHorizontal: 8 },
     selected: { backgroundColor: colors.primary },
 });

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     selected: { borderColor: colors.primary },
-    labelArea: { minHeight: 36, alignSelf: 'stretch', justifyContent: 'center' },
+    labelArea: { minHeight: 36, paddingBottom: 4, alignSelf: 'stretch', justifyContent: 'center' },
 });
