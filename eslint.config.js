@@ -144,7 +144,14 @@ module.exports = defineConfig(
                 'error',
                 ...HERMES_MISSING_PROPERTIES.map((property) => ({ ...property, message: HERMES_MESSAGE })),
             ],
-            'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }],
+            'no-restricted-syntax': [
+                'error',
+                { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+                {
+                    selector: 'ImportDeclaration[source.value="es-toolkit"]',
+                    message: 'Metro bundles a whole entry point. Import each function, as in es-toolkit/array/chunk.',
+                },
+            ],
         },
     },
     {

@@ -1,7 +1,7 @@
 // Hermes lacks Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 // three's CommonJS build calls process.emitWarning while loading, and React Native does not define it.
 if (!process.emitWarning) process.emitWarning = noop;

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { IntlProvider } from 'react-intl';
 

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { RECENT_ITEM_IDS_SETTING } from '@/storage/settings';
 

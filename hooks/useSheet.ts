@@ -1,5 +1,5 @@
 import type { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 

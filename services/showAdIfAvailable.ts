@@ -1,4 +1,5 @@
-import { attemptAsync, withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { Services } from './Services';
 

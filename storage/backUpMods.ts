@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { buildBackup } from '@/core/backup/buildBackup';
 import type { ProgressListener } from '@/core/progress/progressListener';

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import type { Mod } from '@/core/mod/modSchema';
 import { StorageFullError } from '@/services/FileStore';

@@ -1,4 +1,5 @@
-import { compact, difference } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
 
 import { listModTextures } from '@/core/mod/listTextures';
 import type { FileStore } from '@/services/FileStore';

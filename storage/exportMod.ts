@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { buildAddon } from '@/core/compiler/buildAddon';
 import { buildWorld } from '@/core/compiler/world/buildWorld';

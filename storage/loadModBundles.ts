@@ -1,4 +1,5 @@
-import { attemptAsync, union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { ModBundle } from '@/core/backup/backupFormat';
 import { findTextureFault } from '@/core/backup/findTextureFault';

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { z } from 'zod';
 
 import { modSchema, type Mod } from '@/core/mod/modSchema';

@@ -1,4 +1,5 @@
-import { attemptAsync, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { Mod } from '@/core/mod/modSchema';
 import { getHighestVersion } from '@/core/mod/version';

@@ -1,4 +1,6 @@
-import { attemptAsync, difference, partition } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { partition } from 'es-toolkit/array/partition';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { getBundlePng, type ModBundle } from '@/core/backup/backupFormat';
 import { createRestoredMod } from '@/core/backup/createRestoredMod';

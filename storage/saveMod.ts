@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { strToU8 } from 'fflate';
 
 import { listModTextures } from '@/core/mod/listTextures';

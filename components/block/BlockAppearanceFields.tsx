@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import Box from 'lucide-react-native/icons/box';
 
 import { DefaultTextureRow } from '@/components/editor/DefaultTextureRow';

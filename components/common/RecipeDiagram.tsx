@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';

@@ -1,4 +1,6 @@
-import { isEqual, maxBy, minBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { Matrix4, Plane, Vector3, type Ray } from 'three';
 
 import type { OrbitCamera } from '@/components/scene/OrbitCamera';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import { INTERFACE_IMAGES } from '@/assets/generated/interfaceImages';
 import { SliderField } from '@/components/ui/SliderField';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { DefaultTextureRow } from '@/components/editor/DefaultTextureRow';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useState } from 'react';
 
 import { showUndoToast } from '@/components/ui/toasts';

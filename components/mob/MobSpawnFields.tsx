@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import Trees from 'lucide-react-native/icons/trees';
 
 import { FormField } from '@/components/editor/EditorForm';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Zap from 'lucide-react-native/icons/zap';
 import { useMemo } from 'react';

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { inflateSync, strFromU8, strToU8 } from 'fflate';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

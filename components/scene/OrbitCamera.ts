@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { MathUtils, PerspectiveCamera, Raycaster, Vector2, Vector3, type Ray } from 'three';
 
 import { THREE_QUARTER_VIEW, type ViewAngles } from '@/core/model/presentation';

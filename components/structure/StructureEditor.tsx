@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';

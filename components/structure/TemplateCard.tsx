@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { STRUCTURE_IMAGES } from '@/assets/generated/structureImages';

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
 // A device without a vibration motor can reject these calls, which needs no handling.

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { Zip, ZipDeflate, type DeflateOptions } from 'fflate';
 
 import { concatBytes } from '@/core/bytes/concatBytes';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { buildDeflatedZip } from '@/core/archive/buildDeflatedZip';
 import type { ProgressListener } from '@/core/progress/progressListener';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { ModElement } from '@/core/mod/elementSchema';
 import type { Mod, ModVersion } from '@/core/mod/modSchema';

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { Texture } from '@/core/mod/textureSchema';
 import { readPngChunks } from '@/core/paint/pngChunks';

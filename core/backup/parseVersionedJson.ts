@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 

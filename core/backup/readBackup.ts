@@ -1,4 +1,5 @@
-import { chunk, uniqBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { ProgressListener } from '@/core/progress/progressListener';
 

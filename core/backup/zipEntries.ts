@@ -1,5 +1,6 @@
 import { buf as calculateCrc32 } from 'crc-32';
-import { attempt, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { attempt } from 'es-toolkit/util/attempt';
 import { strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
 
 import { BackupError } from './BackupError';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 export function concatBytes(arrays: Uint8Array[]): Uint8Array {
     const result = new Uint8Array(sumBy(arrays, (array) => array.length));

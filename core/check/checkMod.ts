@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { findElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';

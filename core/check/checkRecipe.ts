@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import { VANILLA_RECIPES } from '@/core/catalog/items/vanillaRecipes';
 import { createElementEdit } from '@/core/mod/elementEdits';

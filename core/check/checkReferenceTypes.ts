@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { VANILLA_BLOCK_IDS, VANILLA_ITEM_IDS } from '@/core/catalog/items/vanillaItems';
 import { findVanillaMob } from '@/core/catalog/mobs/vanillaMobs';

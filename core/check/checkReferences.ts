@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { findElement } from '@/core/mod/elementEdits';
 import type { ModElement } from '@/core/mod/elementSchema';

@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 /** Merges the values that two or more fragments have for `key`. */
 type ValueMerger = (values: unknown[], key: string) => unknown;

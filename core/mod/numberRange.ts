@@ -1,4 +1,5 @@
-import { clamp, round } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 import { z } from 'zod';
 
 /** The limits of one numeric field, shared by its schema, its slider and its checks. */

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { MAX_VERSION_COMPONENT, type ModVersion } from './modSchema';
 

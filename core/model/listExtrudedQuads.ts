@@ -1,4 +1,4 @@
-import { inRange } from 'es-toolkit';
+import { inRange } from 'es-toolkit/math/inRange';
 
 import type { Bitmap } from '@/core/paint/bitmap';
 import { getAlpha } from '@/core/paint/color';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { mat3, mat4, vec3 } from 'gl-matrix';
 
 import { FACE_NAMES, listFaces, type Face } from './faces';

@@ -1,5 +1,6 @@
 import { colord } from 'colord';
-import { clamp, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { parseHexColor, type Color } from '@/core/paint/color';
 import { sampleNoise } from '@/core/paint/noise';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { mat4 } from 'gl-matrix';
 
 import type { Part } from './modelSchema';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { packColor, type Color } from './color';
 import type { PngChunk } from './pngChunks';

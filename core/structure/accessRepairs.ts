@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { MAX_CHESTS_PER_FLOOR, type Floor } from '@/core/mod/structure/structureSchema';
 

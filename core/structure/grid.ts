@@ -1,4 +1,5 @@
-import { minBy, range } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
 
 import { DIRECTIONS, offsetPosition, type Direction, type Position } from './direction';
 

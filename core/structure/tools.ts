@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { findNearestCell, getCellIndex, getCellPosition, GRID_SIZE, listLineCells, listOutlineCells } from './grid';
 import { detectRooms, NO_ROOM } from './rooms';

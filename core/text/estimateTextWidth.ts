@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 const FULL_WIDTH_PATTERN = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uffef]/;
 // Approximate advance widths in a bold sans-serif font.

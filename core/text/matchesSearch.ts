@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 
 const PUNCTUATION_PATTERN = /[-_'’.]/g;
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;

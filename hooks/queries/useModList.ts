@@ -1,5 +1,5 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useIsFocused } from 'expo-router';
 
 import { useStorage } from '@/context/StorageContext';

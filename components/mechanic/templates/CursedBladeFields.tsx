@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import HeartPlus from 'lucide-react-native/icons/heart-plus';
 
 import { EffectRow } from '@/components/editor/EffectRow';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { OrthographicCamera, Vector2 } from 'three';
 
 import { MAX_ZOOM, MIN_ZOOM, ViewportCamera } from '@/components/scene/ViewportCamera';

@@ -1,4 +1,5 @@
-import { chunk, union } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { union } from 'es-toolkit/array/union';
 import Palette from 'lucide-react-native/icons/palette';
 import { ScrollView, StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';

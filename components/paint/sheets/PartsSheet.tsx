@@ -1,4 +1,5 @@
-import { without, xor } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
+import { xor } from 'es-toolkit/array/xor';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useDeferredValue, useMemo } from 'react';

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Position } from '@/core/structure/direction';
 import { GRID_SIZE, type CellBounds } from '@/core/structure/grid';

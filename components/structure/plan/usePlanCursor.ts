@@ -1,4 +1,4 @@
-import { findKey } from 'es-toolkit';
+import { findKey } from 'es-toolkit/object/findKey';
 import { useState } from 'react';
 import type { AccessibilityActionEvent, ViewProps } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Sprite } from '@/core/catalog/sprites/sprite';
 import type { PixelGrid } from '@/core/paint/pixelGrid';

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { VANILLA_BLOCK_NAMES, VANILLA_NON_BLOCK_NAMES } from '@/assets/generated/vanillaItemNames';
 

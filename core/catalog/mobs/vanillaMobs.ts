@@ -1,4 +1,5 @@
-import { difference, snakeCase } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { snakeCase } from 'es-toolkit/string/snakeCase';
 
 import { MOB_BASE_IDS, type MobBaseId } from './mobBases';
 

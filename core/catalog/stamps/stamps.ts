@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { FACE_STAMPS } from './faces';
 import { PATTERN_STAMPS } from './patterns';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import type { Block, BlockFace } from '@/core/mod/block/blockSchema';
 import { getFaceTexture, isTranslucent, listDistinctFaces } from '@/core/mod/block/blockTextures';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 import { createBitmap } from '@/core/paint/bitmap';
 import { encodePng } from '@/core/paint/png';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { WORLD_SCORE_HOLDER } from '@/pack-script/protocol';
 

@@ -1,4 +1,4 @@
-import { rangeRight } from 'es-toolkit';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 
 import { isInstantEffect, type Effect } from '@/core/mod/effectSchema';
 import { deriveName } from '@/core/mod/identifiers';

@@ -1,4 +1,5 @@
-import { pick, range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { pick } from 'es-toolkit/object/pick';
 
 import { deriveName } from '@/core/mod/identifiers';
 import { MAX_PHASE_COUNT, type MechanicOf } from '@/core/mod/mechanic/mechanicSchema';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import type { MechanicOf } from '@/core/mod/mechanic/mechanicSchema';
 import { getMobName } from '@/core/mod/mob/mobReference';

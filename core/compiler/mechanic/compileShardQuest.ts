@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { getItemName } from '@/core/mod/item/getItemName';
 import type { MechanicOf } from '@/core/mod/mechanic/mechanicSchema';

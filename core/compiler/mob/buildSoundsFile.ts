@@ -1,4 +1,5 @@
-import { clamp, round } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 
 import type { SoundSet } from '@/core/catalog/mobs/mobBase';
 import { isMobBaseId, MOB_BASES } from '@/core/catalog/mobs/mobBases';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { buildBaseModel } from '@/core/catalog/mobs/buildBaseModel';
 import { paintBaseSkin } from '@/core/catalog/mobs/paintBaseSkin';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import type { Part, PartType, Vector3 } from '@/core/model/modelSchema';
 import { REST_POSE } from '@/core/model/partMatrices';

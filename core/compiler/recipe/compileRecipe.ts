@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Craftable } from '@/core/mod/recipe/craftable';
 import { listIngredients, trimGrid } from '@/core/mod/recipe/ingredients';

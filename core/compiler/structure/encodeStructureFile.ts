@@ -10,7 +10,7 @@ import {
     NbtString,
     type NbtTag,
 } from 'deepslate/nbt';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { Theme } from '@/core/mod/structure/structureSchema';
 import type { SpawnPoint } from '@/core/structure/blocks/blockVolume';

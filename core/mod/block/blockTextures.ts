@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { getBlockSprites } from '@/core/catalog/defaultTextures/defaultBlockSprites';
 import { renderSprite } from '@/core/catalog/sprites/sprite';

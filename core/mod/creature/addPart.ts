@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Part, PartType } from '@/core/model/modelSchema';
 import { findPart } from '@/core/model/partTree';

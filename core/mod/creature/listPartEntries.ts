@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { PART_TYPES, type Part } from '@/core/model/modelSchema';
 import { listPairIds } from '@/core/model/partTree';

@@ -1,4 +1,5 @@
-import { maxBy, range } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { range } from 'es-toolkit/math/range';
 
 import { listFaces, type Face } from '@/core/model/faces';
 import type { Part } from '@/core/model/modelSchema';

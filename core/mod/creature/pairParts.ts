@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 import { vec3 } from 'gl-matrix';
 
 import type { Part } from '@/core/model/modelSchema';

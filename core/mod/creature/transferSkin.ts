@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { listFaces, type FaceName } from '@/core/model/faces';
 import type { Model, Part } from '@/core/model/modelSchema';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { mirrorGeometry } from '@/core/model/mirrorGeometry';
 import type { Model, Part, Vector3 } from '@/core/model/modelSchema';

@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { WORN_ARMOR_GRIDS } from '@/core/catalog/defaultTextures/wornArmorGrids';
 import { renderSprite, type Sprite } from '@/core/catalog/sprites/sprite';

@@ -1,4 +1,5 @@
-import { compact, minBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import type { Mod } from '@/core/mod/modSchema';
 

@@ -1,4 +1,4 @@
-import { cloneDeep } from 'es-toolkit';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 
 import { buildBaseModel } from '@/core/catalog/mobs/buildBaseModel';
 import type { BodyPlan, MobBase } from '@/core/catalog/mobs/mobBase';

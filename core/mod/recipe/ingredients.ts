@@ -1,4 +1,6 @@
-import { chunk, compact, maxBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { compact } from 'es-toolkit/array/compact';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { createVanillaReference, type FieldReference, type Reference } from '@/core/mod/reference';
 

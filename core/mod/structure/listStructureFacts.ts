@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { detectRooms } from '@/core/structure/rooms';
 import type { Translate } from '@/core/text/message';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { IdGenerator } from '@/core/mod/createMod';
 import { findLadderSupport, findPillarCell } from '@/core/structure/orientation';

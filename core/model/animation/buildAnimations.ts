@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Part } from '../modelSchema';
 import { REST_POSE, type Pose } from '../partMatrices';

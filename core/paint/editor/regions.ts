@@ -1,4 +1,5 @@
-import { isEqual, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { vec3 } from 'gl-matrix';
 
 import { listFaces, type Face } from '@/core/model/faces';

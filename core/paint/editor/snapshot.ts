@@ -1,4 +1,6 @@
-import { range, sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { recordStep, type UndoHistory } from '@/core/history/undoHistory';
 import type { Bitmap } from '@/core/paint/bitmap';

@@ -1,4 +1,5 @@
-import { clamp, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { getStampBitmap } from '@/core/catalog/stamps/stamps';
 import { containsPoint, getPixel, setPixel, type Bitmap, type Point, type Rect } from '@/core/paint/bitmap';

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { Model } from '@/core/model/modelSchema';
 import type { Bitmap } from '@/core/paint/bitmap';

@@ -1,4 +1,4 @@
-import { dropRightWhile } from 'es-toolkit';
+import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
 
 import type { Floor, RoofStyle, StructurePlan } from '@/core/mod/structure/structureSchema';
 

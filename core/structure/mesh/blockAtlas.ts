@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { COMMON_ITEM_ICONS } from '@/core/catalog/items/commonItemIcons';
 import { createRampSprite, type RampColors } from '@/core/catalog/items/rampSprite';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { FACE_NAMES, type FaceName } from '@/core/model/faces';
 import type { Vector3 } from '@/core/model/modelSchema';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import { FORMAT_VERSIONS } from '@/core/compiler/formatVersions';
 import { calculateInflations } from '@/core/model/inflation';

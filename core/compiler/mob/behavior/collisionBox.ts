@@ -1,4 +1,5 @@
-import { clamp, round } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 
 import type { MobSettings } from '@/core/mod/mob/mobSchema';
 import { PIXELS_PER_BLOCK, type PartType } from '@/core/model/modelSchema';

@@ -1,4 +1,5 @@
-import { maxBy, round } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { round } from 'es-toolkit/math/round';
 
 import { PIXELS_PER_BLOCK, type Vector3 } from '@/core/model/modelSchema';
 import type { Bounds } from '@/core/model/quads';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import type { CompileContext } from '@/core/compiler/compileContext';
 import { HEALTH_POINTS_PER_HEART, type MobSettings } from '@/core/mod/mob/mobSchema';
