@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { deviceMailComposer } from '@/services/device/deviceMailComposer';
-import { StorageFullError, type FileStore } from '@/services/FileStore';
 import type { Services } from '@/services/Services';
 
 import { showFakeAd } from '../FakeAdOverlay';
@@ -10,11 +9,11 @@ import { parsePreviewOptions } from './previewOptions';
 import { installSample } from '../samples/installSample';
 import { SAMPLE_FACTORIES } from '../samples/sampleFactories';
 import { createFakeAdProvider } from '../services/fakeAdProvider';
+import { createFaultyFileStore } from '../services/faultyFileStore';
 
 export async function createBrowserServices(queryString: string): Promise<Services> {
     const options = parsePreviewOptions(queryString);
     const fileStore = await loadBrowserFileStore();
-    const fullFileStore: FileStore = { ...fileStore, writeFile: (path) => Promise.reject(new StorageFullError(path)) };
 
     if (options.samples) {
         const stores = { fileStore, settingsStore: AsyncStorage };
@@ -22,7 +21,7 @@ export async function createBrowserServices(queryString: string): Promise<Servic
     }
 
     return {
-        fileStore: options.disk === 'full' ? fullFileStore : fileStore,
+        fileStore: createFaultyFileStore(fileStore, options.disk),
         settingsStore: AsyncStorage,
         gameLauncher: {
             usesShareSheet: false,

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { FAKE_AD_MODES } from '../services/fakeAdProvider';
+import { DISK_MODES } from '../services/faultyFileStore';
 
 const previewOptionsSchema = z.object({
     game: z.enum(['installed', 'missing']).default('installed'),
     network: z.enum(['online', 'offline']).default('online'),
     ad: z.enum(FAKE_AD_MODES).default('instant'),
-    disk: z.enum(['free', 'full']).default('free'),
+    disk: z.enum(DISK_MODES).default('free'),
     samples: z.stringbool().default(false),
 });
 

@@ -1,6 +1,6 @@
-import { strToU8 } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 
-import type { ModBundle } from '@/core/backup/backupFormat';
+import { BACKUP_FORMAT_VERSION, INDEX_FILE_NAME, type ModBundle } from '@/core/backup/backupFormat';
 import { buildBackup } from '@/core/backup/buildBackup';
 import type { MobBaseId } from '@/core/catalog/mobs/mobBases';
 import { createPaintedMob } from '@/dev/samples/createPaintedMob';
@@ -12,6 +12,10 @@ function createMobSample(name: string, baseId: MobBaseId): ModBundle {
     return createSampleMod(name, (mod, context) => {
         mod.elements = [createPaintedMob(baseId, context)];
     });
+}
+
+function createNewerBackup(): Uint8Array {
+    return zipSync({ [INDEX_FILE_NAME]: strToU8(JSON.stringify({ formatVersion: BACKUP_FORMAT_VERSION + 1 })) });
 }
 
 export const BACKUP_SCENARIOS: Scenario[] = [
@@ -29,6 +33,9 @@ export const BACKUP_SCENARIOS: Scenario[] = [
             await driver.pickFile('restore.pickAnother', strToU8('Not a zip file'));
             await driver.getControl('heading', 'restore.error.notZip.title').waitFor();
             await captureState('not-a-backup');
+            await driver.pickFile('restore.pickAnother', createNewerBackup());
+            await driver.getControl('heading', 'restore.error.newerFormat.title').waitFor();
+            await captureState('newer-format');
             await driver.pickFile('restore.pickAnother', firstBackup);
             await driver.tapButton('restore.start', { count: 2 });
             await driver.tapButton('myMods.open');

@@ -103,6 +103,23 @@ export const MOD_SCENARIOS: Scenario[] = [
         },
     },
     {
+        name: 'loading',
+        path: '/mods?samples=1&disk=stalled',
+        async run(driver, captureState) {
+            await driver.tapRow('Zombie');
+            await captureState('mod');
+        },
+    },
+    {
+        name: 'damaged',
+        path: '/mods?samples=1&disk=damaged',
+        async run(driver, captureState) {
+            await driver.getControl('button', 'myMods.damaged.title').waitFor();
+            await driver.getByName('button', 'Zombie').waitFor({ state: 'detached' });
+            await captureState('list');
+        },
+    },
+    {
         name: 'not-found',
         path: '/mod/unknown',
         async run(driver, captureState) {

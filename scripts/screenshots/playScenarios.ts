@@ -19,6 +19,21 @@ export const PLAY_SCENARIOS: Scenario[] = [
         },
     },
     {
+        name: 'share',
+        path: '/?disk=stalled',
+        async run(driver, captureState) {
+            await driver.createMob('dragon');
+            await driver.tapButton('common.useDefaultTexture');
+            await driver.tapButton('common.back');
+            await driver.openMod(
+                driver.translate('mod.defaultName', { elementName: driver.translate('mob.dragon.name') }),
+            );
+            await driver.tapButton('play.share');
+            await driver.page.getByText(driver.translate('play.task.handOver.share')).waitFor();
+            await captureState('progress');
+        },
+    },
+    {
         name: 'game-missing',
         path: '/?game=missing',
         async run(driver, captureState) {
