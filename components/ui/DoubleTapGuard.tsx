@@ -21,7 +21,11 @@ export function DoubleTapGuard() {
         }, []),
     );
 
-    return isActive && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.guard]} />;
+    return (
+        isActive && (
+            <View testID="double-tap-guard" collapsable={false} style={[StyleSheet.absoluteFill, styles.guard]} />
+        )
+    );
 }
 
 const styles = StyleSheet.create({

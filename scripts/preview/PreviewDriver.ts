@@ -47,9 +47,10 @@ export class PreviewDriver {
         await this.getByName('button', name).tap();
     }
 
-    /** Returns the page position at a fraction of the width and height of `locator`. */
+    /** Returns the page position at a fraction of the width and height of `locator`, once a touch can reach it. */
     async getPoint(locator: Locator, xRatio: number, yRatio: number): Promise<Point> {
         await locator.scrollIntoViewIfNeeded();
+        await this.page.getByTestId('double-tap-guard').filter({ visible: true }).first().waitFor({ state: 'hidden' });
         const box = await locator.boundingBox();
         if (!box) throw new Error(`locator must be visible, got ${locator.toString()}`);
         return { x: box.x + box.width * xRatio, y: box.y + box.height * yRatio };

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { buildBackup } from '@/core/backup/buildBackup';
 import { createMob } from '@/core/mod/mob/mobEdits';
 import { MAX_ELEMENT_COUNT } from '@/core/mod/modSchema';
+import { createZombieSample } from '@/dev/samples/mobSamples';
 import { createSampleMod } from '@/dev/samples/sampleMod';
 
 import type { Scenario } from './scenario';
@@ -112,10 +113,18 @@ export const MOD_SCENARIOS: Scenario[] = [
     },
     {
         name: 'damaged',
-        path: '/mods?samples=1&disk=damaged',
+        path: '/restore',
         async run(driver, captureState) {
+            const sample = createZombieSample();
+            await driver.pickFile('restore.pick', await buildBackup([sample], new Date()));
+            await driver.tapButton('restore.start', { count: 1 });
+            await driver.getControl('button', 'myMods.open').waitFor();
+            await driver.page.goto(`/mod/${sample.mod.id}?disk=damaged`);
+            await driver.page.getByText(driver.translate('failure.loadMod')).first().waitFor();
+            await captureState('mod');
+            await driver.tapButton('common.back');
+            await driver.tapTab('tab.mods');
             await driver.getControl('button', 'myMods.damaged.title').waitFor();
-            await driver.getByName('button', 'Zombie').waitFor({ state: 'detached' });
             await captureState('list');
         },
     },
