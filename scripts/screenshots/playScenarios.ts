@@ -29,7 +29,7 @@ export const PLAY_SCENARIOS: Scenario[] = [
                 driver.translate('mod.defaultName', { elementName: driver.translate('mob.dragon.name') }),
             );
             await driver.tapButton('play.share');
-            await driver.page.getByText(driver.translate('play.task.handOver.share')).last().waitFor();
+            await driver.getControl('button', 'common.cancel').waitFor();
             await captureState('progress');
         },
     },
