@@ -2,6 +2,7 @@ import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import { buildBackup } from '@/core/backup/buildBackup';
 import type { ProgressListener } from '@/core/progress/progressListener';
+import { splitProgress } from '@/core/progress/splitProgress';
 import type { FileDialog } from '@/services/FileDialog';
 
 import type { Storage } from './createStorage';
@@ -18,11 +19,12 @@ export async function backUpMods(
     now: Date,
     onProgress?: ProgressListener,
 ): Promise<BackupReport | null> {
-    const { bundles, damagedCount } = await loadModBundles(storage, async (progress) => onProgress?.(progress / 2));
+    const [onLoadProgress, onZipProgress] = splitProgress(onProgress, 0.5);
+    const { bundles, damagedCount } = await loadModBundles(storage, onLoadProgress);
     // An empty archive could overwrite an earlier backup.
     if (bundles.length === 0) return { savedCount: 0, damagedCount };
 
-    const bytes = await buildBackup(bundles, now, async (progress) => onProgress?.(0.5 + progress / 2));
+    const bytes = await buildBackup(bundles, now, onZipProgress);
     const file = { fileName: `mobsmith-backup-${formatLocalDate(now)}.zip`, bytes };
     const path = await writeExportedFile(storage.fileStore, file, now);
     await onProgress?.(1);

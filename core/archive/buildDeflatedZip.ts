@@ -16,8 +16,12 @@ const SLICE_BYTE_COUNT = 32 * 1024;
  * Deflates `entries` in slices and reports progress before each. The entries have data descriptors, like those that
  * `mcaddonTask` of Mojang's `@minecraft/core-build-tasks` writes.
  */
-export async function buildDeflatedZip(entries: ZipEntries, onProgress?: ProgressListener): Promise<Uint8Array> {
-    const totalByteCount = sumBy(Object.values(entries), ({ length }) => length);
+export async function buildDeflatedZip(
+    entries: ZipEntries,
+    onProgress?: ProgressListener,
+    options = DEFAULT_OPTIONS,
+): Promise<Uint8Array> {
+    const totalByteCount = countEntryBytes(entries);
     const chunks: Uint8Array[] = [];
     const zip = new Zip((error, chunk) => {
         if (error) throw error;
@@ -26,7 +30,7 @@ export async function buildDeflatedZip(entries: ZipEntries, onProgress?: Progres
 
     let finishedByteCount = 0;
     for (const [path, content] of Object.entries(entries)) {
-        const stream = new ZipDeflate(path, path.endsWith('.png') ? PNG_OPTIONS : DEFAULT_OPTIONS);
+        const stream = new ZipDeflate(path, path.endsWith('.png') ? PNG_OPTIONS : options);
         zip.add(stream);
         for (let offset = 0; offset <= content.length; offset += SLICE_BYTE_COUNT) {
             await onProgress?.((finishedByteCount + offset) / totalByteCount);
@@ -37,4 +41,8 @@ export async function buildDeflatedZip(entries: ZipEntries, onProgress?: Progres
     }
     zip.end();
     return concatBytes(chunks);
+}
+
+export function countEntryBytes(entries: ZipEntries): number {
+    return sumBy(Object.values(entries), ({ length }) => length);
 }

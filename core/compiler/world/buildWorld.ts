@@ -3,6 +3,7 @@ import { getNamespace } from '@/core/mod/identifiers';
 import type { Mod } from '@/core/mod/modSchema';
 import { formatVersion } from '@/core/mod/version';
 import type { ProgressListener } from '@/core/progress/progressListener';
+import { splitProgress } from '@/core/progress/splitProgress';
 
 import { getExportFileName, type ExportedFile } from '../buildAddon';
 import type { CompilerInput } from '../compileContext';
@@ -13,7 +14,6 @@ import { encodeLevelDat } from './encodeLevelDat';
 // deepslate encodes each half of a surrogate pair separately, which is not UTF-8. Emoji joiners go with them.
 const UNENCODABLE_PATTERN = /[\uD800-\uDFFF]|\u200D|\uFE0F/g;
 
-// The share of the progress bar that compiling takes. Deflating takes the rest.
 const COMPILE_PROGRESS_RATIO = 0.25;
 
 /** Zips a flat world that has both packs of a mod embedded and active. The game generates its chunks on first load. */
@@ -26,7 +26,7 @@ export async function buildWorld(
     const mod = { ...input.mod, givesItemsOnJoin: true };
     const levelName = getLevelName(mod);
     const levelDat = encodeLevelDat(levelName, exportedAt);
-    const onCompileProgress: ProgressListener = async (progress) => onProgress?.(progress * COMPILE_PROGRESS_RATIO);
+    const [onCompileProgress, onZipProgress] = splitProgress(onProgress, COMPILE_PROGRESS_RATIO);
     const packEntries = await createPackEntries(
         { ...input, mod },
         { behaviorPrefix: 'behavior_packs/', resourcePrefix: 'resource_packs/', onProgress: onCompileProgress },
@@ -38,9 +38,7 @@ export async function buildWorld(
         'world_behavior_packs.json': [{ pack_id: mod.behaviorPackUuid, version: mod.version }],
         'world_resource_packs.json': [{ pack_id: mod.resourcePackUuid, version: mod.version }],
     });
-    const bytes = await buildDeflatedZip({ ...worldEntries, ...packEntries }, async (progress) =>
-        onProgress?.(COMPILE_PROGRESS_RATIO + progress * (1 - COMPILE_PROGRESS_RATIO)),
-    );
+    const bytes = await buildDeflatedZip({ ...worldEntries, ...packEntries }, onZipProgress);
     return { fileName: getExportFileName(mod, 'mcworld'), bytes };
 }
 
